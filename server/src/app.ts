@@ -1,0 +1,32 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import { except } from "hono/combine";
+import { requestId } from "hono/request-id";
+import type { AppDependencies } from "./dependencies.ts";
+import { limitBodySize } from "./http/bodyLimit.ts";
+import { allowOrigins } from "./http/cors.ts";
+import { ApiError } from "./http/errors.ts";
+import { createErrorHandler, sendProblem } from "./http/problem.ts";
+import { logRequests } from "./http/requestLog.ts";
+import { createRouter } from "./http/router.ts";
+import { createHealthRouter } from "./modules/health/routes.ts";
+
+const DEVICE_PATHS = ["/health", "/pairing/*", "/auth/*", "/sessions/*"];
+const PHOTO_UPLOAD_PATH = "/sessions/:id/photos";
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+
+export function createApp(dependencies: AppDependencies): OpenAPIHono {
+  const { config, logger } = dependencies;
+  const app = createRouter();
+
+  app.onError(createErrorHandler(logger));
+  app.notFound((context) => sendProblem(context, new ApiError("not_found")));
+  app.use(requestId(), logRequests(logger));
+  if (config.corsOrigins.length > 0) {
+    for (const path of DEVICE_PATHS) app.use(path, allowOrigins(config.corsOrigins));
+  }
+  app.use(except(PHOTO_UPLOAD_PATH, limitBodySize(MAX_JSON_BODY_BYTES, "A JSON body is limited to 256 KB")));
+
+  app.route("/", createHealthRouter(dependencies));
+
+  return app;
+}

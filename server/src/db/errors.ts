@@ -1,0 +1,26 @@
+const CONNECTION_ERROR_CODES = new Set([
+  "EAI_AGAIN",
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "EHOSTUNREACH",
+  "ENOTFOUND",
+  "EPIPE",
+  "ETIMEDOUT",
+  "ER_CON_COUNT_ERROR",
+  "ER_SERVER_SHUTDOWN",
+  "PROTOCOL_CONNECTION_LOST",
+]);
+
+/** Returns the mysql2 or socket code of `error`, such as "ER_DUP_ENTRY". Drizzle wraps it in `cause`. */
+export function getDatabaseErrorCode(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  return "code" in error && typeof error.code === "string" ? error.code : getDatabaseErrorCode(error.cause);
+}
+
+export function isDuplicateKeyError(error: unknown): boolean {
+  return getDatabaseErrorCode(error) === "ER_DUP_ENTRY";
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return CONNECTION_ERROR_CODES.has(getDatabaseErrorCode(error) ?? "");
+}

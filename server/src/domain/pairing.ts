@@ -1,0 +1,3 @@
+export const PAIRING_KINDS = ["customer_device", "store_unit"] as const;
+
+export type PairingKind = (typeof PAIRING_KINDS)[number];

@@ -1,0 +1,51 @@
+import { getTableName } from "drizzle-orm";
+import type { MiddlewareHandler } from "hono";
+import { RateLimiterMySQL, RateLimiterRes, type RateLimiterAbstract } from "rate-limiter-flexible";
+import { getDatabaseName } from "../db/database.ts";
+import { rateLimits } from "../db/schema/rateLimits.ts";
+import type { AppDependencies } from "../dependencies.ts";
+import { getClientAddress } from "./clientAddress.ts";
+import { ApiError } from "./errors.ts";
+
+const MAX_FAILED_ATTEMPT_COUNT = 20;
+const ATTEMPT_WINDOW_MINUTES = 10;
+
+/** Counts one request for `key`. Past the limit, throws 429 rate_limited with `detail`. */
+export async function consumeRateLimit(limiter: RateLimiterAbstract, key: string, detail: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new ApiError("rate_limited", detail, { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) });
+  }
+}
+
+/**
+ * Limits the attempts of one client address that end in a 4xx. Each `keyPrefix` has its own count, kept in MySQL.
+ * An attempt is counted first and refunded afterwards, so concurrent guesses cannot exceed the limit.
+ */
+export function limitFailedAttempts({ config, database }: AppDependencies, keyPrefix: string): MiddlewareHandler {
+  const limiter = new RateLimiterMySQL({
+    storeClient: database.$client.pool,
+    storeType: "pool",
+    dbName: getDatabaseName(config.databaseUrl),
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix,
+    points: MAX_FAILED_ATTEMPT_COUNT,
+    duration: ATTEMPT_WINDOW_MINUTES * 60,
+  });
+  const detail = `A client address is limited to ${MAX_FAILED_ATTEMPT_COUNT} failed attempts in ${ATTEMPT_WINDOW_MINUTES} minutes`;
+
+  return async (context, next) => {
+    const clientAddress = getClientAddress(context, config.trustedProxyCount);
+    let isFailedAttempt = false;
+    try {
+      await consumeRateLimit(limiter, clientAddress, detail);
+      await next();
+      isFailedAttempt = context.res.status >= 400 && context.res.status < 500;
+    } finally {
+      if (!isFailedAttempt) await limiter.reward(clientAddress);
+    }
+  };
+}

@@ -1,0 +1,35 @@
+import { OpenAPIHono, type z } from "@hono/zod-openapi";
+import type { Env } from "hono";
+import { createValidationError } from "./errors.ts";
+
+const MAX_REPORTED_ISSUE_COUNT = 20;
+
+interface JsonContent<Schema> {
+  content: { "application/json": { schema: Schema } };
+}
+
+/** Creates a router that answers invalid input with 400 validation_failed and names the fields. */
+export function createRouter<RouterEnv extends Env = Env>(): OpenAPIHono<RouterEnv> {
+  return new OpenAPIHono<RouterEnv>({
+    defaultHook: (result) => {
+      if (result.success) return;
+      throw createValidationError(
+        result.error.issues
+          .slice(0, MAX_REPORTED_ISSUE_COUNT)
+          .map((issue) => ({ field: issue.path.join(".") || "body", message: issue.message })),
+      );
+    },
+  });
+}
+
+/** Describes a request body. Without `required`, a request with no body would skip validation. */
+export function describeJsonBody<Schema extends z.ZodType>(schema: Schema): JsonContent<Schema> & { required: true } {
+  return { required: true, content: { "application/json": { schema } } };
+}
+
+export function describeJsonResponse<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+): JsonContent<Schema> & { description: string } {
+  return { description, content: { "application/json": { schema } } };
+}

@@ -1,0 +1,23 @@
+import { createApp } from "./app.ts";
+import { systemClock } from "./clock.ts";
+import { loadConfig } from "./config.ts";
+import { closeDatabase, connectDatabase } from "./db/database.ts";
+import { assertDatabaseMigrated } from "./db/migrate.ts";
+import { startHttpServer, waitForShutdownSignal } from "./http/listen.ts";
+import { createLogger } from "./logger.ts";
+import { runEntryPoint } from "./runEntryPoint.ts";
+
+await runEntryPoint(async () => {
+  const config = loadConfig(process.env);
+  const database = await connectDatabase(config.databaseUrl);
+  await assertDatabaseMigrated(database);
+
+  const logger = createLogger();
+  const shutdownSignal = waitForShutdownSignal();
+  const server = await startHttpServer(createApp({ config, database, logger, clock: systemClock }), config);
+  logger.info({ url: server.url }, "listening");
+
+  logger.info({ signal: await shutdownSignal }, "shutting down");
+  await server.close();
+  await closeDatabase(database);
+});

@@ -1,0 +1,25 @@
+import { z } from "@hono/zod-openapi";
+import currencyCodes from "currency-codes";
+import { createRequiredTextSchema } from "../../http/schemas.ts";
+
+function isTimeZoneName(timeZone: string): boolean {
+  try {
+    // Intl also accepts fixed offsets such as "+02:00", which ignore daylight saving time.
+    return /^[A-Z]/.test(new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+export const nameSchema = createRequiredTextSchema(100).trim();
+
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((currency) => currencyCodes.code(currency) !== undefined, "must be an ISO 4217 code, such as USD");
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .refine(isTimeZoneName, "must be an IANA time zone, such as America/Chicago");

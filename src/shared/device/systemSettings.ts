@@ -1,0 +1,4 @@
+export interface SystemSettings {
+  /** Save first: iOS terminates the app when one of its permissions changes. */
+  openAppSettings(): Promise<void>;
+}

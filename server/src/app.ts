@@ -2,15 +2,14 @@ import type { OpenAPIHono } from "@hono/zod-openapi";
 import { except } from "hono/combine";
 import { requestId } from "hono/request-id";
 import type { AppDependencies } from "./dependencies.ts";
+import { createDeviceApi, DEVICE_PATHS } from "./deviceApi.ts";
 import { limitBodySize } from "./http/bodyLimit.ts";
 import { allowOrigins } from "./http/cors.ts";
 import { ApiError } from "./http/errors.ts";
 import { createErrorHandler, sendProblem } from "./http/problem.ts";
 import { logRequests } from "./http/requestLog.ts";
 import { createRouter } from "./http/router.ts";
-import { createHealthRouter } from "./modules/health/routes.ts";
 
-const DEVICE_PATHS = ["/health", "/pairing/*", "/auth/*", "/sessions/*"];
 const PHOTO_UPLOAD_PATH = "/sessions/:id/photos";
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -26,7 +25,7 @@ export function createApp(dependencies: AppDependencies): OpenAPIHono {
   }
   app.use(except(PHOTO_UPLOAD_PATH, limitBodySize(MAX_JSON_BODY_BYTES, "A JSON body is limited to 256 KB")));
 
-  app.route("/", createHealthRouter(dependencies));
+  app.route("/", createDeviceApi(dependencies));
 
   return app;
 }

@@ -5,12 +5,14 @@ import { closeDatabase, connectDatabase } from "./db/database.ts";
 import { assertDatabaseMigrated } from "./db/migrate.ts";
 import { startHttpServer, waitForShutdownSignal } from "./http/listen.ts";
 import { createLogger } from "./logger.ts";
+import { preparePhotoDirectory } from "./modules/photos/storage.ts";
 import { runEntryPoint } from "./runEntryPoint.ts";
 
 await runEntryPoint(async () => {
   const config = loadConfig(process.env);
   const database = await connectDatabase(config.databaseUrl);
   await assertDatabaseMigrated(database);
+  await preparePhotoDirectory(config.photoDirectory);
 
   const logger = createLogger();
   const shutdownSignal = waitForShutdownSignal();

@@ -3,6 +3,11 @@ import { z } from "@hono/zod-openapi";
 /** Any UUID-shaped string. A device id derived from a hash has no valid version or variant bits. */
 export const idSchema = z.guid("must be a UUID").openapi({ format: "uuid" });
 
+/** Compares UUIDs without case, as MySQL does. */
+export function isSameId(leftId: string, rightId: string): boolean {
+  return leftId.toLowerCase() === rightId.toLowerCase();
+}
+
 /**
  * Accepts any text of at most `maxLength` code points, the unit of MySQL's VARCHAR.
  * A lone surrogate has no UTF-8 encoding and becomes U+FFFD.

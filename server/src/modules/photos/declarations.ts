@@ -1,0 +1,48 @@
+import { and, eq, inArray, sql } from "drizzle-orm";
+import type { Executor, Transaction } from "../../db/database.ts";
+import { photos } from "../../db/schema/sessions.ts";
+import { isSameId } from "../../http/schemas.ts";
+import type { DeclaredPhoto } from "../sessions/schemas.ts";
+
+export type PhotoRow = typeof photos.$inferSelect;
+
+export function isPhotoMissing(photo: PhotoRow): boolean {
+  return photo.uploadedAt === null && photo.removedAt === null;
+}
+
+export function getMissingPhotoIds(photoRows: PhotoRow[]): string[] {
+  return photoRows.filter(isPhotoMissing).map((photo) => photo.id);
+}
+
+export function listPhotos(executor: Executor, sessionIds: string[]): Promise<PhotoRow[]> {
+  return executor.select().from(photos).where(inArray(photos.sessionId, sessionIds)).orderBy(photos.lens);
+}
+
+/** Upserts the declarations. A photo that is already declared keeps its upload and removal state. */
+export async function declarePhotos(
+  transaction: Transaction,
+  sessionId: string,
+  declaredPhotos: DeclaredPhoto[],
+): Promise<void> {
+  if (declaredPhotos.length === 0) return;
+  await transaction
+    .insert(photos)
+    .values(declaredPhotos.map((photo) => ({ ...photo, sessionId, takenAt: new Date(photo.takenAt) })))
+    .onDuplicateKeyUpdate({ set: { lens: sql`VALUES(${photos.lens})`, takenAt: sql`VALUES(${photos.takenAt})` } });
+}
+
+/** Makes `declaredPhotos` the session's only photos and returns the ids of the deleted declarations. */
+export async function replaceDeclaredPhotos(
+  transaction: Transaction,
+  sessionId: string,
+  declaredPhotos: DeclaredPhoto[],
+): Promise<string[]> {
+  const undeclaredIds = (await listPhotos(transaction, [sessionId]))
+    .map((photo) => photo.id)
+    .filter((photoId) => !declaredPhotos.some((photo) => isSameId(photo.id, photoId)));
+  if (undeclaredIds.length > 0) {
+    await transaction.delete(photos).where(and(eq(photos.sessionId, sessionId), inArray(photos.id, undeclaredIds)));
+  }
+  await declarePhotos(transaction, sessionId, declaredPhotos);
+  return undeclaredIds;
+}

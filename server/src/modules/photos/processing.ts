@@ -1,0 +1,39 @@
+import sharp from "sharp";
+import { ApiError } from "../../http/errors.ts";
+import type { PhotoImages } from "./storage.ts";
+
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+const MAX_MEGAPIXELS = 50;
+const THUMBNAIL_SIZE = 480;
+
+// Each upload is decoded once, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
+function rejectUndecodable(): never {
+  throw new ApiError("photo_invalid", "file is a truncated or corrupt JPEG image");
+}
+
+/** Decodes a JPEG and returns it upright and without metadata, with a thumbnail. Throws 400 photo_invalid. */
+export async function processPhoto(bytes: Uint8Array): Promise<PhotoImages> {
+  // Checked first so that sharp's other decoders never receive an upload.
+  if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+    throw new ApiError("photo_invalid", "file is not a JPEG image");
+  }
+  const { width, height } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
+    .metadata()
+    .catch(rejectUndecodable);
+  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+    throw new ApiError(
+      "photo_invalid",
+      `A photo is limited to ${MAX_MEGAPIXELS} megapixels; file is ${width}x${height}`,
+    );
+  }
+
+  // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
+  const image = sharp(bytes, { failOn: "error", autoOrient: true });
+  const [full, thumbnail] = await Promise.all([
+    image.clone().jpeg({ quality: 85 }).toBuffer(),
+    image.clone().resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true }).jpeg().toBuffer(),
+  ]).catch(rejectUndecodable);
+  return { full, thumbnail };
+}

@@ -1,0 +1,93 @@
+import { eq, sql } from "drizzle-orm";
+import type { Database, Transaction } from "../../db/database.ts";
+import { isDuplicateKeyError } from "../../db/errors.ts";
+import { recordCounters, sessions, stepResults } from "../../db/schema/sessions.ts";
+import { runTransaction } from "../../db/transaction.ts";
+import { ApiError } from "../../http/errors.ts";
+import { isSameId } from "../../http/schemas.ts";
+import { declarePhotos, getMissingPhotoIds, listPhotos, replaceDeclaredPhotos } from "../photos/declarations.ts";
+import { hashDocument } from "./contentHash.ts";
+import { buildRevisionColumns, buildStepRows, type SessionUpload } from "./rows.ts";
+import type { SessionDocument, SessionReceipt } from "./schemas.ts";
+
+type SessionRow = typeof sessions.$inferSelect;
+
+interface SaveResult {
+  receipt: SessionReceipt;
+  /** Photos that this revision no longer declares. The caller deletes their files. */
+  undeclaredPhotoIds: string[];
+}
+
+/** The counter stays locked until the commit and a rollback restores it, so the numbers have no gaps. */
+async function allocateRecordNumber(transaction: Transaction, storeId: string): Promise<number> {
+  // LAST_INSERT_ID(value) returns the value as the statement's insertId, which saves a SELECT.
+  const [result] = await transaction
+    .insert(recordCounters)
+    .values({ storeId, lastRecordNumber: sql`LAST_INSERT_ID(1)` })
+    .onDuplicateKeyUpdate({ set: { lastRecordNumber: sql`LAST_INSERT_ID(${recordCounters.lastRecordNumber} + 1)` } });
+  return result.insertId;
+}
+
+async function insertSteps(transaction: Transaction, sessionId: string, document: SessionDocument): Promise<void> {
+  if (document.steps.length > 0) await transaction.insert(stepResults).values(buildStepRows(sessionId, document));
+}
+
+async function insertSession(transaction: Transaction, upload: SessionUpload): Promise<SaveResult> {
+  const { document, receivedAt } = upload;
+  const { id, revision } = document;
+  const { organizationId, storeId, deviceId } = upload.pairing;
+  const columns = { id, organizationId, storeId, deviceId, receivedAt, ...buildRevisionColumns(upload, receivedAt) };
+
+  const recordNumber = await allocateRecordNumber(transaction, storeId);
+  await transaction.insert(sessions).values({ ...columns, recordNumber });
+  await insertSteps(transaction, id, document);
+  await declarePhotos(transaction, id, document.photos);
+
+  const missingPhotoIds = document.photos.map((photo) => photo.id);
+  return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds: [] };
+}
+
+function assertNoConflict(stored: SessionRow, document: SessionDocument): void {
+  if (document.revision === stored.revision && hashDocument(document) !== stored.contentHash) {
+    throw new ApiError("session_conflict", `Revision ${stored.revision} is already stored with other content`);
+  }
+  if (document.revision > stored.revision && stored.status !== "in_progress") {
+    throw new ApiError("session_conflict", `The session is read-only: its status is "${stored.status}"`);
+  }
+}
+
+async function updateSession(transaction: Transaction, upload: SessionUpload): Promise<SaveResult> {
+  const { document, pairing } = upload;
+  const [stored] = await transaction.select().from(sessions).where(eq(sessions.id, document.id)).for("update");
+  if (stored?.storeId !== pairing.storeId || !isSameId(stored.deviceId, pairing.deviceId)) {
+    throw new ApiError("not_found");
+  }
+  assertNoConflict(stored, document);
+
+  const { id, recordNumber } = stored;
+  let undeclaredPhotoIds: string[] = [];
+  if (document.revision > stored.revision) {
+    await transaction.update(sessions).set(buildRevisionColumns(upload, stored.receivedAt)).where(eq(sessions.id, id));
+    await transaction.delete(stepResults).where(eq(stepResults.sessionId, id));
+    await insertSteps(transaction, id, document);
+    undeclaredPhotoIds = await replaceDeclaredPhotos(transaction, id, document.photos);
+  }
+
+  const revision = Math.max(document.revision, stored.revision);
+  const missingPhotoIds = getMissingPhotoIds(await listPhotos(transaction, [id]));
+  return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds };
+}
+
+/** Stores a validated document if its revision is the highest so far. Throws not_found or session_conflict. */
+export async function saveSession(database: Database, upload: SessionUpload): Promise<SaveResult> {
+  const isNewSession = (await database.$count(sessions, eq(sessions.id, upload.document.id))) === 0;
+  if (isNewSession) {
+    try {
+      return await runTransaction(database, (transaction) => insertSession(transaction, upload));
+    } catch (error) {
+      // On a duplicate key, a concurrent request inserted the session first, and this one becomes an update.
+      if (!isDuplicateKeyError(error)) throw error;
+    }
+  }
+  return runTransaction(database, (transaction) => updateSession(transaction, upload));
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+import { useTheme, type ForegroundColor, type TextVariant } from "../theme";
+import { TABULAR_FIGURES } from "../theme/textStyles";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: "left" | "center" | "right";
+  /** Gives digits equal widths, for a value that changes. The `display` and `figure` variants always do. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { textStyles, foregrounds } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        textStyles[variant],
+        { color: foregrounds[color], textAlign: align },
+        isTabular && TABULAR_FIGURES,
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import type { DialogOptions } from "../../store/dialogStore";
+import { createThemedStyles, useTheme } from "../theme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+import { FadeInView } from "./FadeInView";
+import { IconTile } from "./IconTile";
+
+interface DialogProps extends DialogOptions {
+  onClose: (value: string) => void;
+}
+
+export function Dialog({ tone, icon, title, message, actions, onClose }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  return (
+    <FadeInView initialOffsetY={spacing.md} style={styles.dialog}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <IconTile icon={icon} tone={tone} size="large" isRound />
+        <View style={styles.text}>
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText color="textSecondary" align="center">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        <ButtonRow>
+          {actions.map(({ value, label, variant }) => (
+            <Button key={value} label={label} variant={variant} grow={1} onPress={() => onClose(value)} />
+          ))}
+        </ButtonRow>
+      </ScrollView>
+    </FadeInView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  dialog: {
+    width: "90%",
+    maxWidth: sizes.dialogMaxWidth,
+    maxHeight: "85%",
+    alignSelf: "center",
+    marginVertical: "auto",
+    overflow: "hidden",
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  content: { alignItems: "center", gap: spacing.lg, padding: spacing.xl },
+  text: { alignSelf: "stretch", gap: spacing.sm, marginBottom: spacing.xs },
+}));

@@ -1,0 +1,59 @@
+import { useDeferredValue, useEffect, type ReactNode } from "react";
+import { Keyboard, Modal, Pressable, StyleSheet } from "react-native";
+import { useActiveDialogRequest } from "../hooks/useDialog";
+import { createThemedStyles } from "../theme";
+import { ActionSheet } from "./ActionSheet";
+import { Dialog } from "./Dialog";
+import { FadeInView } from "./FadeInView";
+
+/**
+ * Renders the dialog store's active request. iOS cannot present a modal while another is being dismissed, so all
+ * requests share one `Modal` that has no native transition.
+ */
+export function DialogHost(): ReactNode {
+  const styles = useStyles();
+  const request = useActiveDialogRequest();
+  const isOpen = request !== undefined;
+  // Keeps the modal presented when the caller opens another dialog as soon as its promise resolves.
+  const wasOpen = useDeferredValue(isOpen);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  function dismissRequest(): void {
+    request?.close(null);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={request?.options.title}
+      visible={isOpen || wasOpen}
+      onRequestClose={dismissRequest}
+    >
+      <FadeInView onAccessibilityEscape={dismissRequest} style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="dialog-backdrop"
+          onPress={dismissRequest}
+          style={StyleSheet.absoluteFill}
+        />
+        {request?.kind === "dialog" && <Dialog key={request.id} {...request.options} onClose={request.close} />}
+        {request?.kind === "actionSheet" && (
+          <ActionSheet key={request.id} {...request.options} onClose={request.close} />
+        )}
+      </FadeInView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,69 @@
+import { createContext, use, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCompactLayout } from "../hooks/useCompactLayout";
+import { createThemedStyles } from "../theme";
+import { AppText } from "./AppText";
+import { ContentColumn } from "./ContentColumn";
+
+/** With large text the controls scroll within this share of the window, so that the content stays reachable. */
+const MAX_HEIGHT_RATIO = 0.45;
+
+export type FooterPlacement = "bottom" | "top";
+
+/** Provided by `Screen`. */
+export const FooterPlacementContext = createContext<FooterPlacement>("bottom");
+
+interface FooterProps {
+  /** States what the main action does, or why it is disabled. */
+  hint?: string;
+  children: ReactNode;
+}
+
+export function Footer({ hint, children }: FooterProps): ReactNode {
+  const styles = useStyles();
+  const placement = use(FooterPlacementContext);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { isShort } = useCompactLayout();
+
+  return (
+    <View style={[styles.footer, styles[placement], placement === "bottom" && { paddingBottom: insets.bottom }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+      >
+        <ContentColumn
+          style={[
+            styles.column,
+            isShort && styles.compactColumn,
+            placement === "bottom" && insets.bottom > 0 && styles.aboveSystemBar,
+          ]}
+        >
+          {hint ? (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {hint}
+            </AppText>
+          ) : null}
+          {children}
+        </ContentColumn>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  footer: { zIndex: 1, backgroundColor: colors.card, boxShadow: shadows.footer },
+  bottom: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // Extends behind the header's rounded corners.
+  top: {
+    marginTop: -radii.header,
+    paddingTop: radii.header,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  column: { gap: spacing.sm, padding: spacing.lg },
+  compactColumn: { paddingVertical: spacing.sm },
+  aboveSystemBar: { paddingBottom: spacing.xs },
+}));

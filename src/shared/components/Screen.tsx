@@ -1,0 +1,93 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, useTheme } from "../theme";
+import { BrandGradient } from "./BrandGradient";
+import { ContentColumn } from "./ContentColumn";
+import { FooterPlacementContext, type FooterPlacement } from "./Footer";
+
+interface ScreenProps {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** `top` moves the footer under the header, for a device whose lower screen ignores touches. */
+  footerPlacement?: FooterPlacement;
+  /** Set to false when `children` is a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+  background?: "page" | "gradient";
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  footerPlacement = "bottom",
+  isScrollable = true,
+  background = "page",
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { radii, sizes } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasBottomFooter = Boolean(footer) && footerPlacement === "bottom";
+  const footerHeightAboveKeyboard = hasBottomFooter ? footerHeight - insets.bottom : 0;
+  // The scroll view extends behind the rounded corners of the header and the footer.
+  const topOverlap = header ? radii.header : 0;
+  const bottomOverlap = hasBottomFooter ? radii.card : 0;
+  const bottomInset = hasBottomFooter ? 0 : insets.bottom;
+
+  return (
+    <FooterPlacementContext value={footerPlacement}>
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: header ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {background === "gradient" && <BrandGradient variant="screen" />}
+        {header}
+        {footerPlacement === "top" && footer}
+        {isScrollable ? (
+          <View style={[styles.fill, { marginTop: -topOverlap, marginBottom: -bottomOverlap }]}>
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              // The margin below the caret keeps the focused field's error message visible.
+              bottomOffset={footerHeightAboveKeyboard + sizes.touchTarget}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.scrollContent,
+                { paddingTop: topOverlap, paddingBottom: bottomOverlap + bottomInset },
+              ]}
+            >
+              <ContentColumn style={styles.paddedColumn}>{children}</ContentColumn>
+            </KeyboardAwareScrollView>
+          </View>
+        ) : (
+          <ContentColumn style={[styles.fill, { paddingBottom: bottomInset }]}>{children}</ContentColumn>
+        )}
+        {hasBottomFooter && (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </KeyboardStickyView>
+        )}
+      </View>
+    </FooterPlacementContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  paddedColumn: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+}));

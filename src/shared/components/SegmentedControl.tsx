@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, useTheme } from "../theme";
+import { AppText } from "./AppText";
+import { RadioOption, type RadioGroupProps } from "./RadioOption";
+
+/** A compact single-choice control that fits at the end of a `ListRow`. It draws no icons. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: RadioGroupProps<Value>): ReactNode {
+  const styles = useStyles();
+  const { tones } = useTheme();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(({ tone = "success", ...option }) => {
+        const isSelected = option.value === value;
+        const { foreground, background } = tones[tone];
+        return (
+          <RadioOption
+            key={option.value}
+            label={option.accessibilityLabel ?? option.label}
+            groupLabel={label}
+            isSelected={isSelected}
+            onSelect={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            {isSelected && (
+              <View style={[styles.selection, { borderColor: foreground, backgroundColor: background }]} />
+            )}
+            <AppText variant="captionStrong" color={isSelected ? tone : "textSecondary"} align="center">
+              {option.label}
+            </AppText>
+          </RadioOption>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
+  track: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: radii.control,
+    backgroundColor: colors.inset,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm + spacing.xxs,
+  },
+  selection: { position: "absolute", inset: spacing.xxs, borderRadius: radii.tile, borderWidth: borderWidths.thick },
+}));

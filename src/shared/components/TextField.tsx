@@ -1,0 +1,134 @@
+import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { createThemedStyles, useTheme } from "../theme";
+import { AppText } from "./AppText";
+import { FieldLabel } from "./FieldLabel";
+import { FieldMessage } from "./FieldMessage";
+import { Icon, type IconName } from "./Icon";
+
+/** The figure size is already twice the body size; a larger multiplier would clip an amount on a narrow screen. */
+const MAX_FIGURE_FONT_MULTIPLIER = 1.25;
+
+interface TextFieldProps extends Omit<TextInputProps, "style"> {
+  label: string;
+  value: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  error?: string;
+  /** Hidden while `error` is set. */
+  warning?: string;
+  variant?: "body" | "mono" | "figure";
+  icon?: IconName;
+  /** Shows a character counter. Unlike `maxLength`, it never truncates pasted text. */
+  counterLimit?: number;
+  prefix?: string;
+  suffix?: string;
+  /** A control inside the field's right edge, such as an `IconButton`. */
+  trailing?: ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  value,
+  isLabelHidden = false,
+  isOptional,
+  error,
+  warning,
+  variant = "body",
+  icon,
+  counterLimit,
+  prefix,
+  suffix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, sizes } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const message = error || warning;
+  const characterCount = [...value].length;
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
+      <View style={styles.box}>
+        <View style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.invalid]} />
+        {icon && <Icon name={icon} size={sizes.iconMedium} color="textSecondary" />}
+        {prefix ? (
+          <AppText variant="title" color="textSecondary" maxFontSizeMultiplier={MAX_FIGURE_FONT_MULTIPLIER}>
+            {prefix}
+          </AppText>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={message}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          maxFontSizeMultiplier={variant === "figure" ? MAX_FIGURE_FONT_MULTIPLIER : undefined}
+          {...inputProps}
+          value={value}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[variant], inputProps.multiline && styles.multiline]}
+        />
+        {suffix ? <AppText color="textSecondary">{suffix}</AppText> : null}
+        {counterLimit !== undefined && (
+          <AppText isTabular variant="caption" color={characterCount > counterLimit ? "danger" : "textSecondary"}>
+            {`${characterCount}/${counterLimit}`}
+          </AppText>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {message ? <FieldMessage tone={error ? "danger" : "warning"} message={message} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spacing, textStyles, tones }) => ({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+  },
+  // A separate layer, so that the thicker border of the focused state does not shift the text.
+  outline: {
+    position: "absolute",
+    inset: 0,
+    pointerEvents: "none",
+    borderRadius: radii.control,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.outline,
+  },
+  focused: { borderWidth: borderWidths.thick, borderColor: colors.primary },
+  invalid: { borderWidth: borderWidths.thick, borderColor: tones.danger.foreground },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  // iOS misaligns the text of a single-line input that has a `lineHeight`.
+  body: { ...textStyles.input, lineHeight: undefined },
+  mono: { ...textStyles.mono, lineHeight: undefined },
+  figure: { ...textStyles.figure, lineHeight: undefined },
+  multiline: { maxHeight: sizes.multilineMaxHeight, lineHeight: textStyles.input.lineHeight },
+  trailing: { marginRight: -spacing.lg },
+}));

@@ -1,0 +1,67 @@
+export const status = {
+  step: {
+    display: "Display",
+    touch: "Touch",
+    battery: "Battery",
+    camera: "Camera",
+    audio: "Audio",
+    motion: "Motion",
+    buttons: "Buttons",
+    connectivity: "Connectivity",
+  },
+  result: {
+    pass: "Pass",
+    fail: "Fail",
+    na: "Not applicable",
+  },
+  subResultName: {
+    speaker: "Speaker",
+    earpiece: "Earpiece",
+    microphone: "Microphone",
+    volumeUp: "Volume up",
+    volumeDown: "Volume down",
+    power: "Side / power",
+    silentSwitch: "Silent switch",
+    home: "Home",
+  },
+  subResult: {
+    pass: "Pass",
+    fail: "Fail",
+    absent: "Absent",
+  },
+  buttonResult: {
+    pass: "Works",
+    fail: "Fails",
+    absent: "Absent",
+  },
+  notChecked: "Not checked",
+  grade: {
+    A: "A",
+    B: "B",
+    C: "C",
+    D: "D",
+    parts: "For parts",
+  },
+  gradeLabel: {
+    A: "Grade A",
+    B: "Grade B",
+    C: "Grade C",
+    D: "Grade D",
+    parts: "For parts",
+  },
+  session: {
+    in_progress: "In progress",
+    completed: "Completed",
+    cancelled: "Cancelled",
+  },
+  sync: {
+    local: "On this device",
+    pending: "Pending",
+    synced: "Synced",
+    failed: "Failed",
+  },
+  lens: {
+    front: "Front camera",
+    rear: "Rear camera",
+  },
+};

@@ -15,8 +15,9 @@ await runEntryPoint(async () => {
   await preparePhotoDirectory(config.photoDirectory);
 
   const logger = createLogger();
+  const app = createApp({ config, database, logger, clock: systemClock });
   const shutdownSignal = waitForShutdownSignal();
-  const server = await startHttpServer(createApp({ config, database, logger, clock: systemClock }), config);
+  const server = await startHttpServer(app.fetch, config);
   logger.info({ url: server.url }, "listening");
 
   logger.info({ signal: await shutdownSignal }, "shutting down");

@@ -2,7 +2,6 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
-import type { Env, Hono } from "hono";
 import type { Config } from "../config.ts";
 import { OperatorError } from "../operatorError.ts";
 
@@ -15,8 +14,11 @@ interface HttpServer {
   close(): Promise<void>;
 }
 
-export async function startHttpServer(app: Hono<Env>, { host, port }: Config): Promise<HttpServer> {
-  const handleRequest = getRequestListener(app.fetch);
+export async function startHttpServer(
+  fetchHandler: Parameters<typeof getRequestListener>[0],
+  { host, port }: Config,
+): Promise<HttpServer> {
+  const handleRequest = getRequestListener(fetchHandler);
   const server = createServer((request, response) => void handleRequest(request, response));
   try {
     await once(server.listen(port, host), "listening");

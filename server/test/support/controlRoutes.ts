@@ -1,0 +1,60 @@
+import { eq, inArray } from "drizzle-orm";
+import { Hono } from "hono";
+import { revokePairings } from "../../dev/revokePairings.ts";
+import { addMilliseconds, MINUTE_MS } from "../../src/clock.ts";
+import { accessTokens, pairings } from "../../src/db/schema/pairings.ts";
+import { sessions } from "../../src/db/schema/sessions.ts";
+import type { AppDependencies } from "../../src/dependencies.ts";
+import { issuePairingCode } from "../../src/modules/pairing/codes.ts";
+import { loadStoredSessions } from "../../src/modules/sessions/readSessions.ts";
+import { createTestStore } from "./stores.ts";
+
+/** Lets tests in another process arrange and inspect the server's state. */
+export function createControlRouter(dependencies: AppDependencies) {
+  const { database, clock } = dependencies;
+  const router = new Hono();
+
+  router.post("/stores", async (context) => {
+    const body = await context.req.text();
+    return context.json(await createTestStore(dependencies, JSON.parse(body || "{}")));
+  });
+
+  router.post("/pairing-codes", async (context) => {
+    const { storeId, kind, isExpired } = await context.req.json();
+    const issuedAt = addMilliseconds(clock.getCurrentTime(), isExpired ? -11 * MINUTE_MS : 0);
+    const { code } = await issuePairingCode(database, { storeId, kind }, issuedAt);
+    return context.json({ code });
+  });
+
+  router.post("/revoke-pairings", async (context) =>
+    context.json(await revokePairings(dependencies, await context.req.json())),
+  );
+
+  router.post("/expire-access-tokens", async (context) => {
+    const { storeId } = await context.req.json();
+    const pairingIds = database.select({ id: pairings.id }).from(pairings).where(eq(pairings.storeId, storeId));
+    const [result] = await database
+      .update(accessTokens)
+      .set({ expiresAt: clock.getCurrentTime() })
+      .where(inArray(accessTokens.pairingId, pairingIds));
+    return context.json({ expiredCount: result.affectedRows });
+  });
+
+  router.get("/stores/:storeId/sessions", async (context) => {
+    const storeId = context.req.param("storeId");
+    const storedSessions = await database.transaction(
+      async (transaction) => {
+        const rows = await transaction
+          .select()
+          .from(sessions)
+          .where(eq(sessions.storeId, storeId))
+          .orderBy(sessions.recordNumber);
+        return loadStoredSessions(transaction, rows);
+      },
+      { isolationLevel: "repeatable read" },
+    );
+    return context.json(storedSessions);
+  });
+
+  return router;
+}

@@ -1,0 +1,55 @@
+import { and, sql } from "drizzle-orm";
+import type { DataChangeListener } from "../domain/dataChange";
+import type { Pairing } from "../domain/pairing";
+import { PENDING_SYNC_STATUS } from "../domain/sessionFactory";
+import type { Database } from "./database";
+import { pairings, preferences, sessions } from "./schema";
+import { buildScopeFilter, buildSyncStateFilter } from "./sessionFilters";
+
+export interface PairingRepository {
+  getPairing(): Promise<Pairing | null>;
+  /** Replaces the pairing. Unsynced records become "pending" inside its scope and "local" outside it. */
+  savePairing(pairing: Pairing): Promise<void>;
+  /** Does nothing when the device is not paired. */
+  updatePairing(values: Partial<Pick<Pairing, "technicianName" | "isRevoked" | "clockOffsetMs">>): Promise<void>;
+  /** Deletes every row of every table. */
+  deleteAllRows(): Promise<void>;
+  /** Empties the write-ahead log, which keeps the content of deleted rows until then. */
+  truncateWriteAheadLog(): Promise<void>;
+}
+
+export function createPairingRepository(database: Database, onChange: DataChangeListener): PairingRepository {
+  return {
+    async getPairing() {
+      const [pairing] = await database.select().from(pairings);
+      return pairing ?? null;
+    },
+
+    async savePairing(pairing) {
+      await database.batch([
+        database.delete(pairings),
+        database.insert(pairings).values(pairing),
+        database.update(sessions).set({ syncState: "local" }).where(buildSyncStateFilter("pending", "failed")),
+        database
+          .update(sessions)
+          .set(PENDING_SYNC_STATUS)
+          .where(and(buildSyncStateFilter("local"), buildScopeFilter(pairing))),
+      ]);
+      onChange({ kind: "pairing" });
+    },
+
+    async updatePairing(values) {
+      await database.update(pairings).set(values);
+      onChange({ kind: "pairing" });
+    },
+
+    async deleteAllRows() {
+      await database.batch([database.delete(sessions), database.delete(pairings), database.delete(preferences)]);
+      onChange({ kind: "pairing" });
+    },
+
+    async truncateWriteAheadLog() {
+      await database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+    },
+  };
+}

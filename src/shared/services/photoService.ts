@@ -1,0 +1,100 @@
+import type { CapturedImage } from "../device/photoStorage";
+import type { Lens } from "../domain/enums";
+import { createMutex } from "../domain/mutex";
+import type { Photo } from "../domain/session";
+import { buildPhotoEdit, buildPhotoRemovalEdit } from "../domain/sessionEdits";
+import { requireActivePairing, requireConnection, type ServiceContext } from "./serviceContext";
+
+const RETENTION_MS = 7 * 24 * 60 * 60_000;
+
+export interface PhotoService {
+  /** Stores `image` as the session's photo for `lens`, replacing an earlier one. */
+  savePhoto(sessionId: string, lens: Lens, image: CapturedImage): Promise<void>;
+  /** Removes photos whose file has disappeared from an open session, and notes their lenses for a retake. */
+  dropPhotos(sessionId: string, photoIds: string[]): Promise<void>;
+  /** Returns the photo's localPath when that file exists. */
+  findLocalFile(photo: Photo): Promise<string | null>;
+  /** Returns a URI for an image view. A photo without a local file is downloaded. */
+  getDisplayUri(photo: Photo): Promise<string>;
+  /** Returns a URI that a document can embed. A photo without a local file is downloaded. */
+  getDataUri(photo: Photo): Promise<string>;
+  /** Deletes the files whose retention has ended, and the files that no photo refers to. */
+  deleteUnusedFiles(): Promise<void>;
+}
+
+export function createPhotoService(context: ServiceContext): PhotoService {
+  const { authorizer, clock, pairingRepository, photoRepository, requestScope, sessionRepository, syncApi } = context;
+  const { photoStorage, systemInfo } = context.device;
+  // A new file has no row until its edit commits, and must not be taken for an orphan meanwhile.
+  const { runExclusive } = createMutex();
+
+  async function findLocalFile({ localPath }: Photo): Promise<string | null> {
+    return localPath !== null && (await photoStorage.hasPhoto(localPath)) ? localPath : null;
+  }
+
+  function downloadPhoto({ id, sessionId }: Photo): Promise<string> {
+    return requestScope.runCancellable(async (signal) => {
+      await requireActivePairing(context);
+      await requireConnection(context);
+      return authorizer.sendAuthorized((request) => syncApi.downloadPhoto(request, sessionId, id), signal);
+    });
+  }
+
+  async function deleteOrphanedFiles(): Promise<void> {
+    const referencedPaths = new Set((await photoRepository.listLocalPhotos()).map(({ localPath }) => localPath));
+    for (const localPath of await photoStorage.listLocalPaths()) {
+      if (!referencedPaths.has(localPath)) {
+        await photoStorage.deletePhoto(localPath);
+      }
+    }
+  }
+
+  async function releaseExpiredFiles(): Promise<void> {
+    // Only the server's time counts, so that a device clock set forward deletes nothing early.
+    // A revoked pairing gets no more responses, and has to rely on the device clock.
+    const pairing = await pairingRepository.getPairing();
+    const currentTimeMs = pairing?.isRevoked ? clock.getTimeMs() : clock.getLastServerTimeMs();
+    if (currentTimeMs === null) {
+      return;
+    }
+    const cutoffTimestamp = new Date(currentTimeMs - RETENTION_MS).toISOString();
+    for (const photo of await photoRepository.listLocalPhotosSyncedBefore(cutoffTimestamp)) {
+      await photoRepository.updatePaths(photo, { localPath: null });
+    }
+  }
+
+  return {
+    findLocalFile,
+
+    savePhoto: (sessionId, lens, image) =>
+      runExclusive(async () => {
+        const id = systemInfo.generateUuid();
+        const localPath = `${id}.jpg`;
+        await photoStorage.savePhoto(image, localPath);
+        await sessionRepository.editSession(sessionId, (session, takenAt) =>
+          buildPhotoEdit(session, { id, sessionId, lens, localPath, remotePath: null, takenAt }),
+        );
+        // The photo is saved even if the replaced file cannot be deleted now. The next launch tries again.
+        await Promise.allSettled([deleteOrphanedFiles()]);
+      }),
+
+    dropPhotos: (sessionId, photoIds) =>
+      sessionRepository.editSession(sessionId, (session) => buildPhotoRemovalEdit(session, photoIds)),
+
+    async getDisplayUri(photo) {
+      const localPath = await findLocalFile(photo);
+      return localPath === null ? downloadPhoto(photo) : photoStorage.getDisplayUri(localPath);
+    },
+
+    async getDataUri(photo) {
+      const localPath = await findLocalFile(photo);
+      return localPath === null ? downloadPhoto(photo) : photoStorage.readDataUri(localPath);
+    },
+
+    deleteUnusedFiles: () =>
+      runExclusive(async () => {
+        await releaseExpiredFiles();
+        await deleteOrphanedFiles();
+      }),
+  };
+}

@@ -9,6 +9,7 @@ import { ApiError } from "./http/errors.ts";
 import { createErrorHandler, sendProblem } from "./http/problem.ts";
 import { logRequests } from "./http/requestLog.ts";
 import { createRouter } from "./http/router.ts";
+import { createPortalApiRouter } from "./modules/portal/api.ts";
 
 const PHOTO_UPLOAD_PATH = "/sessions/:id/photos";
 const MAX_JSON_BODY_BYTES = 256 * 1024;
@@ -26,6 +27,7 @@ export function createApp(dependencies: AppDependencies): OpenAPIHono {
   app.use(except(PHOTO_UPLOAD_PATH, limitBodySize(MAX_JSON_BODY_BYTES, "A JSON body is limited to 256 KB")));
 
   app.route("/", createDeviceApi(dependencies));
+  app.route("/portal/api", createPortalApiRouter(dependencies));
 
   return app;
 }

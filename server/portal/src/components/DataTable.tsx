@@ -1,0 +1,52 @@
+import { VisuallyHidden } from "@mantine/core";
+import type { ReactNode } from "react";
+import { Card } from "./Card.tsx";
+import classes from "./DataTable.module.css";
+
+export interface Column<Row> {
+  header: string;
+  renderCell: (row: Row) => ReactNode;
+  /** `number` aligns the column to the end. `actions` also hides its header. */
+  kind?: "number" | "actions";
+}
+
+interface DataTableProps<Row> {
+  /** The table's accessible name. */
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  /** Omit only for a list that cannot be empty. */
+  emptyState?: ReactNode;
+}
+
+/** A table in a card. In a narrow container each row becomes a block of labelled values under its first cell. */
+export function DataTable<Row extends { id: string | number }>(props: DataTableProps<Row>): ReactNode {
+  const { label, columns, rows, emptyState } = props;
+  if (rows.length === 0) return <Card>{emptyState}</Card>;
+  return (
+    <Card py={4} className={classes.container}>
+      <table className={classes.table} aria-label={label}>
+        <thead>
+          <tr>
+            {columns.map(({ header, kind }) => (
+              <th key={header} scope="col" data-kind={kind}>
+                {kind === "actions" ? <VisuallyHidden>{header}</VisuallyHidden> : header}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row) => (
+            <tr key={row.id}>
+              {columns.map(({ header, kind, renderCell }) => (
+                <td key={header} data-header={header} data-kind={kind}>
+                  {renderCell(row)}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { Box, Group, Text, Title } from "@mantine/core";
+import type { ReactNode } from "react";
+import { usePageTitle } from "../hooks/usePageTitle.ts";
+
+interface PageHeaderProps {
+  title: string;
+  description?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** The page's only `h1`. Also sets the document title. */
+export function PageHeader({ title, description, actions }: PageHeaderProps): ReactNode {
+  usePageTitle(title);
+  return (
+    <Group justify="space-between" gap="sm" mb="md">
+      <Box flex="1 1 14rem" miw={0} style={{ overflowWrap: "anywhere" }}>
+        <Title lts="-0.02em">{title}</Title>
+        {description && (
+          <Text c="dimmed" size="sm">
+            {description}
+          </Text>
+        )}
+      </Box>
+      {actions && <Group gap="sm">{actions}</Group>}
+    </Group>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack, Text, ThemeIcon, Title } from "@mantine/core";
+import type { ReactNode } from "react";
+import type { Tone } from "../theme/theme.ts";
+import { Icon } from "./Icon.tsx";
+
+interface StateMessageProps {
+  icon: string;
+  tone?: Tone;
+  title: string;
+  /** Says what to do next. */
+  description: ReactNode;
+  action?: ReactNode;
+}
+
+/** The layout of every empty, error, forbidden and not-found state. It has no background: put it in a Card. */
+export function StateMessage({ icon, tone = "success", title, description, action }: StateMessageProps): ReactNode {
+  return (
+    <Stack align="center" ta="center" gap="xs" py={40} px="md">
+      <ThemeIcon variant="light" color={tone} size={72} radius="50%" mb="xs">
+        <Icon path={icon} size={34} />
+      </ThemeIcon>
+      <Title order={2}>{title}</Title>
+      <Text c="dimmed" maw={420} mb={action ? "xs" : 0} style={{ overflowWrap: "anywhere" }}>
+        {description}
+      </Text>
+      {action}
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import "./theme/global.css";
+import { MantineProvider } from "@mantine/core";
+import { Notifications } from "@mantine/notifications";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StrictMode } from "react";
+import { createRoot } from "react-dom/client";
+import { RouterProvider } from "react-router/dom";
+import { queryClient } from "./api/queryClient.ts";
+import { router } from "./router.tsx";
+import { resolveCssVariables, theme } from "./theme/theme.ts";
+
+const rootElement = document.getElementById("root");
+if (!rootElement) throw new Error('index.html has no element with id "root"');
+
+createRoot(rootElement).render(
+  <StrictMode>
+    <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
+      <Notifications />
+      <QueryClientProvider client={queryClient}>
+        <RouterProvider router={router} />
+      </QueryClientProvider>
+    </MantineProvider>
+  </StrictMode>,
+);

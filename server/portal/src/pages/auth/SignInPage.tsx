@@ -1,0 +1,48 @@
+import { PasswordInput, TextInput } from "@mantine/core";
+import { schemaResolver, useForm } from "@mantine/form";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { Navigate, useLocation, type Location } from "react-router";
+import { signInSchema } from "../../../../src/domain/staffSchemas.ts";
+import { api, getResponseData } from "../../api/client.ts";
+import { currentUserQuery } from "../../session/currentUser.ts";
+import type { SignInState } from "../../session/RequireSignIn.tsx";
+import { PublicLayout } from "../../shell/PublicLayout.tsx";
+import { AuthForm } from "./AuthForm.tsx";
+
+export function SignInPage(): ReactNode {
+  // React Router does not type the history state; RequireSignIn sets it.
+  const { state } = useLocation() as Location<SignInState | null>;
+  const queryClient = useQueryClient();
+  const { data: user } = useQuery(currentUserQuery);
+  const form = useForm({
+    initialValues: { email: "", password: "" },
+    validate: schemaResolver(signInSchema, { sync: true }),
+  });
+  const signIn = useMutation({
+    mutationFn: (body: typeof form.values) => getResponseData(api.POST("/portal/api/auth/sign-in", { body })),
+    // The cache may hold responses of the user whose sign-in expired.
+    onMutate: () => queryClient.removeQueries({ type: "inactive" }),
+  });
+
+  if (user) return <Navigate to={state?.returnPath ?? "/"} replace />;
+  return (
+    <PublicLayout>
+      <AuthForm
+        title="Sign in"
+        description={
+          state?.wasSignedIn
+            ? "You were signed out. Sign in to go back to where you were."
+            : "Use the email address you were invited with."
+        }
+        submitLabel="Sign in"
+        footnote="Forgot your password? Ask a manager for a reset link."
+        mutation={signIn}
+        onSubmit={form.onSubmit((values) => signIn.mutate(values))}
+      >
+        <TextInput label="Email" type="email" autoComplete="username" {...form.getInputProps("email")} />
+        <PasswordInput label="Password" autoComplete="current-password" {...form.getInputProps("password")} />
+      </AuthForm>
+    </PublicLayout>
+  );
+}

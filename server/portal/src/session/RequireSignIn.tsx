@@ -1,0 +1,48 @@
+import { useLocalStorage } from "@mantine/hooks";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { createPath, Navigate, Outlet, useLocation } from "react-router";
+import { ErrorState } from "../components/states.tsx";
+import { FullPageLoader } from "../shell/FullPageLoader.tsx";
+import { PublicLayout } from "../shell/PublicLayout.tsx";
+import { currentUserQuery } from "./currentUser.ts";
+import { SessionContext } from "./useSession.ts";
+
+export interface SignInState {
+  returnPath: string;
+  wasSignedIn: boolean;
+}
+
+export function RequireSignIn(): ReactNode {
+  const location = useLocation();
+  const { data: user, error, refetch } = useQuery(currentUserQuery);
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  // Without sync, two tabs can show two stores.
+  const [storeId, selectStore] = useLocalStorage({
+    key: "gradebench-store-id",
+    getInitialValueInEffect: false,
+    sync: false,
+  });
+  if (user && !wasSignedIn) setWasSignedIn(true);
+
+  if (user === null) {
+    const state: SignInState = { returnPath: createPath(location), wasSignedIn };
+    return <Navigate to="/sign-in" state={state} replace />;
+  }
+  if (user === undefined) {
+    if (!error) return <FullPageLoader />;
+    return (
+      <PublicLayout>
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      </PublicLayout>
+    );
+  }
+
+  const store = user.stores.find(({ id }) => id === storeId) ?? user.stores[0];
+  if (!store) throw new Error(`User ${user.id} has no permitted store`);
+  return (
+    <SessionContext value={{ user, store, selectStore }}>
+      <Outlet />
+    </SessionContext>
+  );
+}

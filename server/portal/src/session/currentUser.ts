@@ -1,0 +1,11 @@
+import { queryOptions } from "@tanstack/react-query";
+import { api, getResponseData } from "../api/client.ts";
+
+/** Resolves to the signed-in user, or to null when nobody is signed in. */
+export const currentUserQuery = queryOptions({
+  queryKey: ["currentUser"],
+  queryFn: async () => {
+    const request = api.GET("/portal/api/me");
+    return (await request).response.status === 401 ? null : getResponseData(request);
+  },
+});

@@ -1,0 +1,50 @@
+import { Drawer, UnstyledButton } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { mdiMenu } from "@mdi/js";
+import type { ReactNode } from "react";
+import { Outlet, ScrollRestoration } from "react-router";
+import { Icon } from "../components/Icon.tsx";
+import { Logo } from "../components/Logo.tsx";
+import classes from "./Shell.module.css";
+import { Sidebar } from "./Sidebar.tsx";
+import { StoreSwitcher } from "./StoreSwitcher.tsx";
+
+export function Shell(): ReactNode {
+  const [isDrawerOpen, drawer] = useDisclosure();
+  return (
+    <div className={classes.shell}>
+      <a href="#main" className={classes.skipLink}>
+        Skip to content
+      </a>
+      <header className={classes.sidebarColumn}>
+        <Sidebar heading={<Logo />} />
+      </header>
+      <header className={classes.topBar}>
+        <UnstyledButton className={classes.roundIcon} aria-label="Open menu" onClick={drawer.open}>
+          <Icon path={mdiMenu} size={24} />
+        </UnstyledButton>
+        <StoreSwitcher />
+      </header>
+      <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={288}>
+        <Drawer.Overlay />
+        <Drawer.Content bg="transparent">
+          <Sidebar
+            heading={
+              <>
+                <Drawer.Title>
+                  <Logo />
+                </Drawer.Title>
+                <Drawer.CloseButton className={classes.roundIcon} iconSize={20} aria-label="Close menu" />
+              </>
+            }
+            onNavigate={drawer.close}
+          />
+        </Drawer.Content>
+      </Drawer.Root>
+      <main id="main" tabIndex={-1} className={classes.main}>
+        <Outlet />
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}

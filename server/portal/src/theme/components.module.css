@@ -1,0 +1,41 @@
+.input {
+  &:not([data-error], :focus, :focus-within) {
+    border-color: var(--color-outline);
+  }
+
+  &:not([data-disabled]) {
+    background-color: var(--color-card);
+  }
+
+  &:focus-within {
+    box-shadow: inset 0 0 0 1px var(--input-bd);
+  }
+}
+
+.inputLabel {
+  margin-bottom: 0.25rem;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+}
+
+.inputCaption {
+  font-size: var(--mantine-font-size-xs);
+  line-height: var(--mantine-line-height-xs);
+}
+
+.selectionControl:not(:checked, [data-checked]) {
+  border-color: var(--color-outline);
+}
+
+.segmentedControl {
+  background-color: light-dark(var(--color-neutral-surface), var(--mantine-color-dark-8));
+}
+
+.segmentLabel {
+  padding: 0.5rem 1rem;
+  font-weight: 600;
+}
+
+.alertMessage {
+  color: inherit;
+}

@@ -1,0 +1,51 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import type { MiddlewareHandler } from "hono";
+import type { Database } from "../../db/database.ts";
+import { hasMinimumRole, type Role } from "../../domain/roles.ts";
+import { ApiError } from "../../http/errors.ts";
+import { describeProblems } from "../../http/problem.ts";
+import { findActor, type Actor } from "./actor.ts";
+import type { Auth } from "./auth.ts";
+
+export interface PortalEnv {
+  Variables: { actor: Actor; authSessionId: string };
+}
+
+export type PortalRouter = OpenAPIHono<PortalEnv>;
+
+interface RouteAccess {
+  tags: string[];
+  description: string;
+  security: { portalCookie: string[] }[];
+  middleware: MiddlewareHandler<PortalEnv>;
+}
+
+/** The error responses that every signed-in route can give. */
+export const ACCESS_PROBLEMS = describeProblems("validation_failed", "unauthorized", "forbidden", "not_found");
+
+export function requireSignIn(auth: Auth, database: Database): MiddlewareHandler<PortalEnv> {
+  return async (context, next) => {
+    const session = await auth.getSession(context);
+    const actor = session && (await findActor(database, session.userId));
+    if (!actor) throw new ApiError("unauthorized");
+    context.set("actor", actor);
+    context.set("authSessionId", session.id);
+    await next();
+  };
+}
+
+/** Returns the `createRoute` properties that enforce and document `minimumRole`. */
+export function requireRole(minimumRole: Role): RouteAccess {
+  return {
+    tags: ["Portal"],
+    description: `Minimum role: ${minimumRole}.`,
+    security: [{ portalCookie: [] }],
+    middleware: async (context, next) => {
+      const { role } = context.var.actor;
+      if (!hasMinimumRole(role, minimumRole)) {
+        throw new ApiError("forbidden", `role is "${role}", expected at least "${minimumRole}"`);
+      }
+      await next();
+    },
+  };
+}

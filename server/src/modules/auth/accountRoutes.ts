@@ -1,0 +1,64 @@
+import { createRoute, z } from "@hono/zod-openapi";
+import type { AppDependencies } from "../../dependencies.ts";
+import { ROLES } from "../../domain/roles.ts";
+import { passwordChangeSchema } from "../../domain/staffSchemas.ts";
+import { describeProblems } from "../../http/problem.ts";
+import { limitFailedAttempts } from "../../http/rateLimit.ts";
+import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
+import { idSchema } from "../../http/schemas.ts";
+import { requireRole, type PortalEnv, type PortalRouter } from "./access.ts";
+import { changePassword } from "./passwords.ts";
+
+const storeSchema = z
+  .object({ id: idSchema, name: z.string(), currency: z.string(), currencyExponent: z.int(), timeZone: z.string() })
+  .openapi("Store");
+
+const currentUserSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    email: z.string(),
+    role: z.enum(ROLES),
+    organizationId: idSchema,
+    organizationName: z.string(),
+    stores: z.array(storeSchema),
+  })
+  .openapi("CurrentUser");
+
+const getCurrentUserRoute = createRoute({
+  ...requireRole("technician"),
+  method: "get",
+  path: "/me",
+  operationId: "getCurrentUser",
+  summary: "Get the signed-in user and the permitted stores",
+  responses: { 200: describeJsonResponse(currentUserSchema, "The user."), ...describeProblems("unauthorized") },
+});
+
+const changePasswordRoute = createRoute({
+  ...requireRole("technician"),
+  method: "post",
+  path: "/auth/change-password",
+  operationId: "changePassword",
+  summary: "Change the password and end the user's other sign-ins",
+  request: { body: describeJsonBody(passwordChangeSchema) },
+  responses: {
+    204: { description: "The password is changed." },
+    ...describeProblems("validation_failed", "credentials_invalid", "unauthorized", "rate_limited"),
+  },
+});
+
+export function createAccountRouter(dependencies: AppDependencies): PortalRouter {
+  const { database, clock } = dependencies;
+  const router = createRouter<PortalEnv>();
+
+  router.openapi(getCurrentUserRoute, (context) => context.json(context.var.actor, 200));
+
+  router.use(changePasswordRoute.path, limitFailedAttempts(dependencies, "sign-in"));
+  router.openapi(changePasswordRoute, async (context) => {
+    const change = { ...context.req.valid("json"), keptSessionId: context.var.authSessionId };
+    await changePassword(database, context.var.actor, change, clock.getCurrentTime());
+    return context.body(null, 204);
+  });
+
+  return router;
+}

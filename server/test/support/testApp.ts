@@ -35,13 +35,14 @@ function createFakeClock() {
 /** Creates the production app on the run's database, for the current test. `settings` are environment variables. */
 export function createTestApp(settings: Record<string, string> = {}) {
   const photoDirectory = mkdtempSync(path.join(tmpdir(), "gradebench-test-"));
-  const config = loadConfig({
+  const environment = {
     DATABASE_URL: inject("databaseUrl"),
     PHOTO_DIRECTORY: photoDirectory,
     AUTH_SECRET: randomBytes(32).toString("hex"),
     PUBLIC_URL: "http://localhost",
     ...settings,
-  });
+  };
+  const config = loadConfig(environment);
   const logLines: string[] = [];
   const dependencies = {
     config,
@@ -72,5 +73,5 @@ export function createTestApp(settings: Record<string, string> = {}) {
     );
   }
 
-  return { ...dependencies, app, logLines, sendRequest };
+  return { ...dependencies, app, environment, logLines, sendRequest };
 }

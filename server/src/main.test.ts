@@ -1,0 +1,32 @@
+import { once } from "node:events";
+import { request } from "node:http";
+import { expect, test } from "vitest";
+import { createUnmigratedDatabase, startProcess } from "../test/support/processes.ts";
+import { createTestApp } from "../test/support/testApp.ts";
+
+function startServer(overrides: Record<string, string> = {}) {
+  return startProcess(["src/main.ts"], { ...createTestApp().environment, PORT: "0", ...overrides });
+}
+
+test("refuses an unmigrated database with one line that names the command", async () => {
+  const { exitCode, stderr } = await startServer({ DATABASE_URL: await createUnmigratedDatabase() }).waitForExit();
+
+  expect(exitCode).toBe(1);
+  expect(stderr).toMatch(/^The database of DATABASE_URL .* cli -- migrate\n$/);
+});
+
+test("finishes a running request after SIGTERM, then exits", async () => {
+  const server = startServer();
+  const { url } = await server.readFirstJsonLine();
+  const headers = { "Content-Type": "application/json", Expect: "100-continue" };
+  const runningRequest = request(`${url}/auth/refresh`, { method: "POST", headers });
+  await once(runningRequest, "continue");
+
+  server.child.kill("SIGTERM");
+  await once(server.child.stdout, "data");
+  const [response] = await once(runningRequest.end(JSON.stringify({ refreshToken: "unknown" })), "response");
+  response.resume();
+
+  expect(response.statusCode).toBe(403);
+  expect((await server.waitForExit()).exitCode).toBe(0);
+});

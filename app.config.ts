@@ -80,7 +80,7 @@ const config: ExpoConfig = {
     ["expo-localization", { supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-sensors", { motionPermission: false }],
-    ["expo-splash-screen", { image: "./assets/images/splash.png", imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ["expo-splash-screen", { image: "./assets/images/splash.png", imageWidth: 200, backgroundColor: BRAND_COLOR }],
     "./plugins/withOptionalHardware.ts",
     "./plugins/withoutBluetoothLocation.ts",
     "./plugins/withoutScannerSdks.ts",

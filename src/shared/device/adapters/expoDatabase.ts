@@ -10,7 +10,8 @@ export async function openExpoDatabase(): Promise<SqlConnection> {
         const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // Finalizing rejects only after a failed execution, and its generic error would replace the specific one.
+        await statement.finalizeAsync().catch(() => undefined);
       }
     },
   };

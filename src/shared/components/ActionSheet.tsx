@@ -49,6 +49,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   sheet: {
+    zIndex: 1,
     width: "100%",
     maxWidth: sizes.contentMaxWidth,
     maxHeight: "85%",

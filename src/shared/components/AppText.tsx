@@ -1,7 +1,10 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 import { useTheme, type ForegroundColor, type TextVariant } from "../theme";
-import { TABULAR_FIGURES } from "../theme/textStyles";
+import { getMaxFontScale, TABULAR_FIGURES } from "../theme/textStyles";
+
+/** Lowers the text scaling limit within an area that does not scroll. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,8 +23,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { textStyles, foregrounds } = useTheme();
+  const maxFontScale = Math.min(use(MaxFontScaleContext), getMaxFontScale(variant));
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         textStyles[variant],

@@ -7,36 +7,29 @@ import { Icon } from "./Icon";
 import { RadioOption, type RadioGroupProps } from "./RadioOption";
 
 /** Outlined radio buttons that fill the row and wrap when their labels do not fit. */
-export function ChoiceGroup<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: RadioGroupProps<Value>): ReactNode {
+export function ChoiceGroup<Value extends string>(group: RadioGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const { sizes, tones } = useTheme();
   const { isNarrow } = useCompactLayout();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(({ tone = "success", ...option }) => {
-        const isSelected = option.value === value;
+    <View role="radiogroup" aria-label={group.label} style={styles.group}>
+      {group.options.map(({ tone = "success", ...option }) => {
+        const isSelected = option.value === group.value;
         const color = isSelected ? tone : "text";
         const toneStyle = { borderColor: tones[tone].foreground, backgroundColor: tones[tone].background };
         return (
           <RadioOption
             key={option.value}
-            label={option.accessibilityLabel ?? option.label}
-            groupLabel={label}
-            isSelected={isSelected}
-            onSelect={() => onChange(option.value)}
+            group={group}
+            option={option}
             style={[styles.option, isSelected && [styles.selected, toneStyle]]}
           >
             {option.icon && (
               <Icon name={option.icon} size={isNarrow ? sizes.iconSmall : sizes.iconMedium} color={color} />
             )}
             <AppText
-              variant={isNarrow ? "captionStrong" : "bodyStrong"}
+              variant={isNarrow ? "controlLabel" : "bodyStrong"}
               color={color}
               align="center"
               style={styles.label}

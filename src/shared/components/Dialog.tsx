@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import type { DialogOptions } from "../../store/dialogStore";
 import { createThemedStyles, useTheme } from "../theme";
-import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
+import { CenteredMessage } from "./CenteredMessage";
 import { FadeInView } from "./FadeInView";
 import { IconTile } from "./IconTile";
 
@@ -19,22 +19,15 @@ export function Dialog({ tone, icon, title, message, actions, onClose }: DialogP
     <FadeInView initialOffsetY={spacing.md} style={styles.dialog}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <IconTile icon={icon} tone={tone} size="large" isRound />
-        <View style={styles.text}>
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText color="textSecondary" align="center">
-              {message}
-            </AppText>
-          ) : null}
-        </View>
+        <CenteredMessage title={title} message={message} />
+      </ScrollView>
+      <View style={styles.actions}>
         <ButtonRow>
           {actions.map(({ value, label, variant }) => (
             <Button key={value} label={label} variant={variant} grow={1} onPress={() => onClose(value)} />
           ))}
         </ButtonRow>
-      </ScrollView>
+      </View>
     </FadeInView>
   );
 }
@@ -50,6 +43,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  content: { alignItems: "center", gap: spacing.lg, padding: spacing.xl },
-  text: { alignSelf: "stretch", gap: spacing.sm, marginBottom: spacing.xs },
+  content: { alignItems: "center", gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 }));

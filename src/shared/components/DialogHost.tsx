@@ -38,16 +38,19 @@ export function DialogHost(): ReactNode {
       onRequestClose={dismissRequest}
     >
       <FadeInView onAccessibilityEscape={dismissRequest} style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          testID="dialog-backdrop"
-          onPress={dismissRequest}
-          style={StyleSheet.absoluteFill}
-        />
         {request?.kind === "dialog" && <Dialog key={request.id} {...request.options} onClose={request.close} />}
         {request?.kind === "actionSheet" && (
-          <ActionSheet key={request.id} {...request.options} onClose={request.close} />
+          <>
+            <ActionSheet key={request.id} {...request.options} onClose={request.close} />
+            {/* A dialog has no such backdrop: the second press of the double tap that opened it would dismiss it. */}
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              testID="dialog-backdrop"
+              onPress={dismissRequest}
+              style={StyleSheet.absoluteFill}
+            />
+          </>
         )}
       </FadeInView>
     </Modal>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../theme";
-import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
+import { CenteredMessage } from "./CenteredMessage";
 import { Illustration, type IllustrationName } from "./Illustration";
 
 interface EmptyStateProps {
@@ -17,22 +17,12 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} variant="tonal" />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg, padding: spacing.lg },
-  text: { width: "100%", maxWidth: sizes.messageMaxWidth, gap: spacing.sm },
 }));

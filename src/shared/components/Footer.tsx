@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { ContentColumn } from "./ContentColumn";
 
 /** With large text the controls scroll within this share of the window, so that the content stays reachable. */
-const MAX_HEIGHT_RATIO = 0.45;
+const MAX_HEIGHT_RATIO = 0.5;
 
 export type FooterPlacement = "bottom" | "top";
 
@@ -53,8 +53,8 @@ export function Footer({ hint, children }: FooterProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  footer: { zIndex: 1, backgroundColor: colors.card, boxShadow: shadows.footer },
+const useStyles = createThemedStyles(({ colors, isDark, radii, shadows, spacing }) => ({
+  footer: { zIndex: 1, backgroundColor: colors.card, boxShadow: isDark ? shadows.footerDark : shadows.footer },
   bottom: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   // Extends behind the header's rounded corners.
   top: {

@@ -19,26 +19,19 @@ interface LanguageSwitchProps {
 export function LanguageSwitch({ value, onChange, variant = "gradient" }: LanguageSwitchProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const label = t("common.language");
+  const group = { label: t("common.language"), options: OPTIONS, value, onChange };
 
   if (variant === "card") {
-    return <SegmentedControl label={label} options={OPTIONS} value={value} onChange={onChange} />;
+    return <SegmentedControl {...group} />;
   }
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={group.label} style={styles.track}>
       {OPTIONS.map((option) => {
         const isSelected = option.value === value;
         return (
-          <RadioOption
-            key={option.value}
-            label={option.label}
-            groupLabel={label}
-            isSelected={isSelected}
-            onSelect={() => onChange(option.value)}
-            style={styles.option}
-          >
+          <RadioOption key={option.value} group={group} option={option} style={styles.option}>
             {isSelected && <View style={styles.selection} />}
-            <AppText variant="captionStrong" color="onHeader" style={isSelected && styles.selectedLabel}>
+            <AppText variant="controlLabel" color="onHeader" style={isSelected && styles.selectedLabel}>
               {option.label}
             </AppText>
           </RadioOption>

@@ -3,10 +3,13 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles } from "../theme";
-import { AppText } from "./AppText";
+import { AppText, MaxFontScaleContext } from "./AppText";
 import { BrandGradient } from "./BrandGradient";
 import { ContentColumn } from "./ContentColumn";
 import { IconButton, type IconButtonProps } from "./IconButton";
+
+/** The header does not scroll, so larger text would leave no room for the content. */
+const MAX_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -34,28 +37,30 @@ export function ScreenHeader({
   const spacer = content ? null : <View style={styles.spacer} />;
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.header, { paddingTop: insets.top }, Boolean(overlap) && styles.overlapped]}>
-        <BrandGradient />
-        <ContentColumn style={[styles.column, isShort && styles.compactColumn]}>
-          <View style={styles.row}>
-            {leftAction ? <IconButton {...leftAction} variant="header" /> : spacer}
-            <View style={styles.center}>
-              {content ?? (
-                <View style={styles.titlePill}>
-                  <AppText role="heading" variant="bodyStrong" color="onHeader" align="center">
-                    {title}
-                  </AppText>
-                </View>
-              )}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={styles.container}>
+        <View style={[styles.header, { paddingTop: insets.top }, Boolean(overlap) && styles.overlapped]}>
+          <BrandGradient />
+          <ContentColumn style={[styles.column, isShort && styles.compactColumn]}>
+            <View style={styles.row}>
+              {leftAction ? <IconButton {...leftAction} variant="header" /> : spacer}
+              <View style={styles.center}>
+                {content ?? (
+                  <View style={styles.titlePill}>
+                    <AppText role="heading" variant="bodyStrong" color="onHeader" align="center">
+                      {title}
+                    </AppText>
+                  </View>
+                )}
+              </View>
+              {rightAction ? <IconButton {...rightAction} variant="header" /> : spacer}
             </View>
-            {rightAction ? <IconButton {...rightAction} variant="header" /> : spacer}
-          </View>
-          {children}
-        </ContentColumn>
+            {children}
+          </ContentColumn>
+        </View>
+        {overlap ? <ContentColumn style={styles.overlap}>{overlap}</ContentColumn> : null}
       </View>
-      {overlap ? <ContentColumn style={styles.overlap}>{overlap}</ContentColumn> : null}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -5,33 +5,21 @@ import { AppText } from "./AppText";
 import { RadioOption, type RadioGroupProps } from "./RadioOption";
 
 /** A compact single-choice control that fits at the end of a `ListRow`. It draws no icons. */
-export function SegmentedControl<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: RadioGroupProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string>(group: RadioGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(({ tone = "success", ...option }) => {
-        const isSelected = option.value === value;
+    <View role="radiogroup" aria-label={group.label} style={styles.track}>
+      {group.options.map(({ tone = "success", ...option }) => {
+        const isSelected = option.value === group.value;
         const { foreground, background } = tones[tone];
         return (
-          <RadioOption
-            key={option.value}
-            label={option.accessibilityLabel ?? option.label}
-            groupLabel={label}
-            isSelected={isSelected}
-            onSelect={() => onChange(option.value)}
-            style={styles.segment}
-          >
+          <RadioOption key={option.value} group={group} option={option} style={styles.segment}>
             {isSelected && (
               <View style={[styles.selection, { borderColor: foreground, backgroundColor: background }]} />
             )}
-            <AppText variant="captionStrong" color={isSelected ? tone : "textSecondary"} align="center">
+            <AppText variant="controlLabel" color={isSelected ? tone : "textSecondary"} align="center">
               {option.label}
             </AppText>
           </RadioOption>

@@ -1,13 +1,11 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { createThemedStyles, useTheme } from "../theme";
+import { getMaxFontScale } from "../theme/textStyles";
 import { AppText } from "./AppText";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 import { Icon, type IconName } from "./Icon";
-
-/** The figure size is already twice the body size; a larger multiplier would clip an amount on a narrow screen. */
-const MAX_FIGURE_FONT_MULTIPLIER = 1.25;
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -58,7 +56,7 @@ export function TextField({
         <View style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.invalid]} />
         {icon && <Icon name={icon} size={sizes.iconMedium} color="textSecondary" />}
         {prefix ? (
-          <AppText variant="title" color="textSecondary" maxFontSizeMultiplier={MAX_FIGURE_FONT_MULTIPLIER}>
+          <AppText variant="title" color="textSecondary">
             {prefix}
           </AppText>
         ) : null}
@@ -67,7 +65,7 @@ export function TextField({
           accessibilityHint={message}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
-          maxFontSizeMultiplier={variant === "figure" ? MAX_FIGURE_FONT_MULTIPLIER : undefined}
+          maxFontSizeMultiplier={getMaxFontScale(variant)}
           {...inputProps}
           value={value}
           onFocus={(event) => {

@@ -11,6 +11,7 @@ export const DURATIONS_MS = { short: 150, medium: 200, long: 250 };
 export const SHADOWS = {
   card: "0 2px 10px rgba(15, 21, 19, 0.06)",
   footer: "0 0 16px rgba(15, 21, 19, 0.1)",
+  footerDark: "0 0 16px rgba(0, 0, 0, 0.7)",
 };
 
 export const SIZES = {
@@ -46,4 +47,5 @@ export const SIZES = {
   waveformBar: 4,
   shutter: 72,
   thumbnail: 76,
+  recordPhoto: 114,
 };

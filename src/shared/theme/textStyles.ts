@@ -23,6 +23,8 @@ export const TEXT_STYLES = {
   body: { fontFamily: regular, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  controlLabel: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
+  /** @deprecated Use `controlLabel`. */
   captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   pill: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
@@ -32,3 +34,10 @@ export const TEXT_STYLES = {
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+const MAX_SCALED_FONT_SIZE = 34;
+
+/** Lets text up to the heading size double, while larger variants stop before a word outgrows a narrow screen. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+}

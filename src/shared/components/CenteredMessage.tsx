@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../theme";
+import { AppText } from "./AppText";
+
+export function CenteredMessage({ title, message }: { title: string; message?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  container: { width: "100%", maxWidth: sizes.messageMaxWidth, gap: spacing.sm },
+}));

@@ -30,9 +30,12 @@ function isOrigin(value: string): boolean {
   return url !== null && ["http:", "https:"].includes(url.protocol) && url.href === `${url.origin}/`;
 }
 
+export function hasLoopbackHost(url: string): boolean {
+  return LOOPBACK_HOSTNAME.test(new URL(url).hostname);
+}
+
 function isSecureOrigin(origin: string): boolean {
-  const url = new URL(origin);
-  return url.protocol === "https:" || LOOPBACK_HOSTNAME.test(url.hostname);
+  return origin.startsWith("https:") || hasLoopbackHost(origin);
 }
 
 function createIntegerSchema(maximum: number) {

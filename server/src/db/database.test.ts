@@ -26,6 +26,18 @@ test("reports an unreachable server by the setting's name, without the password"
   expect(message).not.toContain("secret-password");
 });
 
+test("reports a refused login by the setting's name, without the password", async () => {
+  const databaseUrl = Object.assign(new URL(inject("databaseUrl")), {
+    username: "unknown_user",
+    password: "secret-password",
+  });
+
+  const message = await connectDatabase(databaseUrl.href).catch(String);
+
+  expect(message).toMatch(/refused the login of "unknown_user".* DATABASE_URL/);
+  expect(message).not.toContain("secret-password");
+});
+
 test("reports a missing database by its name", async () => {
   const databaseUrl = new URL(inject("databaseUrl"));
   databaseUrl.pathname += "_missing";

@@ -1,5 +1,6 @@
 import { drizzle, type MySql2Database } from "drizzle-orm/mysql2";
 import { createPool, type Pool } from "mysql2/promise";
+import { hasLoopbackHost } from "../config.ts";
 import { OperatorError } from "../operatorError.ts";
 import { getDatabaseErrorCode } from "./errors.ts";
 
@@ -12,7 +13,15 @@ const CONNECTION_LIMIT = 20;
 
 /** Creates a pool that connects on first use. */
 export function createDatabase(databaseUrl: string): Database {
-  const pool = createPool({ uri: databaseUrl, timezone: "Z", connectionLimit: CONNECTION_LIMIT });
+  const pool = createPool({
+    uri: databaseUrl,
+    timezone: "Z",
+    connectionLimit: CONNECTION_LIMIT,
+    // A MySQL 8 password login needs TLS or the server's unverified RSA key, which a network peer could replace.
+    allowPublicKeyRetrieval: hasLoopbackHost(databaseUrl),
+    // `trace` captures a stack for every query; the logs identify a failed query by its SQL instead.
+    trace: false,
+  });
   // READ COMMITTED takes no gap locks, which would deadlock concurrent writes to unrelated sessions.
   pool.pool.on("connection", (connection) => {
     connection.query("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED", (error) => {
@@ -51,6 +60,9 @@ function describeConnectionFailure(databaseUrl: string, error: unknown): string 
   const code = getDatabaseErrorCode(error) ?? "unknown error";
   if (code.includes("ACCESS_DENIED")) {
     return `MySQL at ${host} refused the login of "${username}" (${code}). Check the user and password in DATABASE_URL.`;
+  }
+  if (code === "PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED") {
+    return `MySQL at ${host} needs TLS for a password login. Append ?ssl={"rejectUnauthorized":true} to DATABASE_URL.`;
   }
   if (code === "ER_BAD_DB_ERROR") {
     return `MySQL at ${host} has no database "${getDatabaseName(databaseUrl)}". Create it, or correct DATABASE_URL.`;

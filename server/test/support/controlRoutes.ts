@@ -5,9 +5,16 @@ import { addMilliseconds, MINUTE_MS } from "../../src/clock.ts";
 import { accessTokens, pairings } from "../../src/db/schema/pairings.ts";
 import { sessions } from "../../src/db/schema/sessions.ts";
 import type { AppDependencies } from "../../src/dependencies.ts";
+import type { PairingKind } from "../../src/domain/pairing.ts";
 import { issuePairingCode } from "../../src/modules/pairing/codes.ts";
 import { loadStoredSessions } from "../../src/modules/sessions/readSessions.ts";
 import { createTestStore } from "./stores.ts";
+
+interface CodeRequest {
+  storeId: string;
+  kind?: PairingKind;
+  isExpired?: boolean;
+}
 
 /** Lets tests in another process arrange and inspect the server's state. */
 export function createControlRouter(dependencies: AppDependencies) {
@@ -20,7 +27,7 @@ export function createControlRouter(dependencies: AppDependencies) {
   });
 
   router.post("/pairing-codes", async (context) => {
-    const { storeId, kind, isExpired } = await context.req.json();
+    const { storeId, kind, isExpired } = await context.req.json<CodeRequest>();
     const issuedAt = addMilliseconds(clock.getCurrentTime(), isExpired ? -11 * MINUTE_MS : 0);
     const { code } = await issuePairingCode(database, { storeId, kind }, issuedAt);
     return context.json({ code });
@@ -31,7 +38,7 @@ export function createControlRouter(dependencies: AppDependencies) {
   );
 
   router.post("/expire-access-tokens", async (context) => {
-    const { storeId } = await context.req.json();
+    const { storeId } = await context.req.json<{ storeId: string }>();
     const pairingIds = database.select({ id: pairings.id }).from(pairings).where(eq(pairings.storeId, storeId));
     const [result] = await database
       .update(accessTokens)

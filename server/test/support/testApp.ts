@@ -66,11 +66,7 @@ export function createTestApp(settings: Record<string, string> = {}) {
       json === undefined
         ? { body, headers }
         : { body: JSON.stringify(json), headers: { "Content-Type": "application/json", ...headers } };
-    return app.request(
-      url,
-      { method, duplex: "half", ...content },
-      { incoming: { socket: { remoteAddress: clientAddress } } },
-    );
+    return app.request(url, { method, ...content }, { incoming: { socket: { remoteAddress: clientAddress } } });
   }
 
   return { ...dependencies, app, environment, logLines, sendRequest };

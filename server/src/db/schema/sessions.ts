@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import {
   boolean,
   char,
+  customType,
   index,
   int,
   json,
@@ -27,6 +28,13 @@ import {
 import { defineIdColumn, defineTimeColumn } from "../columns.ts";
 import { stores } from "./organizations.ts";
 import { pairings } from "./pairings.ts";
+
+/** JSON in a TEXT column: MySQL's JSON parser alters the last digits of numbers such as 93.33333333333333. */
+const defineReadingsColumn = customType<{ data: Readings; driverData: string }>({
+  dataType: () => "text",
+  toDriver: (readings) => JSON.stringify(readings),
+  fromDriver: (text) => JSON.parse(text),
+});
 
 /** One row for each evaluation, holding everything that a list shows or filters by. */
 export const sessions = mysqlTable(
@@ -103,7 +111,7 @@ export const stepResults = mysqlTable(
     result: mysqlEnum("result", STEP_RESULTS),
     note: varchar("note", { length: 500 }).notNull(),
     subResults: json("sub_results").$type<SubResults>().notNull(),
-    readings: json("readings").$type<Readings>().notNull(),
+    readings: defineReadingsColumn("readings").notNull(),
     recordedAt: defineTimeColumn("recorded_at").notNull(),
   },
   (table) => [primaryKey({ columns: [table.sessionId, table.stepKey] })],

@@ -10,7 +10,10 @@ import { isPairingActive, recordContact, type Pairing, type PairingState } from 
 import type { TokenSet } from "./schemas.ts";
 import { hashToken, issueAccessToken } from "./tokens.ts";
 
-export interface AuthenticatedPairing extends Pick<Pairing, "id" | "storeId" | "deviceId" | "firstPairedAt"> {
+export interface AuthenticatedPairing extends Pick<
+  Pairing,
+  "id" | "storeId" | "deviceId" | "kind" | "technicianName" | "firstPairedAt"
+> {
   organizationId: string;
   currency: string;
 }
@@ -48,6 +51,7 @@ export function createDeviceAuthentication({ database, clock }: AppDependencies)
       ...pairingStateColumns,
       storeId: pairings.storeId,
       deviceId: pairings.deviceId,
+      technicianName: pairings.technicianName,
       firstPairedAt: pairings.firstPairedAt,
       organizationId: stores.organizationId,
       currency: stores.currency,

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { issueTestCode, pairTestDevice, redeemCode } from "../../../test/support/devices.ts";
 import { expectProblem } from "../../../test/support/problems.ts";
 import { createTestStore } from "../../../test/support/stores.ts";
 import { createTestApp, type TestApp } from "../../../test/support/testApp.ts";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
+import { auditEntries } from "../../db/schema/audit.ts";
 
 function countStatus(responses: Response[], status: number) {
   return responses.filter((response) => response.status === status).length;
@@ -88,6 +90,17 @@ test("lets exactly one of 32 concurrent devices redeem a code", async () => {
   );
 
   expect([countStatus(responses, 200), countStatus(responses, 410)]).toEqual([1, 31]);
+});
+
+test("audits a pairing and its Unpair once each, despite repeats", async () => {
+  const testApp = createTestApp();
+  const { code, storeId, deviceId, sendRequest } = await pairTestDevice(testApp);
+
+  await redeemCode(testApp, code, { deviceId });
+  await Promise.all([sendRequest("POST", "/pairing/unpair"), sendRequest("POST", "/pairing/unpair")]);
+
+  const entries = await testApp.database.select().from(auditEntries).where(eq(auditEntries.storeId, storeId));
+  expect(entries.map((entry) => entry.action).sort()).toEqual(["pairing.created", "pairing.unpaired"]);
 });
 
 describe("the device that redeemed a code", () => {

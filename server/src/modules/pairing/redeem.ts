@@ -5,16 +5,22 @@ import { stores } from "../../db/schema/organizations.ts";
 import { pairingCodes, pairings } from "../../db/schema/pairings.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/errors.ts";
+import { insertPairingAuditEntry } from "../audit/pairingAudit.ts";
 import { getCurrencyExponent } from "../organizations/currency.ts";
 import { parsePairingCode } from "./codes.ts";
 import { endPairing, getPairingExpiry, isPairingActive } from "./lifecycle.ts";
 import type { RedeemRequest, RedeemResponse } from "./schemas.ts";
 import { issueAccessToken, issueRefreshToken } from "./tokens.ts";
 
+interface CodeWithStore {
+  pairingCode: typeof pairingCodes.$inferSelect;
+  store: typeof stores.$inferSelect;
+}
+
 /** Returns the id of the pairing that `pairingCode` grants to the device, creating it on the first redemption. */
 async function resolvePairingId(
   transaction: Transaction,
-  pairingCode: typeof pairingCodes.$inferSelect,
+  { pairingCode, store }: CodeWithStore,
   { deviceId, technicianName }: RedeemRequest,
   now: Date,
 ): Promise<string> {
@@ -46,6 +52,8 @@ async function resolvePairingId(
     expiresAt: getPairingExpiry(kind, now),
   });
   await transaction.update(pairingCodes).set({ pairingId }).where(eq(pairingCodes.id, pairingCode.id));
+  const actor = { id: null, name: technicianName, organizationId: store.organizationId };
+  await insertPairingAuditEntry(transaction, actor, "pairing.created", { id: pairingId, storeId, deviceId, kind }, now);
   return pairingId;
 }
 
@@ -69,7 +77,7 @@ export async function redeemPairingCode(
     const { pairingCode, store } = row;
     if (pairingCode.expiresAt <= now) throw new ApiError("code_expired");
 
-    const pairingId = await resolvePairingId(transaction, pairingCode, request, now);
+    const pairingId = await resolvePairingId(transaction, row, request, now);
     return {
       storeId: store.id,
       storeName: store.name,

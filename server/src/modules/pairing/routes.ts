@@ -4,9 +4,9 @@ import { describeProblems } from "../../http/problem.ts";
 import { limitFailedAttempts } from "../../http/rateLimit.ts";
 import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
 import { BEARER_ERROR_CODES, BEARER_SECURITY, type DeviceAuthentication, type DeviceEnv } from "./authentication.ts";
-import { endPairing } from "./lifecycle.ts";
 import { redeemPairingCode } from "./redeem.ts";
 import { redeemRequestSchema, redeemResponseSchema, refreshRequestSchema, tokenSetSchema } from "./schemas.ts";
+import { unpairDevice } from "./unpair.ts";
 
 const redeemRoute = createRoute({
   method: "post",
@@ -64,7 +64,7 @@ export function createPairingRouter(
   );
 
   router.openapi(unpairRoute, async (context) => {
-    await endPairing(database, context.get("pairing").id, "unpaired", clock.getCurrentTime());
+    await unpairDevice(database, context.get("pairing"), clock.getCurrentTime());
     return context.body(null, 204);
   });
 

@@ -18,27 +18,37 @@ interface SaveResult {
   undeclaredPhotoIds: string[];
 }
 
-/** The counter stays locked until the commit and a rollback restores it, so the numbers have no gaps. */
-async function allocateRecordNumber(transaction: Transaction, storeId: string): Promise<number> {
-  // LAST_INSERT_ID(value) returns the value as the statement's insertId, which saves a SELECT.
-  const [result] = await transaction
-    .insert(recordCounters)
-    .values({ storeId, lastRecordNumber: sql`LAST_INSERT_ID(1)` })
-    .onDuplicateKeyUpdate({ set: { lastRecordNumber: sql`LAST_INSERT_ID(${recordCounters.lastRecordNumber} + 1)` } });
-  return result.insertId;
+/**
+ * Returns the store's next record number, or null if the session already exists, in one round trip.
+ * The counter stays locked until the commit and a rollback restores it, so the numbers have no gaps.
+ */
+async function allocateRecordNumber(
+  transaction: Transaction,
+  { document, pairing }: SessionUpload,
+): Promise<number | null> {
+  // LAST_INSERT_ID(value) returns the value as the statement's insertId.
+  const [result] = await transaction.execute(sql`
+    INSERT INTO ${recordCounters} (store_id, last_record_number)
+    SELECT ${pairing.storeId}, LAST_INSERT_ID(1) FROM DUAL
+    WHERE NOT EXISTS (SELECT 1 FROM ${sessions} WHERE ${sessions.id} = ${document.id})
+    ON DUPLICATE KEY UPDATE last_record_number = LAST_INSERT_ID(last_record_number + 1)`);
+  return result.affectedRows === 0 ? null : result.insertId;
 }
 
 async function insertSteps(transaction: Transaction, sessionId: string, document: SessionDocument): Promise<void> {
   if (document.steps.length > 0) await transaction.insert(stepResults).values(buildStepRows(sessionId, document));
 }
 
-async function insertSession(transaction: Transaction, upload: SessionUpload): Promise<SaveResult> {
+async function insertSession(
+  transaction: Transaction,
+  upload: SessionUpload,
+  recordNumber: number,
+): Promise<SaveResult> {
   const { document, receivedAt } = upload;
   const { id, revision } = document;
   const { organizationId, storeId, deviceId } = upload.pairing;
   const columns = { id, organizationId, storeId, deviceId, receivedAt, ...buildRevisionColumns(upload, receivedAt) };
 
-  const recordNumber = await allocateRecordNumber(transaction, storeId);
   await transaction.insert(sessions).values({ ...columns, recordNumber });
   await insertSteps(transaction, id, document);
   await declarePhotos(transaction, id, document.photos);
@@ -80,14 +90,18 @@ async function updateSession(transaction: Transaction, upload: SessionUpload): P
 
 /** Stores a validated document if its revision is the highest so far. Throws not_found or session_conflict. */
 export async function saveSession(database: Database, upload: SessionUpload): Promise<SaveResult> {
-  const isNewSession = (await database.$count(sessions, eq(sessions.id, upload.document.id))) === 0;
-  if (isNewSession) {
-    try {
-      return await runTransaction(database, (transaction) => insertSession(transaction, upload));
-    } catch (error) {
-      // On a duplicate key, a concurrent request inserted the session first, and this one becomes an update.
-      if (!isDuplicateKeyError(error)) throw error;
-    }
+  async function writeSession(transaction: Transaction): Promise<SaveResult> {
+    const recordNumber = await allocateRecordNumber(transaction, upload);
+    return recordNumber === null
+      ? updateSession(transaction, upload)
+      : insertSession(transaction, upload, recordNumber);
   }
-  return runTransaction(database, (transaction) => updateSession(transaction, upload));
+
+  try {
+    return await runTransaction(database, writeSession);
+  } catch (error) {
+    if (!isDuplicateKeyError(error)) throw error;
+    // A concurrent request inserted the session first, so the second attempt is an update.
+    return runTransaction(database, writeSession);
+  }
 }

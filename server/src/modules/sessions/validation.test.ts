@@ -40,6 +40,7 @@ test.for<[string, Partial<SessionDocument>]>([
     "unknown and out-of-range readings",
     { steps: [buildStep({ stepKey: "battery", readings: { levelPercent: -100.5, isLowPower: true } })] },
   ],
+  ["a reading with 16 digits", { steps: [buildStep({ readings: { maxBrightnessPercent: 93.33333333333333 } })] }],
   ["a serial with a wrong check digit", { serial: "004400001234565" }],
 ])("stores %s unchanged", async ([, overrides]) => {
   const device = await pairTestDevice(createTestApp());

@@ -1,0 +1,1 @@
+ALTER TABLE `step_results` MODIFY COLUMN `readings` text NOT NULL;

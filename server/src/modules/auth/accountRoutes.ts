@@ -53,7 +53,7 @@ export function createAccountRouter(dependencies: AppDependencies): PortalRouter
 
   router.openapi(getCurrentUserRoute, (context) => context.json(context.var.actor, 200));
 
-  router.use(changePasswordRoute.path, limitFailedAttempts(dependencies, "sign-in"));
+  router.post(changePasswordRoute.path, limitFailedAttempts(dependencies, "sign-in"));
   router.openapi(changePasswordRoute, async (context) => {
     const change = { ...context.req.valid("json"), keptSessionId: context.var.authSessionId };
     await changePassword(database, context.var.actor, change, clock.getCurrentTime());

@@ -27,6 +27,9 @@ export function createAuth({ config, database, logger }: AppDependencies): Auth 
       schema: { user: users, session: authSessions, account: authAccounts, verification: authVerifications },
     }),
     emailAndPassword: { enabled: true, disableSignUp: true },
+    user: {
+      additionalFields: { organizationId: { type: "string", input: false }, role: { type: "string", input: false } },
+    },
     advanced: {
       cookiePrefix: "gradebench",
       useSecureCookies: config.publicUrl.startsWith("https:"),

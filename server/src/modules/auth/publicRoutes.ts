@@ -74,7 +74,7 @@ export function createPublicAuthRouter(dependencies: AppDependencies, auth: Auth
   const { database, clock } = dependencies;
   const router = createRouter();
 
-  router.use(signInRoute.path, limitFailedAttempts(dependencies, "sign-in"));
+  router.post(signInRoute.path, limitFailedAttempts(dependencies, "sign-in"));
   router.openapi(signInRoute, async (context) => {
     await auth.signIn(context, context.req.valid("json"));
     return context.body(null, 204);

@@ -61,10 +61,10 @@ export function createPairingCodeRouter({ config, database, clock }: AppDependen
   router.openapi(issueCodeRoute, async (context) => {
     const { actor } = context.var;
     const { storeId, kind } = context.req.valid("json");
-    const store = getPermittedStore(actor, storeId);
     if (actor.role === "technician" && kind !== "customer_device") {
       throw new ApiError("forbidden", `kind is "${kind}", expected "customer_device" from a technician`);
     }
+    const store = getPermittedStore(actor, storeId);
     const now = clock.getCurrentTime();
     const issuedCode = await runTransaction(database, async (transaction) => {
       const subjectLabel = PAIRING_KIND_LABELS[kind];

@@ -26,8 +26,12 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
   const buttonRef = useRef<HTMLButtonElement>(null);
   const [openDialog, setOpenDialog] = useState<"edit" | "deactivate" | null>(null);
   const issueLink = useMutation({
-    mutationFn: (operation: "password-link" | "reactivate") =>
-      getResponseData(api.POST(`/portal/api/staff/{userId}/${operation}`, { params: { path: { userId: member.id } } })),
+    mutationFn: () => {
+      const options = { params: { path: { userId: member.id } } };
+      return member.status === "deactivated"
+        ? getResponseData(api.POST("/portal/api/staff/{userId}/reactivate", options))
+        : getResponseData(api.POST("/portal/api/staff/{userId}/password-link", options));
+    },
     onSuccess: (link) => onLinkIssued({ ...link, recipientName: member.name }),
     onError: showError,
   });
@@ -51,19 +55,13 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
             Edit
           </Menu.Item>
           {member.status === "deactivated" ? (
-            <Menu.Item
-              leftSection={<Icon path={mdiAccountReactivateOutline} />}
-              onClick={() => issueLink.mutate("reactivate")}
-            >
+            <Menu.Item leftSection={<Icon path={mdiAccountReactivateOutline} />} onClick={() => issueLink.mutate()}>
               Reactivate
             </Menu.Item>
           ) : (
             <>
               {member.id !== user.id && (
-                <Menu.Item
-                  leftSection={<Icon path={mdiLinkVariant} />}
-                  onClick={() => issueLink.mutate("password-link")}
-                >
+                <Menu.Item leftSection={<Icon path={mdiLinkVariant} />} onClick={() => issueLink.mutate()}>
                   {member.status === "active" ? "Create reset link" : "Create new invitation link"}
                 </Menu.Item>
               )}

@@ -1,0 +1,24 @@
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { App } from "../App";
+import type { TestPhone, TestServices } from "./testPhone";
+
+/**
+ * Launches the whole app on `phone`. Services that prepared its data stop syncing first, and can still read the
+ * database for assertions.
+ */
+export async function renderApp(phone: TestPhone | TestServices) {
+  if ("backgroundTasks" in phone) {
+    await phone.backgroundTasks.stopTasks();
+  }
+  const { connection, device, syncApi } = phone;
+  return render(<App dependencies={{ device, syncApi, openDatabase: async () => connection }} />);
+}
+
+/** Waits for an enabled button and presses it. */
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+export async function chooseOption(name: string) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}

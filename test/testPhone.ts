@@ -1,0 +1,55 @@
+import type { PairingKind } from "../src/shared/domain/enums";
+import type { UploadProgress } from "../src/shared/domain/uploadProgress";
+import { createServices, type Services } from "../src/shared/services/services";
+import { createFakeDevice } from "./fakes/device/fakeDevice";
+import { createFakeServer, type FakeStore } from "./fakes/fakeServer";
+import { createFakeSyncApi } from "./fakes/fakeSyncApi";
+import { createNodeSqlConnection } from "./nodeSqlConnection";
+
+export interface TestPhoneOptions {
+  store?: Partial<FakeStore>;
+  pairingKind?: PairingKind;
+}
+
+const runningServices: Services[] = [];
+
+afterEach(() => Promise.all(runningServices.splice(0).map(({ backgroundTasks }) => backgroundTasks.stopTasks())));
+
+/** What outlives a launch of the app: the device, its database, and the server with one store. */
+export function createTestPhone({ store }: TestPhoneOptions = {}) {
+  const server = createFakeServer();
+  return {
+    server,
+    store: server.createStore(store),
+    syncApi: createFakeSyncApi(server),
+    device: createFakeDevice(),
+    connection: createNodeSqlConnection(),
+  };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+/** Starts the real services on `phone`, as a launch does. They are stopped after the test. */
+export async function launchServices(phone: TestPhone) {
+  const progressReports: (UploadProgress | null)[] = [];
+  const services = await createServices({
+    ...phone,
+    onChange: () => undefined,
+    onUploadProgress: (progress) => progressReports.push(progress),
+  });
+  runningServices.push(services);
+  await services.backgroundTasks.startTasks();
+  return { ...phone, ...services, progressReports };
+}
+
+/** Returns running services on a paired phone with no request in flight. */
+export async function createTestServices(options: TestPhoneOptions = {}) {
+  const services = await launchServices(createTestPhone(options));
+  const code = services.server.issueCode(services.store, options);
+  await services.pairingService.pairDevice({ code, technicianName: "Technician 07" });
+  await services.syncEngine.syncNow();
+  services.syncApi.requests.length = 0;
+  return services;
+}
+
+export type TestServices = Awaited<ReturnType<typeof createTestServices>>;

@@ -9,9 +9,9 @@ import { ContentColumn } from "./ContentColumn";
 /** With large text the controls scroll within this share of the window, so that the content stays reachable. */
 const MAX_HEIGHT_RATIO = 0.5;
 
-export type FooterPlacement = "bottom" | "top";
+type FooterPlacement = "bottom" | "top";
 
-/** Provided by `Screen`. */
+/** `top` moves every footer under its header, for a device whose lower screen ignores touches. */
 export const FooterPlacementContext = createContext<FooterPlacement>("bottom");
 
 interface FooterProps {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { renderComponent } from "../../../test/renderComponent";
-import { Footer } from "./Footer";
+import { Footer, FooterPlacementContext } from "./Footer";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 
@@ -10,17 +10,18 @@ test.each([
   ["top", ["Header", "Controls", "Content"]],
 ] as const)("footerPlacement %s gives the reading order %j", async (footerPlacement, expectedTexts) => {
   await renderComponent(
-    <Screen
-      header={<ScreenHeader title="Header" />}
-      footer={
-        <Footer>
-          <Text>Controls</Text>
-        </Footer>
-      }
-      footerPlacement={footerPlacement}
-    >
-      <Text>Content</Text>
-    </Screen>,
+    <FooterPlacementContext value={footerPlacement}>
+      <Screen
+        header={<ScreenHeader title="Header" />}
+        footer={
+          <Footer>
+            <Text>Controls</Text>
+          </Footer>
+        }
+      >
+        <Text>Content</Text>
+      </Screen>
+    </FooterPlacementContext>,
   );
 
   expect(screen.getAllByText(/\w/).map((element) => element.props.children)).toEqual(expectedTexts);

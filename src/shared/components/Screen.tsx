@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { use, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -9,13 +9,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, useTheme } from "../theme";
 import { BrandGradient } from "./BrandGradient";
 import { ContentColumn } from "./ContentColumn";
-import { FooterPlacementContext, type FooterPlacement } from "./Footer";
+import { FooterPlacementContext } from "./Footer";
 
 interface ScreenProps {
   header?: ReactNode;
   footer?: ReactNode;
-  /** `top` moves the footer under the header, for a device whose lower screen ignores touches. */
-  footerPlacement?: FooterPlacement;
   /** Set to false when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
   background?: "page" | "gradient";
@@ -26,13 +24,13 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
-  footerPlacement = "bottom",
   isScrollable = true,
   background = "page",
   scrollRef,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const footerPlacement = use(FooterPlacementContext);
   const { radii, sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,44 +42,42 @@ export function Screen({
   const bottomInset = hasBottomFooter ? 0 : insets.bottom;
 
   return (
-    <FooterPlacementContext value={footerPlacement}>
-      <View
-        style={[
-          styles.screen,
-          { paddingTop: header ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
-      >
-        {background === "gradient" && <BrandGradient variant="screen" />}
-        {header}
-        {footerPlacement === "top" && footer}
-        {isScrollable ? (
-          <View style={[styles.fill, { marginTop: -topOverlap, marginBottom: -bottomOverlap }]}>
-            <KeyboardAwareScrollView
-              ref={scrollRef}
-              // The margin below the caret keeps the focused field's error message visible.
-              bottomOffset={footerHeightAboveKeyboard + sizes.touchTarget}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.scrollContent,
-                { paddingTop: topOverlap, paddingBottom: bottomOverlap + bottomInset },
-              ]}
-            >
-              <ContentColumn style={styles.paddedColumn}>{children}</ContentColumn>
-            </KeyboardAwareScrollView>
-          </View>
-        ) : (
-          <ContentColumn style={[styles.fill, { paddingBottom: bottomInset }]}>{children}</ContentColumn>
-        )}
-        {hasBottomFooter && (
-          <KeyboardStickyView
-            offset={{ opened: insets.bottom }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: header ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {background === "gradient" && <BrandGradient variant="screen" />}
+      {header}
+      {footerPlacement === "top" && footer}
+      {isScrollable ? (
+        <View style={[styles.fill, { marginTop: -topOverlap, marginBottom: -bottomOverlap }]}>
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            // The margin below the caret keeps the focused field's error message visible.
+            bottomOffset={footerHeightAboveKeyboard + sizes.touchTarget}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingTop: topOverlap, paddingBottom: bottomOverlap + bottomInset },
+            ]}
           >
-            {footer}
-          </KeyboardStickyView>
-        )}
-      </View>
-    </FooterPlacementContext>
+            <ContentColumn style={styles.paddedColumn}>{children}</ContentColumn>
+          </KeyboardAwareScrollView>
+        </View>
+      ) : (
+        <ContentColumn style={[styles.fill, { paddingBottom: bottomInset }]}>{children}</ContentColumn>
+      )}
+      {hasBottomFooter && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
   );
 }
 

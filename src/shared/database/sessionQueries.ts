@@ -25,6 +25,7 @@ export interface SessionQueries {
   /** Returns the pending and failed sessions, oldest first. */
   listUploadQueue(): Promise<Pick<Session, "id" | "syncState">[]>;
   listExistingIds(sessionIds: string[]): Promise<string[]>;
+  hasAnySession(): Promise<boolean>;
   countBySyncState(...syncStates: SyncState[]): Promise<number>;
 }
 
@@ -83,6 +84,11 @@ export function createSessionQueries(database: Database): SessionQueries {
     },
 
     listExistingIds: (sessionIds) => listIds(inArray(sessions.id, sessionIds)),
+
+    async hasAnySession() {
+      const rows = await database.select({ sequence }).from(sessions).limit(1);
+      return rows.length > 0;
+    },
 
     async countBySyncState(...syncStates) {
       const [row] = await database

@@ -41,3 +41,8 @@ export type SessionStatus = "in_progress" | "completed" | "cancelled";
 export type SyncState = "local" | "pending" | "synced" | "failed";
 export type EvaluationTarget = "host_device" | "other_device";
 export type PairingKind = "customer_device" | "store_unit";
+
+export const SUB_RESULT_KEYS_BY_STEP: Partial<Record<StepKey, readonly SubResultKey[]>> = {
+  audio: AUDIO_SUB_RESULT_KEYS,
+  buttons: BUTTON_SUB_RESULT_KEYS,
+};

@@ -3,7 +3,7 @@ import { normalizePairingCode, PAIRING_CODE_LENGTH } from "./pairing";
 import { normalizeSerial, SERIAL_PATTERN } from "./serial";
 import { isBlank, removeUnstorableCharacters } from "./text";
 
-/** Limits in UTF-16 code units, the unit of `TextInput.maxLength`. */
+/** Limits in code points, as the server counts them. */
 export const MAX_LENGTHS = {
   technicianName: 60,
   deviceLabel: 60,
@@ -12,8 +12,9 @@ export const MAX_LENGTHS = {
   cancelReason: 500,
 } as const;
 
-/** The schemas' error messages. Each is a key of the `errors.validation` translations. */
+/** The messages of field errors. Each is a key of the `errors.validation` translations. */
 export const VALIDATION_CODES = [
+  "code_invalid",
   "code_length",
   "name_required",
   "label_required",
@@ -22,12 +23,15 @@ export const VALIDATION_CODES = [
   "too_long",
 ] as const;
 
-function createTextSchema(maxLength: number): StringSchema<string> {
+function createUntrimmedTextSchema(maxLength: number): StringSchema<string> {
   return string()
     .defined()
     .transform((text: string) => removeUnstorableCharacters(text))
-    .transform((text: string) => (isBlank(text) ? "" : text.trim()))
-    .max(maxLength, "too_long");
+    .test("maxLength", "too_long", (text) => [...text].length <= maxLength);
+}
+
+function createTextSchema(maxLength: number): StringSchema<string> {
+  return createUntrimmedTextSchema(maxLength).transform((text: string) => (isBlank(text) ? "" : text.trim()));
 }
 
 const technicianNameSchema = createTextSchema(MAX_LENGTHS.technicianName).required("name_required");
@@ -61,7 +65,4 @@ export const cancellationSchema = object({
 });
 
 /** Not trimmed, because a note is saved on every keystroke. */
-export const noteSchema = string()
-  .defined()
-  .transform((text: string) => removeUnstorableCharacters(text))
-  .max(MAX_LENGTHS.note, "too_long");
+export const noteSchema = createUntrimmedTextSchema(MAX_LENGTHS.note);

@@ -107,4 +107,5 @@ export interface SessionCounts {
   /** Unsynced records of another store or device identifier. */
   outOfScopeCount: number;
   todayCount: number;
+  hasLocalSessions: boolean;
 }

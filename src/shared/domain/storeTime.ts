@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 
 const FORMAT_OPTIONS = {
   time: { hour: "numeric", minute: "2-digit" },
+  preciseTime: { hour: "numeric", minute: "2-digit", second: "2-digit" },
   date: { year: "numeric", month: "short", day: "numeric" },
   dateTime: { year: "numeric", month: "short", day: "numeric", hour: "numeric", minute: "2-digit" },
   numericDate: { year: "numeric", month: "2-digit", day: "2-digit" },

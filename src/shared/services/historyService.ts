@@ -59,6 +59,7 @@ export function createHistoryService(context: ServiceContext): HistoryService {
         unsyncedCount: await sessionRepository.countBySyncState("pending", "failed"),
         outOfScopeCount: await sessionRepository.countBySyncState("local"),
         todayCount: await countTodaySessions(),
+        hasLocalSessions: await sessionRepository.hasAnySession(),
       };
     },
   };

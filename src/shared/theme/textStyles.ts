@@ -24,8 +24,6 @@ export const TEXT_STYLES = {
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   controlLabel: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
-  /** @deprecated Use `controlLabel`. */
-  captionStrong: { fontFamily: semiBold, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   pill: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
   code: { fontFamily: mono, fontSize: 24, lineHeight: 32 },

@@ -6,6 +6,8 @@ export const common = {
   cancel: "Cancel",
   save: "Save",
   done: "Done",
+  discard: "Discard",
+  keepEditing: "Keep editing",
   ok: "OK",
   notNow: "Not now",
   retry: "Try again",

@@ -1,1 +1,37 @@
-export const home = {};
+export const home = {
+  today: "Today",
+  yesterday: "Yesterday",
+  unsynced: "Unsynced",
+  recent: "Recent evaluations",
+  newEvaluation: "New evaluation",
+  resumeEvaluation: "Resume evaluation",
+  revokedHint: "Re-pair to start a new evaluation.",
+  search: "Search evaluations",
+  searchPlaceholder: "Model, IMEI or reference",
+  closeSearch: "Close search",
+  emptyTitle: "No evaluations yet",
+  noneFinishedTitle: "None finished yet",
+  emptyMessage: "Eight guided checks, then your grade and offer. It works offline too.",
+  noMatchTitle: "No matches",
+  noMatchMessage: "Only this device’s evaluations are searched. Try the last digits of the IMEI, or the store portal.",
+  loadOlder: "Load older evaluations",
+  remoteFailed: "Earlier evaluations couldn’t be loaded from the store. Pull down to try again.",
+  unsyncedTitle_one: "{{count}} evaluation isn’t uploaded yet",
+  unsyncedTitle_other: "{{count}} evaluations aren’t uploaded yet",
+  unsyncedMessage: {
+    customer_device: "Don’t erase or hand back this device yet.",
+    store_unit: "Uploads continue by themselves while the app is open and online.",
+  },
+  allSyncedTitle: "The store has every record",
+  offlineTitle: "You’re offline",
+  offlineMessage: "You can still evaluate. Records upload when you reconnect.",
+  openSession: {
+    progress: "In progress · {{recordedCount}} of {{stepCount}} steps",
+    next: "Next up: {{nextTitle}}",
+  },
+  resume: {
+    title: "Resume evaluation?",
+    message: "{{deviceLabel}} has {{recordedCount}} of {{stepCount}} steps recorded. Next up: {{nextTitle}}.",
+    confirm: "Resume",
+  },
+};

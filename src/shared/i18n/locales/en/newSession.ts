@@ -1,1 +1,22 @@
-export const newSession = {};
+export const newSession = {
+  editTitle: "Device details",
+  target: "Device being evaluated",
+  hostDevice: "This device",
+  otherDevice: "Another device",
+  otherDeviceHint: "For a device that can’t run the app. You check it by hand and record the results here.",
+  deviceLabel: "Make and model",
+  deviceLabelPlaceholder: "Such as Galaxy S24 256 GB",
+  reportedModel: "This device reports",
+  serial: "IMEI or serial",
+  secondarySerial: "Second IMEI",
+  addSecondSerial: "Add second IMEI",
+  serialWarning: {
+    check_digit: "Possible typo. Dial *#06# to check the IMEI.",
+    length: "An IMEI has 15 digits. Dial *#06# to check it.",
+  },
+  customerRef: "Customer reference",
+  customerRefPlaceholder: "Ticket or receipt number",
+  start: "Start evaluation",
+  discardTitle: "Discard what you typed?",
+  discardMessage: "These details aren’t saved yet.",
+};

@@ -1,1 +1,22 @@
-export const sessionDetail = {};
+export const sessionDetail = {
+  title: "Evaluation",
+  wait: {
+    title: "Don’t erase or hand back this device yet",
+    offline: "The store doesn’t have this record. Connect to Wi-Fi and it uploads by itself.",
+    uploading: "The store doesn’t have all of this record yet. Keep the app open while it uploads.",
+    failed: "The store doesn’t have all of this record. The reason is below.",
+    photoMissing:
+      "The store has this record without a photo. Ask a manager to remove that photo in the portal, then sync.",
+    otherRecords: "The store has this record, but another one on this device isn’t uploaded.",
+  },
+  saved: {
+    title: "Record saved as No. {{recordNumber}}",
+    noPhoto: "The store has the record.",
+    onePhoto: "The store has the record and its photo.",
+    bothPhotos: "The store has the record and both photos.",
+  },
+  remote: {
+    title: "From the store’s records",
+    message: "This evaluation isn’t stored on this device.",
+  },
+};

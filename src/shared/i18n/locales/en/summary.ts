@@ -1,1 +1,52 @@
-export const summary = {};
+export const summary = {
+  title: "Summary",
+  grade: "Grade",
+  offer: "Offer",
+  complete: "Complete",
+  notCompleted: "Not completed",
+  moreConditions: "More condition checks",
+  moreConditionsDetail: "Optional · {{checkedCount}} of {{checkCount}} checked",
+  conditionHint: {
+    activationLock: "Owner’s account",
+    carrierLock: "One network only",
+    screenGlass: "Cracks, chips",
+    housing: "Frame and back",
+    liquidDamage: "Indicator, corrosion",
+    batterySwelling: "Lifted screen or back",
+  },
+  hint: {
+    stepMissing: "{{stepTitle}} has no result. Tap its row to record one.",
+    bothMissing: "Choose a grade and enter an offer to finish.",
+    gradeMissing: "Choose a grade to finish.",
+    offerMissing: "Enter an offer to finish.",
+    offerInvalid: "Correct the offer to finish.",
+    ready: "{{grade}} · {{offer}}. This can’t be changed later.",
+  },
+  offerError: {
+    empty: "Enter an offer",
+    negative: "An offer can’t be negative",
+    malformed: "Enter an amount such as {{example}}",
+    ambiguous: "The separator could mean thousands or decimals. Leave out thousands separators, as in {{example}}",
+    too_many_decimals: "{{currency}} has at most {{currencyExponent}} decimals",
+    no_decimals: "{{currency}} has no decimals",
+    too_large: "The most you can offer is {{maxOffer}}",
+  },
+  photoDropped: {
+    title: "A photo went missing",
+    message: "Its file disappeared before it was uploaded. Retake it, or complete without it.",
+    retake: "Retake photo",
+  },
+  cancel: {
+    title: "Cancel session",
+    message: "The store keeps what you recorded, with no grade or offer.",
+    reason: "Reason",
+    reasonPlaceholder: "Why is it cancelled?",
+    hint: "A cancelled session can’t be reopened.",
+    keep: "Keep going",
+    suggestions: {
+      customerDeclined: "Customer changed their mind",
+      locked: "Device is locked",
+      mistake: "Started by mistake",
+    },
+  },
+};

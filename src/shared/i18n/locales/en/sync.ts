@@ -1,1 +1,37 @@
-export const sync = {};
+export const sync = {
+  syncNow: "Sync now",
+  failedTitle: "Couldn’t sync",
+  queued: "Waiting to upload",
+  waitingForConnection: "Uploads when online",
+  waitingForPairing: "Uploads after re-pairing",
+  nextRetry: "Next try at {{time}}",
+  uploadingRecord: "Uploading the record…",
+  uploadingPhoto: "Uploading photo {{photoNumber}} of {{photoCount}}…",
+  removeStoreData: "Remove store data",
+  removeStoreDataHint: "Remove store data before this device leaves the counter.",
+  outOfScopeTitle_one: "{{count}} evaluation from an earlier pairing isn’t uploaded",
+  outOfScopeTitle_other: "{{count}} evaluations from an earlier pairing aren’t uploaded",
+  outOfScopeMessage: "To upload, have a manager revoke this device in the portal, then re-pair with the earlier store.",
+  revoked: {
+    unsynced_one: "{{count}} evaluation isn’t uploaded. Don’t erase this device.",
+    unsynced_other: "{{count}} evaluations aren’t uploaded. Don’t erase this device.",
+    allSynced: "Nothing is waiting to upload. To remove store data instead, choose Unpair in the menu.",
+    pairAgain: "Re-pair",
+  },
+  unpair: {
+    customer_device: {
+      title: "Remove store data?",
+      confirm: "Remove",
+    },
+    store_unit: {
+      title: "Unpair this device?",
+      confirm: "Unpair",
+    },
+    message: "This unpairs the device and deletes its records and photos. {{storeName}} keeps its copies.",
+    lossTitle_one: "{{count}} evaluation will be lost",
+    lossTitle_other: "{{count}} evaluations will be lost",
+    lossMessage: "Unpairing deletes whatever isn’t uploaded yet, for good. Sync first to keep it.",
+    lossConfirm: "Delete and unpair",
+    failedTitle: "Couldn’t unpair",
+  },
+};

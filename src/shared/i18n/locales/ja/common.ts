@@ -8,6 +8,8 @@ export const common: Translations["common"] = {
   cancel: "キャンセル",
   save: "保存",
   done: "完了",
+  discard: "破棄",
+  keepEditing: "編集を続ける",
   ok: "OK",
   notNow: "あとで",
   retry: "再試行",

@@ -1,3 +1,21 @@
 import type { Translations } from "../en";
 
-export const menu: Translations["menu"] = {};
+export const menu: Translations["menu"] = {
+  title: "メニュー",
+  active: "ペアリング中",
+  revoked: "店舗が解除済み",
+  pairedAs: "ペアリングの種類",
+  pairedOn: "ペアリング日時",
+  appVersion: "アプリのバージョン",
+  pairingKind: {
+    customer_device: "お客様の端末",
+    store_unit: "店舗の端末",
+  },
+  controls: "メインボタンの位置",
+  controlsPlacement: {
+    bottom: "下",
+    top: "上",
+  },
+  unpair: "ペアリングを解除",
+  unpairHint: "解除すると、端末から店舗データがすべて削除されます。",
+};

@@ -1,3 +1,116 @@
 import type { Translations } from "../en";
 
-export const record: Translations["record"] = {};
+export const record: Translations["record"] = {
+  listSeparator: "、",
+  labelledValue: "{{label}}：{{value}}",
+  noResult: "結果なし",
+  touchMap: "タッチ範囲",
+  conditionTitle: "状態",
+  openPhoto: "写真を開く：{{title}}",
+  photoUnavailable: "読み込めません。タップで再試行",
+  status: {
+    in_progress: "未完了",
+    completed: "$t(status.session.completed)",
+    cancelled: "$t(status.session.cancelled)",
+  },
+  resultCount: {
+    pass: "合格",
+    fail: "不合格",
+    na: "対象外",
+  },
+  field: {
+    recordNumber: "記録番号",
+    store: "店舗",
+    technician: "担当者",
+    customerRef: "参照番号",
+    started: "開始",
+    method: "確認方法",
+  },
+  method: {
+    host_device: "端末上のアプリで確認",
+    other_device: "手作業で確認し、別の端末で記録",
+  },
+  photoTitle: {
+    host_device: {
+      front: "$t(status.lens.front)",
+      rear: "$t(status.lens.rear)",
+    },
+    other_device: {
+      front: "端末の前面",
+      rear: "端末の背面",
+    },
+  },
+  condition: {
+    activationLock: {
+      title: "アクティベーションロック",
+      pass: "オフ",
+      fail: "オン",
+    },
+    carrierLock: {
+      title: "SIMロック",
+      pass: "なし",
+      fail: "あり",
+    },
+    screenGlass: {
+      title: "画面ガラス",
+      pass: "良好",
+      fail: "損傷",
+    },
+    housing: {
+      title: "外装",
+      pass: "良好",
+      fail: "損傷",
+    },
+    liquidDamage: {
+      title: "水濡れ",
+      pass: "なし",
+      fail: "あり",
+    },
+    batterySwelling: {
+      title: "バッテリー膨張",
+      pass: "なし",
+      fail: "あり",
+    },
+  },
+  readings: {
+    colorsViewed: "6色中{{viewedColorCount}}色を表示",
+    brightness: "明るさ{{minBrightnessPercent}}〜{{maxBrightnessPercent}}%",
+    cellsTouched: "{{cellCount}}マス中{{touchedCount}}マスに反応",
+    pinch: "ピンチ{{scale}}×",
+    swipes_one: "スワイプ{{count}}回",
+    swipes_other: "スワイプ{{count}}回",
+    charge: "残量{{levelPercent}}%",
+    chargingState: {
+      charging: "充電中",
+      not_charging: "充電していません",
+      unknown: "充電状態は不明",
+    },
+    chargingObserved: "充電を検出済み",
+    photos: {
+      front: "前面の写真",
+      rear: "背面の写真",
+      both: "前面と背面の写真",
+    },
+    cameraDenied: "カメラへのアクセス拒否",
+    tonesPlayed_one: "テスト音を{{count}}種類再生",
+    tonesPlayed_other: "テスト音を{{count}}種類再生",
+    recordingPlayed: "録音を再生",
+    microphoneDenied: "マイクへのアクセス拒否",
+    tilt: "傾き最大{{maxTiltDegrees}}°",
+    shakes_one: "シェイク{{count}}回",
+    shakes_other: "シェイク{{count}}回",
+    volumePresses: "音量ボタン：上{{volumeUpPressCount}}回、下{{volumeDownPressCount}}回",
+    silentSwitchMoved: "消音スイッチの切り替えを検出",
+    wifi: "Wi-Fi {{state}}",
+    cellular: "モバイル通信 {{state}}",
+    bluetooth: "Bluetooth {{state}}",
+    radioState: {
+      connected: "接続中",
+      not_connected: "未接続",
+      on: "オン",
+      off: "オフ",
+      unsupported: "非対応",
+      unknown: "不明",
+    },
+  },
+};

@@ -1,3 +1,23 @@
 import type { Translations } from "../en";
 
-export const sessionDetail: Translations["sessionDetail"] = {};
+export const sessionDetail: Translations["sessionDetail"] = {
+  title: "査定",
+  wait: {
+    title: "まだ端末を初期化・返却しないでください",
+    offline: "この記録は店舗に届いていません。Wi-Fiに接続すると自動でアップロードされます。",
+    uploading: "この記録はまだ店舗に届ききっていません。アップロード中はアプリを開いたままにしてください。",
+    failed: "この記録は店舗に届ききっていません。理由は下に表示されています。",
+    photoMissing: "記録は届いていますが写真が足りません。店長にポータルでその写真を削除してもらい、同期してください。",
+    otherRecords: "この記録は届いていますが、端末に未アップロードの記録があります。",
+  },
+  saved: {
+    title: "No. {{recordNumber}}として保存しました",
+    noPhoto: "記録は店舗に届いています。",
+    onePhoto: "記録と写真は店舗に届いています。",
+    bothPhotos: "記録と2枚の写真は店舗に届いています。",
+  },
+  remote: {
+    title: "店舗の記録から表示",
+    message: "この査定は端末には保存されていません。",
+  },
+};

@@ -8,6 +8,8 @@ export const common: Translations["common"] = {
   cancel: "Hủy",
   save: "Lưu",
   done: "Xong",
+  discard: "Bỏ",
+  keepEditing: "Sửa tiếp",
   ok: "OK",
   notNow: "Để sau",
   retry: "Thử lại",

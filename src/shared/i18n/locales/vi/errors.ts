@@ -1,3 +1,48 @@
 import type { Translations } from "../en";
 
-export const errors: Translations["errors"] = {};
+export const errors: Translations["errors"] = {
+  notSaved: "Chưa lưu được",
+  code: {
+    offline: "Không có kết nối. Hãy kết nối Wi-Fi hoặc dữ liệu di động rồi thử lại.",
+    no_response: "Không liên lạc được với máy chủ cửa hàng. Hãy kiểm tra kết nối.",
+    timeout: "Máy chủ cửa hàng phản hồi quá lâu. Hãy kiểm tra kết nối.",
+    cancelled: "Thao tác bị gián đoạn. Hãy thử lại.",
+    unexpected_response: "Phản hồi không đến từ máy chủ cửa hàng. Có thể Wi-Fi này cần đăng nhập.",
+    code_invalid: "Mã không hợp lệ hoặc đã hết hạn",
+    unauthorized: "Máy chủ cửa hàng không chấp nhận đăng nhập của thiết bị này.",
+    revoked: "Cửa hàng đã hủy ghép nối – ghép nối lại để đồng bộ",
+    conflict: "Cửa hàng đang giữ phiên bản khác của hồ sơ này. Hãy gửi bản PDF cho quản lý.",
+    photo_rejected: "Máy chủ cửa hàng không đọc được ảnh. Hãy chụp lại hoặc nhờ quản lý xóa ảnh trên cổng quản lý.",
+    rate_limited: "Thử quá nhiều lần. Hãy đợi vài phút.",
+    rejected: "Máy chủ cửa hàng đã từ chối. Hãy báo cho quản lý.",
+    server_error: "Máy chủ cửa hàng gặp sự cố.",
+    photo_missing: "Một ảnh đã bị mất trước khi tải lên.",
+    tokens_unreadable: "Không đọc được thông tin đăng nhập. Hãy mở khóa hoặc khởi động lại thiết bị.",
+    storage_full: "Bộ nhớ thiết bị đã đầy. Hãy giải phóng dung lượng rồi thử lại.",
+    database_too_new: "Các hồ sơ này do phiên bản Gradebench mới hơn lưu. Hãy cập nhật ứng dụng.",
+    not_paired: "Thiết bị này chưa ghép nối với cửa hàng.",
+    already_paired: "Để dùng mã khác, trước hết hãy chọn Hủy ghép nối trong menu.",
+    session_open: "Vẫn còn một lượt đánh giá đang mở. Hãy hoàn tất hoặc hủy trước.",
+    session_read_only: "Không thể thay đổi lượt đánh giá này nữa.",
+    session_incomplete: "Cần đủ 8 kết quả, xếp hạng và giá thu mua.",
+    note_required: "Cần có ghi chú",
+    unsynced_records: "Một số lượt đánh giá chưa được tải lên.",
+    unknown: "Đã xảy ra lỗi trên thiết bị này. Hãy thử lại hoặc mở lại ứng dụng.",
+  },
+  validation: {
+    code_invalid: "$t(errors.code.code_invalid)",
+    code_length: "Nhập đủ 6 ký tự",
+    name_required: "Nhập tên của bạn",
+    label_required: "Nhập hãng và mẫu máy",
+    reason_required: "Nhập lý do",
+    serial_format: "Nhập IMEI 15 số, hoặc 8 đến 20 chữ và số",
+    too_long: "Tối đa {{maxLength}} ký tự",
+  },
+  startup: {
+    unconfiguredTitle: "Ứng dụng chưa được thiết lập",
+    unconfiguredMessage:
+      "Bản này không có địa chỉ máy chủ an toàn (HTTPS) nên không gửi dữ liệu nào. Hãy xin quản trị viên bản mới.",
+    databaseTitle: "Không mở được hồ sơ",
+    databaseMessage: "Chưa có gì bị xóa. Đừng gỡ ứng dụng hay xóa thiết bị này.",
+  },
+};

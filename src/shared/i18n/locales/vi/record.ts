@@ -1,3 +1,116 @@
 import type { Translations } from "../en";
 
-export const record: Translations["record"] = {};
+export const record: Translations["record"] = {
+  listSeparator: ", ",
+  labelledValue: "{{label}}: {{value}}",
+  noResult: "Chưa có kết quả",
+  touchMap: "Cảm ứng",
+  conditionTitle: "Tình trạng",
+  openPhoto: "Mở ảnh: {{title}}",
+  photoUnavailable: "Chưa tải được. Chạm để thử lại.",
+  status: {
+    in_progress: "Chưa hoàn tất",
+    completed: "$t(status.session.completed)",
+    cancelled: "$t(status.session.cancelled)",
+  },
+  resultCount: {
+    pass: "Đạt",
+    fail: "Không đạt",
+    na: "Không áp dụng",
+  },
+  field: {
+    recordNumber: "Số hồ sơ",
+    store: "Cửa hàng",
+    technician: "Kỹ thuật viên",
+    customerRef: "Tham chiếu",
+    started: "Bắt đầu",
+    method: "Cách kiểm tra",
+  },
+  method: {
+    host_device: "Bằng ứng dụng trên thiết bị",
+    other_device: "Thủ công, ghi trên thiết bị khác",
+  },
+  photoTitle: {
+    host_device: {
+      front: "$t(status.lens.front)",
+      rear: "$t(status.lens.rear)",
+    },
+    other_device: {
+      front: "Mặt trước",
+      rear: "Mặt sau",
+    },
+  },
+  condition: {
+    activationLock: {
+      title: "Khóa kích hoạt",
+      pass: "Tắt",
+      fail: "Bật",
+    },
+    carrierLock: {
+      title: "Khóa nhà mạng",
+      pass: "Tắt",
+      fail: "Bật",
+    },
+    screenGlass: {
+      title: "Kính màn hình",
+      pass: "Nguyên",
+      fail: "Hư hại",
+    },
+    housing: {
+      title: "Vỏ máy",
+      pass: "Nguyên",
+      fail: "Hư hại",
+    },
+    liquidDamage: {
+      title: "Vào nước",
+      pass: "Không",
+      fail: "Có",
+    },
+    batterySwelling: {
+      title: "Phồng pin",
+      pass: "Không",
+      fail: "Có",
+    },
+  },
+  readings: {
+    colorsViewed: "Đã xem {{viewedColorCount}}/6 màu",
+    brightness: "Độ sáng {{minBrightnessPercent}}–{{maxBrightnessPercent}}%",
+    cellsTouched: "Đã chạm {{touchedCount}}/{{cellCount}} ô",
+    pinch: "Chụm {{scale}}×",
+    swipes_one: "{{count}} lần vuốt",
+    swipes_other: "{{count}} lần vuốt",
+    charge: "Pin {{levelPercent}}%",
+    chargingState: {
+      charging: "Đang sạc",
+      not_charging: "Không sạc",
+      unknown: "Không rõ trạng thái sạc",
+    },
+    chargingObserved: "Trước đó có sạc",
+    photos: {
+      front: "Ảnh trước",
+      rear: "Ảnh sau",
+      both: "Ảnh trước và sau",
+    },
+    cameraDenied: "Không có quyền dùng camera",
+    tonesPlayed_one: "Đã phát {{count}} âm",
+    tonesPlayed_other: "Đã phát {{count}} âm",
+    recordingPlayed: "Đã phát lại bản ghi",
+    microphoneDenied: "Không có quyền dùng micrô",
+    tilt: "Nghiêng tới {{maxTiltDegrees}}°",
+    shakes_one: "{{count}} lần lắc",
+    shakes_other: "{{count}} lần lắc",
+    volumePresses: "Nhấn âm lượng: {{volumeUpPressCount}} tăng, {{volumeDownPressCount}} giảm",
+    silentSwitchMoved: "Đã gạt nút im lặng",
+    wifi: "Wi-Fi {{state}}",
+    cellular: "Mạng di động {{state}}",
+    bluetooth: "Bluetooth {{state}}",
+    radioState: {
+      connected: "đã kết nối",
+      not_connected: "chưa kết nối",
+      on: "bật",
+      off: "tắt",
+      unsupported: "không hỗ trợ",
+      unknown: "không rõ",
+    },
+  },
+};

@@ -1,3 +1,23 @@
 import type { Translations } from "../en";
 
-export const sessionDetail: Translations["sessionDetail"] = {};
+export const sessionDetail: Translations["sessionDetail"] = {
+  title: "Lượt đánh giá",
+  wait: {
+    title: "Chưa xóa hay trả lại thiết bị này",
+    offline: "Cửa hàng chưa có hồ sơ này. Hãy kết nối Wi-Fi, hồ sơ sẽ tự tải lên.",
+    uploading: "Cửa hàng chưa có đủ hồ sơ này. Hãy để ứng dụng mở trong khi tải lên.",
+    failed: "Cửa hàng chưa có đủ hồ sơ này. Lý do ở bên dưới.",
+    photoMissing: "Cửa hàng đã có hồ sơ nhưng thiếu ảnh. Hãy nhờ quản lý xóa ảnh đó trên cổng quản lý rồi đồng bộ.",
+    otherRecords: "Cửa hàng đã có hồ sơ này, nhưng còn hồ sơ khác trên thiết bị chưa tải lên.",
+  },
+  saved: {
+    title: "Đã lưu hồ sơ số {{recordNumber}}",
+    noPhoto: "Cửa hàng đã có hồ sơ.",
+    onePhoto: "Cửa hàng đã có hồ sơ và ảnh.",
+    bothPhotos: "Cửa hàng đã có hồ sơ và cả hai ảnh.",
+  },
+  remote: {
+    title: "Từ hồ sơ của cửa hàng",
+    message: "Lượt đánh giá này không được lưu trên thiết bị.",
+  },
+};

@@ -1,0 +1,15 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import type { Session } from "../../shared/domain/session";
+import { QUERY_KEYS } from "../../shared/hooks/queryKeys";
+import { useRuntime } from "../../shared/hooks/useRuntime";
+
+/** Returns null when no session is open, and undefined until that is known. */
+export function useOpenSession(): Session | null | undefined {
+  const { sessionService } = useRuntime();
+  return useQuery({
+    queryKey: [...QUERY_KEYS.history, "open"],
+    queryFn: sessionService.findOpenSession,
+    enabled: useIsFocused(),
+  }).data;
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import type { SessionListItem } from "../../shared/domain/session";
+import { matchesSearchTerms, parseSearchTerms } from "../../shared/domain/sessionSearch";
+import { QUERY_KEYS } from "../../shared/hooks/queryKeys";
+import { useRemoteSessions, type RemoteSessions } from "../../shared/hooks/useRemoteSessions";
+import { useRuntime } from "../../shared/hooks/useRuntime";
+
+export interface SessionList {
+  status: "pending" | "error" | "success";
+  sessions: SessionListItem[];
+  /** Null while more local pages follow. */
+  remote: RemoteSessions | null;
+  loadNextPage(): void;
+  reloadList(): void;
+}
+
+/** The local records, newest first, followed by the older ones that only the server has. */
+export function useSessionList(searchQuery: string): SessionList {
+  const { historyService } = useRuntime();
+  const searchTerms = parseSearchTerms(searchQuery);
+  const remote = useRemoteSessions();
+  const { data, status, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [...QUERY_KEYS.history, "list", searchTerms],
+    queryFn: ({ pageParam }: { pageParam: number | null }) => historyService.listLocalSessions(searchTerms, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    // Home stays mounted under the steps, where every keystroke would otherwise reload it.
+    enabled: useIsFocused(),
+  });
+  const localSessions = data?.pages.flatMap((page) => page.items) ?? [];
+  const remoteSessions = hasNextPage
+    ? []
+    : remote.sessions.filter((session) => matchesSearchTerms(session, searchTerms));
+
+  return {
+    status,
+    sessions: [...localSessions, ...remoteSessions],
+    remote: hasNextPage ? null : remote,
+    loadNextPage() {
+      if (hasNextPage) {
+        void fetchNextPage({ cancelRefetch: false });
+      }
+    },
+    reloadList: () => void refetch(),
+  };
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { ScreenProps } from "../../navigation/routes";
+import { AppText, IconButton, LanguageSwitch, Logo, Screen } from "../../shared/components";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
+import { usePreferences } from "../../shared/hooks/usePreferences";
+import { PairingCard } from "./PairingCard";
+import { usePairingStyles } from "./pairingStyles";
+
+/** The first screen of an unpaired device. After a revocation, Home opens it as "PairingRenewal". */
+export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "PairingRenewal">): ReactNode {
+  const { t } = useTranslation();
+  const styles = usePairingStyles();
+  const { isShort } = useCompactLayout();
+  const { language, updatePreferences } = usePreferences();
+  const isRenewal = route.name === "PairingRenewal";
+
+  function handlePaired(): void {
+    // The first pairing needs no navigation: the navigator replaces its routes.
+    if (isRenewal) {
+      navigation.popToTop();
+    }
+  }
+
+  return (
+    <Screen background="gradient">
+      {isRenewal && (
+        <View style={styles.backButton}>
+          <IconButton
+            variant="header"
+            icon="chevron-left"
+            label={t("common.back")}
+            onPress={() => navigation.popTo("Home")}
+          />
+        </View>
+      )}
+      <View style={styles.brand}>
+        {!isShort && <Logo />}
+        <View style={styles.brandText}>
+          <AppText variant="figure" color="onHeader" align="center">
+            {t("common.appName")}
+          </AppText>
+          <AppText color="onHeader" align="center">
+            {t("pairing.tagline")}
+          </AppText>
+        </View>
+        <LanguageSwitch
+          value={language}
+          onChange={(selectedLanguage) => updatePreferences({ language: selectedLanguage })}
+        />
+      </View>
+      <PairingCard
+        title={t(isRenewal ? "pairing.renewalTitle" : "pairing.title")}
+        message={t(isRenewal ? "pairing.renewalMessage" : "pairing.message")}
+        onPaired={handlePaired}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  Footer,
+  LoadingState,
+  Screen,
+  ScreenHeader,
+} from "../../shared/components";
+import { useUnpairingResult } from "./useUnpairingResult";
+
+/** Confirms that the store's data is gone. It never calls the device safe to erase: an account lock may still be on. */
+export function UnpairedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { unpairing, retryDeletion, dismissResult } = useUnpairingResult();
+  const header = <ScreenHeader title={t("common.appName")} />;
+
+  if (unpairing?.status !== "succeeded") {
+    return (
+      <Screen header={header}>
+        {unpairing?.status === "failed" ? (
+          <ErrorState
+            title={t("pairing.unpaired.failedTitle")}
+            message={t("pairing.unpaired.failedMessage")}
+            onRetry={retryDeletion}
+          />
+        ) : (
+          <LoadingState label={t("pairing.unpaired.running")} />
+        )}
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <Footer>
+      <Button label={t("common.done")} onPress={dismissResult} />
+    </Footer>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <EmptyState
+        illustration="dataRemoved"
+        title={t("pairing.unpaired.title")}
+        message={t("pairing.unpaired.message")}
+      />
+      {unpairing.pairingKind === "customer_device" && (
+        <Banner
+          tone="warning"
+          icon="lock-person"
+          title={t("pairing.unpaired.reminderTitle")}
+          message={t("pairing.unpaired.reminderMessage")}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "../../navigation/routes";
+import { BackHeader, Banner, Button, ButtonRow, Footer, KeyValueCard, Screen } from "../../shared/components";
+import { RecordMedia } from "../../shared/components/record/RecordMedia";
+import { SessionLoader } from "../../shared/components/record/SessionLoader";
+import { StepResultList } from "../../shared/components/record/StepResultList";
+import type { Session } from "../../shared/domain/session";
+import { useManualSync } from "../../shared/hooks/useManualSync";
+import { usePairing } from "../../shared/hooks/usePairing";
+import { useRecordViewModel } from "../../shared/hooks/useRecordViewModel";
+import { useRemoteSessions } from "../../shared/hooks/useRemoteSessions";
+import { useScreenWakeLock } from "../../shared/hooks/useScreenWakeLock";
+import { useSessionCounts } from "../../shared/hooks/useSessionCounts";
+import { useUnpairing } from "../../shared/hooks/useUnpairing";
+import { ConditionSummaryCard } from "./ConditionSummaryCard";
+import { RecordOverviewCard } from "./RecordOverviewCard";
+import { SyncBanner } from "./SyncBanner";
+
+function SessionDetail({ session, isRemote }: { session: Session; isRemote: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { isRevoked, pairingKind } = usePairing();
+  const record = useRecordViewModel(session);
+  const counts = useSessionCounts();
+  const syncNow = useManualSync();
+  const unpairDevice = useUnpairing();
+  const isFullySynced = session.syncState === "synced" && counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
+  const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
+  const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
+  // Uploads and retry timers stop when the screen locks.
+  useScreenWakeLock(canSync);
+
+  const footer = (
+    <Footer>
+      <ButtonRow>
+        {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
+        {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}
+      </ButtonRow>
+    </Footer>
+  );
+  return (
+    <Screen header={<BackHeader variant="close" title={t(`record.status.${session.status}`)} />} footer={footer}>
+      {isRemote ? (
+        <Banner
+          tone="info"
+          icon="cloud"
+          title={t("sessionDetail.remote.title")}
+          message={t("sessionDetail.remote.message")}
+        />
+      ) : (
+        counts && <SyncBanner session={session} counts={counts} isFullySynced={isFullySynced} />
+      )}
+      <RecordOverviewCard record={record} />
+      <StepResultList record={record} />
+      <RecordMedia record={record} />
+      <ConditionSummaryCard record={record} />
+      <KeyValueCard entries={record.fields} />
+    </Screen>
+  );
+}
+
+export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">): ReactNode {
+  const { t } = useTranslation();
+  const { sessionId } = route.params;
+  const remoteSession = useRemoteSessions().sessions.find(({ id }) => id === sessionId);
+  return (
+    <SessionLoader sessionId={sessionId} title={t("sessionDetail.title")} remoteSession={remoteSession}>
+      {(session) => <SessionDetail session={session} isRemote={session === remoteSession} />}
+    </SessionLoader>
+  );
+}

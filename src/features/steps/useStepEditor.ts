@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Result, StepKey } from "../../shared/domain/enums";
+import { MAX_LENGTHS } from "../../shared/domain/inputSchemas";
+import type { ReadingsByStep, Session } from "../../shared/domain/session";
+import { getStep } from "../../shared/domain/sessionProgress";
+import { isBlank } from "../../shared/domain/text";
+import { useActionRunner } from "../../shared/hooks/useActionRunner";
+import { useAutosavedText } from "../../shared/hooks/useAutosavedText";
+import { useDialog } from "../../shared/hooks/useDialog";
+import { useRuntime } from "../../shared/hooks/useRuntime";
+import { useReadingsBuffer } from "./useReadingsBuffer";
+
+interface StepEditor {
+  result: Result | null;
+  note: string;
+  noteErrorMessage: string | undefined;
+  changeNote(note: string): void;
+  chooseResult(result: Result): void;
+  reportReadings(readings: ReadingsByStep[StepKey]): void;
+  /** Resolves to true once the note is saved, or when the technician chooses to leave without it. */
+  confirmLeave(): Promise<boolean>;
+}
+
+export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () => void): StepEditor {
+  const { t } = useTranslation();
+  const { showDialog } = useDialog();
+  const { device, sessionService } = useRuntime();
+  const runAction = useActionRunner();
+  const { reportReadings, flushReadings } = useReadingsBuffer(session.id, stepKey);
+  const [wasNoteRequired, setWasNoteRequired] = useState(false);
+  const step = getStep(session, stepKey);
+  const note = useAutosavedText(
+    step.note,
+    (text) => sessionService.saveStepResult(session.id, stepKey, { note: text }),
+    MAX_LENGTHS.note,
+  );
+
+  function changeNote(text: string): void {
+    if (step.result === "na") {
+      // A blank note clears this result, and the message then says why.
+      setWasNoteRequired(true);
+    }
+    note.changeText(text);
+  }
+
+  function chooseResult(result: Result): void {
+    setWasNoteRequired(result === "na");
+    if (result === "na" && isBlank(note.text)) {
+      device.haptics.playFeedback("warning");
+      focusNote();
+      return;
+    }
+    void runAction(() =>
+      Promise.all([sessionService.saveStepResult(session.id, stepKey, { result }), flushReadings()]),
+    );
+  }
+
+  async function confirmLeave(): Promise<boolean> {
+    const errorMessage = await note.flushText();
+    if (errorMessage === undefined) {
+      return true;
+    }
+    const choice = await showDialog({
+      tone: "danger",
+      icon: "edit-off",
+      title: t("steps.noteNotSaved"),
+      message: errorMessage,
+      actions: [
+        { value: "discard", label: t("common.discard"), variant: "secondary" },
+        { value: "keep", label: t("common.keepEditing") },
+      ],
+    });
+    return choice === "discard";
+  }
+
+  return {
+    result: step.result,
+    note: note.text,
+    noteErrorMessage: wasNoteRequired && isBlank(note.text) ? t("errors.code.note_required") : note.errorMessage,
+    changeNote,
+    chooseResult,
+    reportReadings,
+    confirmLeave,
+  };
+}

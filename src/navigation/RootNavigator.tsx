@@ -1,0 +1,66 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { HomeScreen } from "../features/home/HomeScreen";
+import { MenuScreen } from "../features/menu/MenuScreen";
+import { EditDetailsScreen } from "../features/newSession/EditDetailsScreen";
+import { NewSessionScreen } from "../features/newSession/NewSessionScreen";
+import { PairingScreen } from "../features/pairing/PairingScreen";
+import { UnpairedScreen } from "../features/pairing/UnpairedScreen";
+import { useUnpairingResult } from "../features/pairing/useUnpairingResult";
+import { PhotoScreen } from "../features/sessionDetail/PhotoScreen";
+import { SessionDetailScreen } from "../features/sessionDetail/SessionDetailScreen";
+import { StepScreen } from "../features/steps/StepScreen";
+import { CancelSessionScreen } from "../features/summary/CancelSessionScreen";
+import { SummaryScreen } from "../features/summary/SummaryScreen";
+import { PairingContext, useStoredPairing } from "../shared/hooks/usePairing";
+import type { RouteParameters } from "./routes";
+import { useNavigationTheme } from "./useNavigationTheme";
+import { usePairingLinks } from "./usePairingLinks";
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+/** One stack, whose routes follow the pairing. */
+export function RootNavigator(): ReactNode {
+  const navigationRef = useNavigationContainerRef<RouteParameters>();
+  const theme = useNavigationTheme();
+  const pairing = useStoredPairing();
+  const { unpairing } = useUnpairingResult();
+  usePairingLinks(navigationRef);
+
+  return (
+    <PairingContext value={pairing}>
+      <NavigationContainer ref={navigationRef} theme={theme}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {pairing === null ? (
+            <Stack.Group screenOptions={{ animation: "fade" }}>
+              {unpairing === null ? (
+                <Stack.Screen name="Pairing" component={PairingScreen} />
+              ) : (
+                <Stack.Screen name="Unpaired" component={UnpairedScreen} />
+              )}
+            </Stack.Group>
+          ) : (
+            <>
+              <Stack.Screen name="Home" component={HomeScreen} options={{ animation: "fade" }} />
+              <Stack.Screen name="Menu" component={MenuScreen} />
+              <Stack.Screen name="PairingRenewal" component={PairingScreen} />
+              <Stack.Screen name="NewSession" component={NewSessionScreen} />
+              <Stack.Screen name="EditDetails" component={EditDetailsScreen} />
+              {/* From iOS 26 a rightward stroke anywhere navigates back, and the tools need that stroke. */}
+              <Stack.Screen name="Step" component={StepScreen} options={{ gestureEnabled: false }} />
+              <Stack.Screen name="Summary" component={SummaryScreen} />
+              <Stack.Screen name="CancelSession" component={CancelSessionScreen} />
+              <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+              <Stack.Screen
+                name="Photo"
+                component={PhotoScreen}
+                options={{ animation: "fade", gestureEnabled: false }}
+              />
+            </>
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </PairingContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { StepKey } from "../shared/domain/enums";
+import type { Photo } from "../shared/domain/session";
+
+export type RouteParameters = {
+  Pairing: undefined;
+  Unpaired: undefined;
+  Home: undefined;
+  Menu: undefined;
+  PairingRenewal: undefined;
+  NewSession: undefined;
+  EditDetails: { sessionId: string };
+  /** `isReview` is set when the step was opened from the summary, to which it returns. */
+  Step: { sessionId: string; stepKey: StepKey; isReview?: boolean };
+  Summary: { sessionId: string };
+  CancelSession: { sessionId: string };
+  SessionDetail: { sessionId: string };
+  Photo: { photo: Photo; title: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<RouteParameters, Name>;
+export type AppNavigation = NativeStackNavigationProp<RouteParameters>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

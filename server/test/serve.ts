@@ -22,18 +22,18 @@ import { createControlRouter } from "./support/controlRoutes.ts";
 import { createTestDatabaseUrl } from "./support/testDatabase.ts";
 
 await runEntryPoint(async () => {
-  const { PORT, CORS_ORIGINS, TEST_DATABASE_NAME, PHOTO_DIRECTORY } = process.env;
+  const existingDatabaseName = process.env.TEST_DATABASE_NAME || undefined;
   const shutdownSignal = waitForShutdownSignal();
-  const databaseUrl = createTestDatabaseUrl(TEST_DATABASE_NAME || undefined);
+  const databaseUrl = createTestDatabaseUrl(existingDatabaseName);
   const databaseName = getDatabaseName(databaseUrl);
   const config = loadConfig({
     DATABASE_URL: databaseUrl,
     // Alone, PHOTO_DIRECTORY may be inherited from the developer's shell and hold real photos.
-    PHOTO_DIRECTORY: (TEST_DATABASE_NAME && PHOTO_DIRECTORY) || path.join(tmpdir(), databaseName),
+    PHOTO_DIRECTORY: (existingDatabaseName && process.env.PHOTO_DIRECTORY) || path.join(tmpdir(), databaseName),
     AUTH_SECRET: hash("sha256", databaseName),
     PUBLIC_URL: "http://127.0.0.1",
-    PORT: PORT || "0",
-    CORS_ORIGINS,
+    PORT: process.env.PORT || "0",
+    CORS_ORIGINS: process.env.CORS_ORIGINS,
   });
   const { photoDirectory } = config;
   const database = await prepareDatabase(databaseUrl);

@@ -58,14 +58,15 @@ export function getDatabaseName(databaseUrl: string): string {
 function describeConnectionFailure(databaseUrl: string, error: unknown): string {
   const { host, username } = new URL(databaseUrl);
   const code = getDatabaseErrorCode(error) ?? "unknown error";
-  if (code.includes("ACCESS_DENIED")) {
-    return `MySQL at ${host} refused the login of "${username}" (${code}). Check the user and password in DATABASE_URL.`;
-  }
   if (code === "PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED") {
     return `MySQL at ${host} needs TLS for a password login. Append ?ssl={"rejectUnauthorized":true} to DATABASE_URL.`;
   }
   if (code === "ER_BAD_DB_ERROR") {
     return `MySQL at ${host} has no database "${getDatabaseName(databaseUrl)}". Create it, or correct DATABASE_URL.`;
+  }
+  // For an unknown user, MySQL tries a random authentication plugin, which may be a disabled one.
+  if (code.includes("ACCESS_DENIED") || code === "ER_PLUGIN_IS_NOT_LOADED") {
+    return `MySQL at ${host} refused the login of "${username}" (${code}). Check the user and password in DATABASE_URL.`;
   }
   return `Cannot connect to MySQL at ${host} (${code}). Start MySQL, or set DATABASE_URL to its address.`;
 }

@@ -73,7 +73,7 @@
   overflow: hidden;
   border: solid var(--bezel);
   border-radius: 56px;
-  background: var(--card);
+  background: var(--bezel);
   box-shadow: 0 16px 40px rgb(0 0 0 / 22%);
   transform-origin: top left;
 }

@@ -63,7 +63,7 @@ export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/*.generated.*", "ios", "android", "test-results", "playwright-report"]),
   expoConfig,
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     extends: [typescriptEslint.configs.recommended],
     // The type checker reports these, and the rules parse every imported package.
     rules: {
@@ -73,7 +73,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {

@@ -26,6 +26,8 @@ export const CONDITION_RESULTS = ["pass", "fail"] as const;
 export const LENSES = ["front", "rear"] as const;
 
 export type StepKey = (typeof STEP_KEYS)[number];
+export type SessionStatus = (typeof SESSION_STATUSES)[number];
+export type Grade = (typeof GRADES)[number];
 export type SubResults = Record<string, (typeof SUB_RESULTS)[number]>;
 export type Readings = Record<string, string | number | boolean>;
 export type ConditionChecks = Partial<

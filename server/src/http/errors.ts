@@ -10,6 +10,7 @@ export const ERROR_CATALOGUE = {
   not_found: { status: 404, title: "The resource does not exist" },
   session_conflict: { status: 409, title: "The document conflicts with the stored session" },
   photo_not_declared: { status: 409, title: "The session does not declare the photo" },
+  outcome_conflict: { status: 409, title: "Only a completed evaluation can be purchased or declined" },
   email_taken: { status: 409, title: "The email address already has an account" },
   last_owner: { status: 409, title: "The organization needs another active owner first" },
   staff_conflict: { status: 409, title: "The staff member's status does not allow this" },

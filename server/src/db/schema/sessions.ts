@@ -3,6 +3,7 @@ import {
   boolean,
   char,
   customType,
+  date,
   index,
   int,
   json,
@@ -13,6 +14,7 @@ import {
   unique,
   varchar,
 } from "drizzle-orm/mysql-core";
+import { OUTCOME_KINDS } from "../../domain/annotationSchemas.ts";
 import {
   EVALUATION_TARGETS,
   GRADES,
@@ -66,6 +68,9 @@ export const sessions = mysqlTable(
       sql`reverse(\`secondary_serial\`)`,
     ),
     customerRef: varchar("customer_ref", { length: 40 }),
+    reversedCustomerRef: varchar("reversed_customer_ref", { length: 40 }).generatedAlwaysAs(
+      sql`reverse(\`customer_ref\`)`,
+    ),
     status: mysqlEnum("status", SESSION_STATUSES).notNull(),
     cancelReason: varchar("cancel_reason", { length: 500 }),
     /** A draft while the status is in_progress, as is `offerAmount`. */
@@ -87,19 +92,46 @@ export const sessions = mysqlTable(
     /** The time by which lists sort and reports group. It is the time of receipt when `hasClockSkew` is set. */
     reportingTime: defineTimeColumn("reporting_time").notNull(),
     hasClockSkew: boolean("has_clock_skew").notNull(),
+    /** Derived from photos: one is declared, and neither uploaded nor removed. */
+    hasMissingPhotos: boolean("has_missing_photos").notNull().default(false),
+    // The next three columns copy the session's latest row in outcomes.
+    outcome: mysqlEnum("outcome", OUTCOME_KINDS),
+    amountPaid: int("amount_paid"),
+    purchaseDate: date("purchase_date", { mode: "string" }),
+    // The next two columns copy the latest row for each field in serial_corrections.
+    correctedSerial: varchar("corrected_serial", { length: 20 }),
+    correctedSecondarySerial: varchar("corrected_secondary_serial", { length: 20 }),
+    isSerialMissing: boolean("is_serial_missing").generatedAlwaysAs(
+      sql`coalesce(\`serial\`, \`secondary_serial\`, \`corrected_serial\`, \`corrected_secondary_serial\`) is null`,
+    ),
   },
   (table) => [
     unique("sessions_store_record_number").on(table.storeId, table.recordNumber),
-    index("sessions_store_time").on(table.storeId, table.reportingTime),
-    index("sessions_store_status_time").on(table.storeId, table.status, table.reportingTime),
     index("sessions_store_device").on(table.storeId, table.deviceId, table.recordNumber),
-    index("sessions_organization_time").on(table.organizationId, table.reportingTime),
-    index("sessions_serial").on(table.organizationId, table.serial),
-    index("sessions_secondary_serial").on(table.organizationId, table.secondarySerial),
+    // Filters. Each index is in list order; a column after `id` covers a filter that is often combined with it.
+    index("sessions_store_time").on(table.storeId, table.reportingTime),
+    index("sessions_store_status").on(table.storeId, table.status, table.reportingTime, table.id, table.outcome),
+    index("sessions_store_outcome").on(table.storeId, table.outcome, table.reportingTime, table.id, table.status),
+    index("sessions_store_grade").on(table.storeId, table.grade, table.reportingTime, table.id, table.status),
+    index("sessions_store_technician").on(table.storeId, table.technicianName, table.reportingTime),
+    index("sessions_store_missing_serial").on(
+      table.storeId,
+      table.isSerialMissing,
+      table.reportingTime,
+      table.id,
+      table.outcome,
+    ),
+    index("sessions_store_missing_photos").on(table.storeId, table.hasMissingPhotos, table.reportingTime),
+    index("sessions_store_purchase_date").on(table.storeId, table.purchaseDate, table.reportingTime),
+    // Search.
+    index("sessions_device_label").on(table.organizationId, table.deviceLabel),
+    index("sessions_reversed_customer_ref").on(table.organizationId, table.reversedCustomerRef),
     index("sessions_reversed_serial").on(table.organizationId, table.reversedSerial),
     index("sessions_reversed_secondary_serial").on(table.organizationId, table.reversedSecondarySerial),
   ],
 );
+
+export type SessionRow = typeof sessions.$inferSelect;
 
 export const stepResults = mysqlTable(
   "step_results",

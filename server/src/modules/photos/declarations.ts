@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/database.ts";
-import { photos } from "../../db/schema/sessions.ts";
+import { photos, sessions } from "../../db/schema/sessions.ts";
 import { isSameId } from "../../http/schemas.ts";
 import type { DeclaredPhoto } from "../sessions/schemas.ts";
 
@@ -16,6 +16,20 @@ export function getMissingPhotoIds(photoRows: PhotoRow[]): string[] {
 
 export function listPhotos(executor: Executor, sessionIds: string[]): Promise<PhotoRow[]> {
   return executor.select().from(photos).where(inArray(photos.sessionId, sessionIds)).orderBy(photos.lens);
+}
+
+/** Marks `photo` as uploaded or removed and updates `hasMissingPhotos`. The caller holds the session's row lock. */
+export async function updatePhotoState(
+  transaction: Transaction,
+  { sessionId, id }: PhotoRow,
+  state: { uploadedAt: Date } | { removedAt: Date },
+): Promise<void> {
+  await transaction
+    .update(photos)
+    .set(state)
+    .where(and(eq(photos.sessionId, sessionId), eq(photos.id, id)));
+  const hasMissingPhotos = (await listPhotos(transaction, [sessionId])).some(isPhotoMissing);
+  await transaction.update(sessions).set({ hasMissingPhotos }).where(eq(sessions.id, sessionId));
 }
 
 /** Upserts the declarations. A photo that is already declared keeps its upload and removal state. */

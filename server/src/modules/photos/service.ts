@@ -6,7 +6,7 @@ import type { AppDependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { AuthenticatedPairing } from "../pairing/authentication.ts";
 import { matchDeviceSessions } from "../sessions/readSessions.ts";
-import { isPhotoMissing, type PhotoRow } from "./declarations.ts";
+import { isPhotoMissing, updatePhotoState, type PhotoRow } from "./declarations.ts";
 import { processPhoto } from "./processing.ts";
 import { readPhotoFile, writePhotoFiles } from "./storage.ts";
 
@@ -43,12 +43,17 @@ export async function savePhoto(
   const images = await processPhoto(bytes);
 
   await runTransaction(database, async (transaction) => {
+    await transaction
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, request.sessionId))
+      .for("update");
     // Another upload, a later revision or a removal may have changed the row during processing.
     const [lockedPhoto] = await transaction.select().from(photos).where(matchPhoto(request)).for("update");
     if (!lockedPhoto) throw new ApiError("photo_not_declared");
     if (!isPhotoMissing(lockedPhoto)) return;
     await writePhotoFiles(config.photoDirectory, { ...request, storeId: request.pairing.storeId }, images);
-    await transaction.update(photos).set({ uploadedAt: clock.getCurrentTime() }).where(matchPhoto(request));
+    await updatePhotoState(transaction, lockedPhoto, { uploadedAt: clock.getCurrentTime() });
   });
 }
 

@@ -5,7 +5,7 @@ import { and, eq, lt, or, type Column, type SQL } from "drizzle-orm";
 
 export const PAGE_SIZE = 25;
 
-interface Cursor {
+export interface Cursor {
   time: Date;
   id: string | number;
 }

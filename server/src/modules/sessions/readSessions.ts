@@ -1,11 +1,10 @@
 import { and, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 import type { Database, Executor } from "../../db/database.ts";
-import { sessions, stepResults } from "../../db/schema/sessions.ts";
+import { sessions, stepResults, type SessionRow } from "../../db/schema/sessions.ts";
 import type { AuthenticatedPairing } from "../pairing/authentication.ts";
 import { getMissingPhotoIds, listPhotos, type PhotoRow } from "../photos/declarations.ts";
 import type { PageQuery, SessionPage, StoredSession } from "./schemas.ts";
 
-type SessionRow = typeof sessions.$inferSelect;
 type StepRow = typeof stepResults.$inferSelect;
 
 /** Matches the sessions that `pairing` may access: those of its store and its device. */

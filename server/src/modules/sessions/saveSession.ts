@@ -1,7 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database, Transaction } from "../../db/database.ts";
 import { isDuplicateKeyError } from "../../db/errors.ts";
-import { recordCounters, sessions, stepResults } from "../../db/schema/sessions.ts";
+import { recordCounters, sessions, stepResults, type SessionRow } from "../../db/schema/sessions.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
@@ -9,8 +9,6 @@ import { declarePhotos, getMissingPhotoIds, listPhotos, replaceDeclaredPhotos } 
 import { hashDocument } from "./contentHash.ts";
 import { buildRevisionColumns, buildStepRows, type SessionUpload } from "./rows.ts";
 import type { SessionDocument, SessionReceipt } from "./schemas.ts";
-
-type SessionRow = typeof sessions.$inferSelect;
 
 interface SaveResult {
   receipt: SessionReceipt;
@@ -48,12 +46,12 @@ async function insertSession(
   const { id, revision } = document;
   const { organizationId, storeId, deviceId } = upload.pairing;
   const columns = { id, organizationId, storeId, deviceId, receivedAt, ...buildRevisionColumns(upload, receivedAt) };
+  const missingPhotoIds = document.photos.map((photo) => photo.id);
 
-  await transaction.insert(sessions).values({ ...columns, recordNumber });
+  await transaction.insert(sessions).values({ ...columns, recordNumber, hasMissingPhotos: missingPhotoIds.length > 0 });
   await insertSteps(transaction, id, document);
   await declarePhotos(transaction, id, document.photos);
 
-  const missingPhotoIds = document.photos.map((photo) => photo.id);
   return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds: [] };
 }
 
@@ -75,16 +73,19 @@ async function updateSession(transaction: Transaction, upload: SessionUpload): P
   assertNoConflict(stored, document);
 
   const { id, recordNumber } = stored;
-  let undeclaredPhotoIds: string[] = [];
-  if (document.revision > stored.revision) {
-    await transaction.update(sessions).set(buildRevisionColumns(upload, stored.receivedAt)).where(eq(sessions.id, id));
+  const isNewRevision = document.revision > stored.revision;
+  const undeclaredPhotoIds = isNewRevision ? await replaceDeclaredPhotos(transaction, id, document.photos) : [];
+  const missingPhotoIds = getMissingPhotoIds(await listPhotos(transaction, [id]));
+  if (isNewRevision) {
+    await transaction
+      .update(sessions)
+      .set({ ...buildRevisionColumns(upload, stored.receivedAt), hasMissingPhotos: missingPhotoIds.length > 0 })
+      .where(eq(sessions.id, id));
     await transaction.delete(stepResults).where(eq(stepResults.sessionId, id));
     await insertSteps(transaction, id, document);
-    undeclaredPhotoIds = await replaceDeclaredPhotos(transaction, id, document.photos);
   }
 
   const revision = Math.max(document.revision, stored.revision);
-  const missingPhotoIds = getMissingPhotoIds(await listPhotos(transaction, [id]));
   return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds };
 }
 

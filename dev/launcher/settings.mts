@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
-import { lanNetwork } from "lan-network";
+import { networkInterfaces } from "node:os";
 
 export const LOOPBACK_ADDRESS = "127.0.0.1";
 const WILDCARD_ADDRESS = "0.0.0.0";
@@ -26,10 +26,13 @@ function readHost(): string {
   return host;
 }
 
-async function getLanAddress(host: string): Promise<string> {
-  if (host === LOOPBACK_ADDRESS) return host;
-  // With both options, the library only ranks the network interfaces and opens no socket.
-  return process.env.LAN_ADDRESS?.trim() || (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((assignments) => assignments ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => address);
+  // Wi-Fi routers usually assign these ranges, while container bridges use 172.16.0.0/12.
+  return addresses.find((address) => /^(192\.168|10)\./.test(address)) ?? addresses[0] ?? LOOPBACK_ADDRESS;
 }
 
 async function isPortFree(port: number, host: string): Promise<boolean> {
@@ -65,5 +68,6 @@ export async function loadSettings(): Promise<LauncherSettings> {
   if (new Set(ports).size < ports.length) {
     throw new Error(`PORT, METRO_PORT and PREVIEW_PORT are ${ports.join(", ")}, expected three different ports.`);
   }
-  return { host, lanAddress: await getLanAddress(host), serverPort, metroPort, previewPort };
+  const lanAddress = host === LOOPBACK_ADDRESS ? host : process.env.LAN_ADDRESS?.trim() || findLanAddress();
+  return { host, lanAddress, serverPort, metroPort, previewPort };
 }

@@ -14,3 +14,8 @@
 .phone-view * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -22,3 +22,8 @@ export async function pressButton(name: string | RegExp) {
 export async function chooseOption(name: string) {
   await userEvent.press(await screen.findByRole("radio", { name }));
 }
+
+/** Replaces the text of the field named `label`, as a paste does. */
+export async function enterText(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

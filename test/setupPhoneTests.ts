@@ -1,3 +1,4 @@
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
@@ -8,3 +9,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The first render of the whole app loads most of its modules.
+configure({ asyncUtilTimeout: 15_000 });

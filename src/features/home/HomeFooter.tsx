@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
-import { resumeSession } from "../../navigation/sessionNavigation";
 import { Button, Footer } from "../../shared/components";
 import type { Session } from "../../shared/domain/session";
 import { usePairing } from "../../shared/hooks/usePairing";
+import { resumeSession } from "./resumeSession";
 
 export function HomeFooter({ openSession }: { openSession: Session | null }): ReactNode {
   const { t } = useTranslation();

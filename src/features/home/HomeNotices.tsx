@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "../../shared/components";
 import { RevocationBanner } from "../../shared/components/record/RevocationBanner";
-import type { Session, SessionCounts } from "../../shared/domain/session";
+import type { Session } from "../../shared/domain/session";
 import { useIsConnected } from "../../shared/hooks/useIsConnected";
 import { useManualSync } from "../../shared/hooks/useManualSync";
 import { usePairing } from "../../shared/hooks/usePairing";
+import type { SessionCountsState } from "../../shared/hooks/useSessionCounts";
 import { useUnpairing } from "../../shared/hooks/useUnpairing";
 import { useHomeStyles } from "./homeStyles";
 import { OpenSessionCard } from "./OpenSessionCard";
 
 interface HomeNoticesProps {
-  counts: SessionCounts;
+  counts: SessionCountsState;
   openSession: Session | null;
 }
 
@@ -41,8 +42,7 @@ function SyncBanner({ counts, openSession }: HomeNoticesProps): ReactNode {
   if (!isConnected) {
     return <Banner tone="neutral" icon="cloud-off" title={t("home.offlineTitle")} message={t("home.offlineMessage")} />;
   }
-  const isFullySynced = counts.hasLocalSessions && counts.outOfScopeCount === 0 && openSession === null;
-  if (pairingKind === "customer_device" && isFullySynced) {
+  if (pairingKind === "customer_device" && counts.isFullySynced && counts.hasLocalSessions && openSession === null) {
     return (
       <Banner
         tone="success"

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
-import { resumeSession } from "../../navigation/sessionNavigation";
 import { Card, GradeBadge, ListRow, StatusPill } from "../../shared/components";
 import { UploadStatusText } from "../../shared/components/record/UploadStatusText";
 import type { Session } from "../../shared/domain/session";
 import { useHomeStyles } from "./homeStyles";
 import { getProgressValues } from "./progressValues";
+import { resumeSession } from "./resumeSession";
 
 export function OpenSessionCard({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();

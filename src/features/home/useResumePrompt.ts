@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
-import { resumeSession } from "../../navigation/sessionNavigation";
 import type { Session } from "../../shared/domain/session";
 import { useDialog } from "../../shared/hooks/useDialog";
 import { getProgressValues } from "./progressValues";
+import { resumeSession } from "./resumeSession";
 
 /** Offers to resume the session that is open when Home first loads. */
 export function useResumePrompt(openSession: Session | null | undefined): void {

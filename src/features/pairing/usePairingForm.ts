@@ -1,5 +1,5 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -32,8 +32,13 @@ export function usePairingForm(onPaired: () => void): PairingForm {
   const form = useForm<PairingInput>({
     resolver: yupResolver(pairingSchema),
     defaultValues: { code: "", technicianName: previousName },
-    values: linkInput === null ? undefined : { ...linkInput, technicianName: linkInput.technicianName || previousName },
   });
+
+  useEffect(() => {
+    if (linkInput !== null) {
+      form.reset({ ...linkInput, technicianName: linkInput.technicianName || form.getValues("technicianName") });
+    }
+  }, [form, linkInput]);
 
   async function pairDevice(input: PairingInput): Promise<void> {
     setErrorCode(null);

@@ -1,11 +1,10 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm, type Control } from "react-hook-form";
-import { useAppNavigation } from "../../navigation/routes";
-import { showFinishedSession } from "../../navigation/sessionNavigation";
 import { cancellationSchema } from "../../shared/domain/inputSchemas";
 import type { Session } from "../../shared/domain/session";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useRuntime } from "../../shared/hooks/useRuntime";
+import { useFinishedSessionNavigation } from "./useFinishedSessionNavigation";
 
 interface CancellationInput {
   cancelReason: string;
@@ -20,7 +19,7 @@ interface CancellationForm {
 
 export function useCancellationForm(session: Session): CancellationForm {
   const { sessionService } = useRuntime();
-  const navigation = useAppNavigation();
+  const showFinishedSession = useFinishedSessionNavigation(session.id);
   const runAction = useActionRunner();
   const { control, handleSubmit, setValue } = useForm<CancellationInput>({
     resolver: yupResolver(cancellationSchema),
@@ -34,7 +33,7 @@ export function useCancellationForm(session: Session): CancellationForm {
 
   async function cancelSession({ cancelReason }: CancellationInput): Promise<void> {
     if (await runAction(() => sessionService.cancelSession(session.id, cancelReason))) {
-      showFinishedSession(navigation, session.id);
+      await showFinishedSession();
     }
   }
 

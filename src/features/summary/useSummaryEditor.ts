@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useAppNavigation } from "../../navigation/routes";
-import { showFinishedSession } from "../../navigation/sessionNavigation";
 import type { ConditionCheckKey, ConditionResult, Grade } from "../../shared/domain/enums";
 import { parseOffer, type ParsedOffer } from "../../shared/domain/money";
 import type { Session } from "../../shared/domain/session";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useAutosavedText, type AutosavedText } from "../../shared/hooks/useAutosavedText";
 import { useRuntime } from "../../shared/hooks/useRuntime";
+import { useFinishedSessionNavigation } from "./useFinishedSessionNavigation";
 
 interface SummaryEditor {
   offerInput: AutosavedText;
@@ -21,7 +20,7 @@ interface SummaryEditor {
 export function useSummaryEditor(session: Session): SummaryEditor {
   const { t } = useTranslation();
   const { device, sessionService } = useRuntime();
-  const navigation = useAppNavigation();
+  const showFinishedSession = useFinishedSessionNavigation(session.id);
   const runAction = useActionRunner();
   const saveOfferText = (offerText: string): Promise<void> => sessionService.saveDraft(session.id, { offerText });
   const offerInput = useAutosavedText(session.offerText, saveOfferText);
@@ -47,7 +46,7 @@ export function useSummaryEditor(session: Session): SummaryEditor {
       Keyboard.dismiss();
       if (await runAction(saveOfferAndComplete, t("summary.notCompleted"))) {
         device.haptics.playFeedback("success");
-        showFinishedSession(navigation, session.id);
+        await showFinishedSession();
       }
     },
   };

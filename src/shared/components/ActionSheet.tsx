@@ -14,6 +14,7 @@ interface ActionSheetProps extends ActionSheetOptions {
   onClose: (value: string | null) => void;
 }
 
+/** Drops from the top edge, because it offers the remedy for a screen whose lower part ignores touches. */
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -21,7 +22,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   const insets = useSafeAreaInsets();
 
   return (
-    <FadeInView initialOffsetY={spacing.xxl} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+    <FadeInView initialOffsetY={-spacing.xxl} style={[styles.sheet, { marginTop: insets.top + spacing.sm }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {title ? (
           <AppText role="heading" variant="heading" style={styles.title}>
@@ -50,14 +51,12 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   sheet: {
     zIndex: 1,
-    width: "100%",
+    width: "92%",
     maxWidth: sizes.contentMaxWidth,
     maxHeight: "85%",
     alignSelf: "center",
-    marginTop: "auto",
     overflow: "hidden",
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+    borderRadius: radii.card,
     backgroundColor: colors.card,
   },
   content: { padding: spacing.lg },

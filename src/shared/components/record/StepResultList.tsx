@@ -8,7 +8,7 @@ function StepResultRow({ step, onPress }: { step: StepViewModel; onPress?: () =>
   const { t } = useTranslation();
   const resultPill =
     step.result === null ? (
-      <Pill tone="warning" icon="error-outline" label={t("record.noResult")} />
+      <Pill tone="neutral" icon="radio-button-unchecked" label={t("record.noResult")} />
     ) : (
       <StatusPill kind="result" value={step.result} />
     );

@@ -6,9 +6,9 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
   counts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   count: {
     flexGrow: 1,
-    minWidth: "25%",
+    minWidth: "27%",
     alignItems: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radii.control,
   },

@@ -1,0 +1,41 @@
+import { render, screen } from "@testing-library/react-native";
+import { App } from "../../App";
+import { pressButton, renderApp } from "../../test/renderApp";
+import { createTestPhone } from "../../test/testPhone";
+
+test("says that a build without an HTTPS address sends nothing", async () => {
+  const { connection, device } = createTestPhone();
+
+  await render(<App dependencies={{ device, syncApi: null, openDatabase: async () => connection }} />);
+
+  expect(await screen.findByText(/no secure \(HTTPS\) server address/)).toBeOnTheScreen();
+});
+
+test("starts on a retry after the database failed to open", async () => {
+  const { connection, device, syncApi } = createTestPhone();
+  const openDatabase = jest.fn().mockRejectedValueOnce(new Error("ENOSPC")).mockResolvedValue(connection);
+  await render(<App dependencies={{ device, syncApi, openDatabase }} />);
+  await screen.findByText(/storage is full/);
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("heading", { name: "Pair with your store" })).toBeOnTheScreen();
+});
+
+test("asks for an update when a later version has migrated the database", async () => {
+  const phone = createTestPhone();
+  phone.connection.database.exec("PRAGMA user_version = 999");
+
+  await renderApp(phone);
+
+  expect(await screen.findByText(/Update the app/)).toBeOnTheScreen();
+});
+
+test("starts in the first supported system language", async () => {
+  const phone = createTestPhone();
+  phone.device.systemInfo.languageCodes = ["ko", "vi", "en"];
+
+  await renderApp(phone);
+
+  expect(await screen.findByRole("heading", { name: "Ghép nối với cửa hàng" })).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescriptEslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "server/test/**", "**/{playwright,vitest}.config.ts"];
 const PHONE_FILES = ["index.ts", "App.tsx", "src/**/*.{ts,tsx}"];
@@ -64,7 +64,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ["**/*.{ts,tsx,mts}"],
-    extends: [typescriptEslint.configs.recommended],
+    extends: [typescriptConfigs.recommended],
     // The type checker reports these, and the rules parse every imported package.
     rules: {
       "import/namespace": "off",
@@ -124,5 +124,15 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ["dev/launcher/**", "server/**"],
+    // These rules protect Metro's inlining of variables, and Node runs these files unbundled.
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
+  },
+  {
+    files: ["e2e/**"],
+    // Playwright requires an object pattern, also for a fixture without dependencies.
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
   },
 );

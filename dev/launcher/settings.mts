@@ -47,7 +47,7 @@ async function isPortFree(port: number, host: string): Promise<boolean> {
 }
 
 async function readFreePort(settingName: string, defaultPort: number, host: string): Promise<number> {
-  const { [settingName]: value } = process.env;
+  const value = process.env[settingName];
   const port = Number(value?.trim() || defaultPort);
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
     throw new Error(`${settingName} is "${value}", expected an integer from 1 to ${MAX_PORT}.`);

@@ -16,6 +16,7 @@ import { useUnpairing } from "../../shared/hooks/useUnpairing";
 import { ConditionSummaryCard } from "./ConditionSummaryCard";
 import { RecordOverviewCard } from "./RecordOverviewCard";
 import { SyncBanner } from "./SyncBanner";
+import { useReportSharing } from "./useReportSharing";
 
 function SessionDetail({ session, isRemote }: { session: Session; isRemote: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -24,15 +25,24 @@ function SessionDetail({ session, isRemote }: { session: Session; isRemote: bool
   const counts = useSessionCounts();
   const syncNow = useManualSync();
   const unpairDevice = useUnpairing();
+  const shareReport = useReportSharing(record);
   const isFullySynced = session.syncState === "synced" && counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
   const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
   const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
+  const isSharingOnlyAction = counts !== undefined && !canSync && !canRemoveStoreData;
   // Uploads and retry timers stop when the screen locks.
   useScreenWakeLock(canSync);
 
   const footer = (
     <Footer>
       <ButtonRow>
+        <Button
+          grow={1}
+          variant={isSharingOnlyAction ? "primary" : "secondary"}
+          icon="ios-share"
+          label={t("sessionDetail.sharePdf")}
+          onPress={shareReport}
+        />
         {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
         {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}
       </ButtonRow>

@@ -34,6 +34,12 @@ export interface StepViewModel {
   subResultGroups: SubResultGroup[];
 }
 
+interface RecordField {
+  key: "recordNumber" | "store" | "technician" | "customerRef" | "started" | "finished" | "method";
+  label: string;
+  value: string;
+}
+
 /** A session in the user's words. Summary, Session detail and the PDF all render it. */
 export interface RecordViewModel {
   session: Session;
@@ -46,7 +52,7 @@ export interface RecordViewModel {
   photos: { photo: Photo; title: string }[];
   touchCellMap: string | null;
   /** Only the fields that have a value. */
-  fields: { label: string; value: string }[];
+  fields: RecordField[];
 }
 
 function buildSubResultGroups(session: Session, stepKey: StepKey, t: TFunction): SubResultGroup[] {
@@ -86,14 +92,16 @@ export function buildRecordViewModel(
   language: string,
 ): RecordViewModel {
   const formatTime = (timestamp: string): string => formatStoreTime(timestamp, "dateTime", timeZone, language);
-  const fields: [string, string | null | undefined][] = [
-    [t("record.field.recordNumber"), session.recordNumber?.toString()],
-    [t("record.field.store"), storeName],
-    [t("record.field.technician"), session.technicianName],
-    [t("record.field.customerRef"), session.customerRef],
-    [t("record.field.started"), formatTime(session.startedAt)],
-    [t(`status.session.${session.status}`), session.completedAt && formatTime(session.completedAt)],
-    [t("record.field.method"), t(`record.method.${session.evaluationTarget}`)],
+  const getFieldLabel = (key: RecordField["key"]): string =>
+    key === "finished" ? t(`status.session.${session.status}`) : t(`record.field.${key}`);
+  const fieldValues: [RecordField["key"], string | null | undefined][] = [
+    ["recordNumber", session.recordNumber?.toString()],
+    ["store", storeName],
+    ["technician", session.technicianName],
+    ["customerRef", session.customerRef],
+    ["started", formatTime(session.startedAt)],
+    ["finished", session.completedAt && formatTime(session.completedAt)],
+    ["method", t(`record.method.${session.evaluationTarget}`)],
   ];
 
   return {
@@ -116,6 +124,6 @@ export function buildRecordViewModel(
       title: t(`record.photoTitle.${session.evaluationTarget}.${photo.lens}`),
     })),
     touchCellMap: getStep(session, "touch").readings.cellMap ?? null,
-    fields: fields.flatMap(([label, value]) => (value ? [{ label, value }] : [])),
+    fields: fieldValues.flatMap(([key, value]) => (value ? [{ key, label: getFieldLabel(key), value }] : [])),
   };
 }

@@ -1,5 +1,7 @@
 export const sessionDetail = {
   title: "Evaluation",
+  sharePdf: "Share PDF",
+  shareFailed: "Couldn’t share the PDF",
   wait: {
     title: "Don’t erase or hand back this device yet",
     offline: "The store doesn’t have this record. Connect to Wi-Fi and it uploads by itself.",

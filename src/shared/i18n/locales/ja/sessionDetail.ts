@@ -2,6 +2,8 @@ import type { Translations } from "../en";
 
 export const sessionDetail: Translations["sessionDetail"] = {
   title: "査定",
+  sharePdf: "PDFを共有",
+  shareFailed: "PDFを共有できませんでした",
   wait: {
     title: "まだ端末を初期化・返却しないでください",
     offline: "この記録は店舗に届いていません。Wi-Fiに接続すると自動でアップロードされます。",

@@ -2,6 +2,8 @@ import type { Translations } from "../en";
 
 export const sessionDetail: Translations["sessionDetail"] = {
   title: "Lượt đánh giá",
+  sharePdf: "Chia sẻ PDF",
+  shareFailed: "Không chia sẻ được PDF",
   wait: {
     title: "Chưa xóa hay trả lại thiết bị này",
     offline: "Cửa hàng chưa có hồ sơ này. Hãy kết nối Wi-Fi, hồ sơ sẽ tự tải lên.",

@@ -1,5 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { HomeScreen } from "../features/home/HomeScreen";
 import { MenuScreen } from "../features/menu/MenuScreen";
@@ -10,7 +10,10 @@ import { UnpairedScreen } from "../features/pairing/UnpairedScreen";
 import { useUnpairingResult } from "../features/pairing/useUnpairingResult";
 import { PhotoScreen } from "../features/sessionDetail/PhotoScreen";
 import { SessionDetailScreen } from "../features/sessionDetail/SessionDetailScreen";
+import { ViewfinderScreen } from "../features/steps/camera/ViewfinderScreen";
+import { DisplayColorsScreen } from "../features/steps/display/DisplayColorsScreen";
 import { StepScreen } from "../features/steps/StepScreen";
+import { TouchGridScreen } from "../features/steps/touch/TouchGridScreen";
 import { CancelSessionScreen } from "../features/summary/CancelSessionScreen";
 import { SummaryScreen } from "../features/summary/SummaryScreen";
 import { PairingContext, useStoredPairing } from "../shared/hooks/usePairing";
@@ -19,6 +22,13 @@ import { useNavigationTheme } from "./useNavigationTheme";
 import { usePairingLinks } from "./usePairingLinks";
 
 const Stack = createNativeStackNavigator<RouteParameters>();
+
+const FULL_SCREEN_TOOL_OPTIONS: NativeStackNavigationOptions = {
+  animation: "fade",
+  gestureEnabled: false,
+  navigationBarHidden: true,
+  autoHideHomeIndicator: true,
+};
 
 /** One stack, whose routes follow the pairing. */
 export function RootNavigator(): ReactNode {
@@ -49,6 +59,11 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="EditDetails" component={EditDetailsScreen} />
               {/* From iOS 26 a rightward stroke anywhere navigates back, and the tools need that stroke. */}
               <Stack.Screen name="Step" component={StepScreen} options={{ gestureEnabled: false }} />
+              <Stack.Group screenOptions={FULL_SCREEN_TOOL_OPTIONS}>
+                <Stack.Screen name="DisplayColors" component={DisplayColorsScreen} />
+                <Stack.Screen name="TouchGrid" component={TouchGridScreen} />
+                <Stack.Screen name="Viewfinder" component={ViewfinderScreen} />
+              </Stack.Group>
               <Stack.Screen name="Summary" component={SummaryScreen} />
               <Stack.Screen name="CancelSession" component={CancelSessionScreen} />
               <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />

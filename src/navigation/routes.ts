@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { StepKey } from "../shared/domain/enums";
+import type { Lens, StepKey } from "../shared/domain/enums";
 import type { Photo } from "../shared/domain/session";
 
 export type RouteParameters = {
@@ -13,6 +13,10 @@ export type RouteParameters = {
   EditDetails: { sessionId: string };
   /** `isReview` is set when the step was opened from the summary, to which it returns. */
   Step: { sessionId: string; stepKey: StepKey; isReview?: boolean };
+  DisplayColors: { sessionId: string };
+  /** With `isRestart` the grid starts empty instead of from the saved map. */
+  TouchGrid: { sessionId: string; isRestart: boolean };
+  Viewfinder: { sessionId: string; lens: Lens };
   Summary: { sessionId: string };
   CancelSession: { sessionId: string };
   SessionDetail: { sessionId: string };

@@ -8,6 +8,7 @@ import { useAnnouncement } from "../../shared/hooks/useAnnouncement";
 import { NoteField } from "./NoteField";
 import { StepFooter } from "./StepFooter";
 import { useStepStyles } from "./stepStyles";
+import { StepTool } from "./StepTool";
 import { useActiveStepTracking } from "./useActiveStepTracking";
 import { useStepEditor } from "./useStepEditor";
 import { useStepMenu } from "./useStepMenu";
@@ -64,6 +65,7 @@ export function StepLayout({ session, stepKey, progressLabel, isReview }: StepLa
           </AppText>
           <AppText color="textSecondary">{t(`steps.instructions.${session.evaluationTarget}.${stepKey}`)}</AppText>
         </View>
+        <StepTool stepKey={stepKey} session={session} buffer={editor.readingsBuffer} />
         <NoteField
           ref={noteInput}
           stepKey={stepKey}

@@ -1,46 +1,53 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
 import type { StepKey } from "../../shared/domain/enums";
-import type { ReadingsByStep } from "../../shared/domain/session";
+import type { ReadingsByStep, Session } from "../../shared/domain/session";
+import { getStep } from "../../shared/domain/sessionProgress";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useRuntime } from "../../shared/hooks/useRuntime";
+import { useActiveEffect } from "./useActiveEffect";
 
-interface ReadingsBuffer {
-  /** Merges `readings` into the buffer. It causes no render and no write, so a sensor stream can call it. */
-  reportReadings(readings: ReadingsByStep[StepKey]): void;
+export interface ReadingsBuffer<Key extends StepKey> {
+  /** The saved readings, overlaid with the unsaved ones. */
+  readingsStore: StoreApi<ReadingsByStep[Key]>;
+  /** Merges `readings` into the buffer. It writes nothing, and renders only the subscribers of `readingsStore`. */
+  reportReadings(readings: ReadingsByStep[Key]): void;
   flushReadings(): Promise<void>;
 }
 
-/** Collects a tool's readings, and saves them when the step is left or the app goes to the background. */
-export function useReadingsBuffer(sessionId: string, stepKey: StepKey): ReadingsBuffer {
-  const { device, sessionService } = useRuntime();
+/** Collects a tool's readings, and saves them when its screen is left or the app goes to the background. */
+export function useReadingsBuffer<Key extends StepKey>(session: Session, stepKey: Key): ReadingsBuffer<Key> {
+  const { sessionService } = useRuntime();
   const runAction = useActionRunner();
-  const unsavedReadings = useRef<ReadingsByStep[StepKey] | null>(null);
+  const savedReadings = getStep(session, stepKey).readings;
+  const unsavedReadings = useRef<ReadingsByStep[Key] | null>(null);
+  const [readingsStore] = useState(() => createStore(() => savedReadings));
 
-  const reportReadings = useCallback((readings: ReadingsByStep[StepKey]) => {
-    unsavedReadings.current = { ...unsavedReadings.current, ...readings };
-  }, []);
+  // A full-screen tool and a review of the step save readings through their own buffers.
+  useEffect(() => {
+    readingsStore.setState({ ...savedReadings, ...unsavedReadings.current });
+  }, [readingsStore, savedReadings]);
 
-  const flushReadings = useCallback(async () => {
+  const reportReadings = useCallback(
+    (readings: ReadingsByStep[Key]) => {
+      unsavedReadings.current = { ...unsavedReadings.current, ...readings };
+      readingsStore.setState(readings);
+    },
+    [readingsStore],
+  );
+
+  async function flushReadings(): Promise<void> {
     const readings = unsavedReadings.current;
     if (readings === null) {
       return;
     }
-    await sessionService.saveReadings(sessionId, stepKey, readings);
+    await sessionService.saveReadings(session.id, stepKey, readings);
     if (unsavedReadings.current === readings) {
       unsavedReadings.current = null;
     }
-  }, [sessionId, sessionService, stepKey]);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = device.appLifecycle.subscribe(() => void runAction(flushReadings));
-      return () => {
-        unsubscribe();
-        void runAction(flushReadings);
-      };
-    }, [device, flushReadings, runAction]),
-  );
+  useActiveEffect(() => () => void runAction(flushReadings));
 
-  return { reportReadings, flushReadings };
+  return { readingsStore, reportReadings, flushReadings };
 }

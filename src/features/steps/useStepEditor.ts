@@ -2,22 +2,22 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Result, StepKey } from "../../shared/domain/enums";
 import { MAX_LENGTHS } from "../../shared/domain/inputSchemas";
-import type { ReadingsByStep, Session } from "../../shared/domain/session";
+import type { Session } from "../../shared/domain/session";
 import { getStep } from "../../shared/domain/sessionProgress";
 import { isBlank } from "../../shared/domain/text";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useAutosavedText } from "../../shared/hooks/useAutosavedText";
 import { useDialog } from "../../shared/hooks/useDialog";
 import { useRuntime } from "../../shared/hooks/useRuntime";
-import { useReadingsBuffer } from "./useReadingsBuffer";
+import { useReadingsBuffer, type ReadingsBuffer } from "./useReadingsBuffer";
 
 interface StepEditor {
   result: Result | null;
   note: string;
   noteErrorMessage: string | undefined;
+  readingsBuffer: ReadingsBuffer<StepKey>;
   changeNote(note: string): void;
   chooseResult(result: Result): void;
-  reportReadings(readings: ReadingsByStep[StepKey]): void;
   /** Resolves to true once the note is saved, or when the technician chooses to leave without it. */
   confirmLeave(): Promise<boolean>;
 }
@@ -27,7 +27,7 @@ export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () 
   const { showDialog } = useDialog();
   const { device, sessionService } = useRuntime();
   const runAction = useActionRunner();
-  const { reportReadings, flushReadings } = useReadingsBuffer(session.id, stepKey);
+  const readingsBuffer = useReadingsBuffer(session, stepKey);
   const [wasNoteRequired, setWasNoteRequired] = useState(false);
   const step = getStep(session, stepKey);
   const note = useAutosavedText(
@@ -52,7 +52,7 @@ export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () 
       return;
     }
     void runAction(() =>
-      Promise.all([sessionService.saveStepResult(session.id, stepKey, { result }), flushReadings()]),
+      Promise.all([sessionService.saveStepResult(session.id, stepKey, { result }), readingsBuffer.flushReadings()]),
     );
   }
 
@@ -78,9 +78,9 @@ export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () 
     result: step.result,
     note: note.text,
     noteErrorMessage: wasNoteRequired && isBlank(note.text) ? t("errors.code.note_required") : note.errorMessage,
+    readingsBuffer,
     changeNote,
     chooseResult,
-    reportReadings,
     confirmLeave,
   };
 }

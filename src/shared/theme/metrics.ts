@@ -46,6 +46,8 @@ export const SIZES = {
   waveform: 72,
   waveformBar: 4,
   shutter: 72,
+  shutterRing: 4,
+  lensPhoto: 180,
   thumbnail: 76,
   recordPhoto: 114,
 };

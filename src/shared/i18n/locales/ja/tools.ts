@@ -1,3 +1,155 @@
 import type { Translations } from "../en";
 
-export const tools: Translations["tools"] = {};
+export const tools: Translations["tools"] = {
+  unknown: "不明",
+  waiting: "確認中…",
+  longPressHint: "どこかを長押しすると終了",
+  settingsFailed: "設定を開けませんでした",
+  error: {
+    title: "このツールは停止しました",
+    message: "もう一度試すか、手作業で確認して結果を選んでください。",
+  },
+  otherDevice: "手作業で確認します。この端末からは何も読み取りません。",
+  permission: {
+    camera: {
+      denied: "カメラが許可されていません。設定を開いてください",
+      failed: "カメラの許可を確認できませんでした",
+    },
+    microphone: {
+      denied: "マイクが許可されていません。設定を開いてください",
+      failed: "マイクの許可を確認できませんでした",
+    },
+    message: "設定で許可してから戻るか、このまま結果を選びます。",
+  },
+  display: {
+    showColors: "全画面で色を表示",
+    tapHint: "タップで次の色へ",
+    colorProgress: "{{color}}、{{colorNumber}}/{{colorCount}}",
+    color: {
+      red: "赤",
+      green: "緑",
+      blue: "青",
+      white: "白",
+      black: "黒",
+      gradient: "グラデーション",
+    },
+    brightness: "明るさ",
+    brightnessFailed: "アプリから明るさを変更できません。端末側で調整してください。",
+  },
+  touch: {
+    openGrid: "マスを開く",
+    closeGrid: "マス目を閉じる。{{cellCount}}マス中{{touchedCount}}マスに反応",
+    gridProgress: "{{touchedCount}}/{{cellCount}}",
+    restart: "やり直す",
+    restartTitle: "もう一度なぞりますか？",
+    restartMessage: "今のタッチ範囲は新しい記録に置き換わります。",
+    restartConfirm: "消去する",
+    target: "ここでピンチとスワイプ",
+    pinch: "ピンチ",
+    swipes: "スワイプ",
+  },
+  battery: {
+    level: "バッテリー残量",
+    state: {
+      waiting: "$t(tools.waiting)",
+      charging: "$t(record.readings.chargingState.charging)",
+      not_charging: "$t(record.readings.chargingState.not_charging)",
+      unknown: "$t(record.readings.chargingState.unknown)",
+    },
+    disclaimer: "端末が示す値です。劣化度ではありません。",
+    unavailable: "取得できない値があります。端末の電池アイコンで確認してください。",
+  },
+  camera: {
+    capture: "撮影",
+    retake: "撮り直す",
+    photoDropped: "写真が失われました。撮り直してください。",
+    saveFailed: "写真を保存できませんでした",
+    switchTo: {
+      host_device: {
+        front: "前面カメラに切り替え",
+        rear: "背面カメラに切り替え",
+      },
+      other_device: {
+        front: "前面を撮影",
+        rear: "背面を撮影",
+      },
+    },
+    progress: {
+      starting: "カメラを起動中…",
+      capturing: "撮影中…",
+      saving: "写真を保存中…",
+    },
+    failure: {
+      unavailable: "このカメラは使用できません",
+      startTimeout: "カメラが時間内に起動しませんでした",
+      captureTimeout: "撮影が時間内に終わりませんでした",
+      captureError: "撮影できませんでした",
+    },
+    failureMessage: "もう一度試すか、カメラを閉じて結果を選んでください。",
+  },
+  audio: {
+    start: {
+      speaker: "スピーカーで音を再生",
+      earpiece: "受話口で音を再生",
+      microphone: "5秒間録音",
+    },
+    idle: {
+      speaker: "音を鳴らす",
+      earpiece: "耳に当てる",
+      microphone: "5秒間話す",
+    },
+    stop: "停止",
+    playing: "再生中…",
+    played: "再生済み",
+    recording: "残り{{remainingSeconds}}秒",
+    levelMeter: "マイクの入力レベル、最大{{peakPercent}}%",
+    toneFailed: "再生できませんでした。通話中なら終了して、もう一度お試しください。",
+    recordingFailed: "録音できませんでした。通話中なら終了して、もう一度お試しください。",
+    routeHint:
+      "イヤホンは外してください。受話口は上端にあります。別の場所から音が出た場合、その項目は未選択のままにします。",
+  },
+  motion: {
+    forwardTilt: "前後の傾き",
+    sideTilt: "左右の傾き",
+    shakes: "シェイク",
+    waiting: "モーションセンサーの応答を待っています…",
+    unavailableTitle: "センサーのデータがありません",
+    unavailableMessage: "他のアプリで画面が回転するか確認してから、結果を選んでください。",
+  },
+  buttons: {
+    waiting: "未検出",
+    pressCount_one: "{{count}}回検出",
+    pressCount_other: "{{count}}回検出",
+    toggleCount_one: "{{count}}回検出",
+    toggleCount_other: "{{count}}回検出",
+    unavailableTitle: "ボタン操作を検出できません",
+    unavailableMessage: "端末の音量表示で確認してください。",
+  },
+  connectivity: {
+    wifi: "Wi-Fi",
+    cellular: "モバイル通信",
+    bluetooth: "Bluetooth",
+    check: "確認",
+    checkBluetooth: "Bluetoothを確認",
+    state: {
+      waiting: "$t(tools.waiting)",
+      connected: "接続中",
+      not_connected: "未接続",
+      on: "オン",
+      off: "オフ",
+      unsupported: "非対応",
+      unknown: "$t(tools.unknown)",
+    },
+    transportHint: {
+      connected: "データ通信に使用中",
+      not_connected: "設定で接続できます",
+      unknown: "設定で確認できます",
+      maskedByWifi: "Wi-Fiオフで確認できます",
+    },
+    bluetoothHint: {
+      unchecked: "状態のみ。検索はしません",
+      off: "オンにして再確認します",
+      unknown: "設定で許可して再確認します",
+    },
+  },
+};

@@ -1,0 +1,67 @@
+import { StatusBar } from "expo-status-bar";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ScreenProps } from "../../../navigation/routes";
+import { AppText, IconButton } from "../../../shared/components";
+import { SessionLoader } from "../../../shared/components/record/SessionLoader";
+import type { Lens } from "../../../shared/domain/enums";
+import type { Session } from "../../../shared/domain/session";
+import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
+import { useIsActive } from "../useActiveEffect";
+import { useToolExit } from "../useToolExit";
+import { LensCapture } from "./LensCapture";
+import { useViewfinderStyles } from "./viewfinderStyles";
+
+export function ViewfinderScreen({ route }: ScreenProps<"Viewfinder">): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SessionLoader sessionId={route.params.sessionId} title={t("status.step.camera")}>
+      {(session) => <LensSequence session={session} initialLens={route.params.lens} />}
+    </SessionLoader>
+  );
+}
+
+/** After a photo it continues with the other lens if that has none, and otherwise closes. */
+function LensSequence({ session, initialLens }: { session: Session; initialLens: Lens }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useViewfinderStyles();
+  const insets = useSafeAreaInsets();
+  const closeTool = useToolExit();
+  const isActive = useIsActive();
+  const [lens, setLens] = useState(initialLens);
+  const otherLens = lens === "front" ? "rear" : "front";
+  const hasOtherPhoto = session.photos.some((photo) => photo.lens === otherLens);
+  const title = t(`record.photoTitle.${session.evaluationTarget}.${lens}`);
+  const switchAction = {
+    label: t(`tools.camera.switchTo.${session.evaluationTarget}.${otherLens}`),
+    onPress: () => setLens(otherLens),
+  };
+  useAnnouncement(title);
+
+  return (
+    <View
+      onAccessibilityEscape={closeTool}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <StatusBar hidden />
+      <View style={styles.toolbar}>
+        <IconButton icon="close" label={t("common.close")} variant="overlay" onPress={closeTool} />
+        <AppText role="heading" variant="heading" color="onHeader" align="center" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      {isActive && (
+        <LensCapture
+          key={lens}
+          session={session}
+          lens={lens}
+          switchAction={switchAction}
+          onSaved={hasOtherPhoto ? closeTool : switchAction.onPress}
+          onCancel={closeTool}
+        />
+      )}
+    </View>
+  );
+}

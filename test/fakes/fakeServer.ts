@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { createResponseError } from "../../src/shared/api/apiErrors";
 import type { RedeemRequest, SessionDocument, StoredSession } from "../../src/shared/api/syncApi";
 import type { PairingKind } from "../../src/shared/domain/enums";
+import { normalizePairingCode } from "../../src/shared/domain/pairing";
 
 const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const CODE_LIFETIME_MS = 10 * 60_000;
@@ -37,8 +38,8 @@ export function createFakeServer() {
 
   function authenticateToken(accessToken: string) {
     const token = accessTokens.get(accessToken);
-    if (token?.pairing.hasEnded) throw createResponseError(403, "revoked");
     if (token === undefined || token.expiresAtMs <= Date.now()) throw createResponseError(401, "unauthorized");
+    if (token.pairing.hasEnded) throw createResponseError(403, "revoked");
     return token.pairing;
   }
 
@@ -82,8 +83,10 @@ export function createFakeServer() {
   }
 
   const routes = {
+    checkHealth: () => undefined,
+
     redeemCode({ code: codeText, deviceId }: RedeemRequest) {
-      const code = codes.get(codeText);
+      const code = codes.get(normalizePairingCode(codeText));
       if (code === undefined) throw createResponseError(400, "code_invalid");
       const isUsed = code.pairing !== undefined && (code.pairing.deviceId !== deviceId || code.pairing.hasEnded);
       if (isUsed || code.expiresAtMs <= Date.now()) throw createResponseError(410, "code_expired");

@@ -15,7 +15,7 @@ export type Fault =
   /** The server processes the request, and the client times out. */
   | "lost_response";
 
-function waitForDelay(delayMs: number, signal?: AbortSignal) {
+export function waitForDelay(delayMs: number, signal?: AbortSignal) {
   return new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, delayMs);
     signal?.addEventListener("abort", () => {
@@ -25,12 +25,39 @@ function waitForDelay(delayMs: number, signal?: AbortSignal) {
   });
 }
 
-function throwIfAborted(signal?: AbortSignal) {
+export function throwIfAborted(signal?: AbortSignal) {
   if (signal?.aborted) throw new AppError("cancelled", "The request was aborted");
 }
 
+type SendRequest = <Body>(
+  operation: Operation,
+  handleRequest: () => Body,
+  signal?: AbortSignal,
+  sessionId?: string,
+) => Promise<Body>;
+
+/** Returns the request methods of a `SyncApi`. `sendRequest` decides whether and when each reaches its route. */
+export function bindRoutes({ routes }: FakeServer, sendRequest: SendRequest): Omit<SyncApi, "subscribeToServerTime"> {
+  return {
+    redeemCode: (request) => sendRequest("redeemCode", () => routes.redeemCode(request)),
+    refreshTokens: (refreshToken, signal) =>
+      sendRequest("refreshTokens", () => routes.refreshTokens(refreshToken), signal),
+    unpairDevice: ({ accessToken, signal }) =>
+      sendRequest("unpairDevice", () => routes.unpairDevice(accessToken), signal),
+    putSession: ({ accessToken, signal }, document) =>
+      sendRequest("putSession", () => routes.putSession(accessToken, document), signal, document.id),
+    uploadPhoto: ({ accessToken, signal }, { sessionId, photoId }) =>
+      sendRequest("uploadPhoto", () => routes.uploadPhoto(accessToken, sessionId, photoId), signal, sessionId),
+    listSessions: ({ accessToken, signal }, query) =>
+      sendRequest("listSessions", () => routes.listSessions(accessToken, query), signal),
+    downloadPhoto: ({ accessToken, signal }, sessionId, photoId) =>
+      sendRequest("downloadPhoto", () => routes.downloadPhoto(accessToken, sessionId, photoId), signal, sessionId),
+    checkHealth: (signal) => sendRequest("checkHealth", routes.checkHealth, signal),
+  };
+}
+
 /** A `SyncApi` on a `FakeServer`, with a network between them that can fail. */
-export function createFakeSyncApi({ routes }: FakeServer) {
+export function createFakeSyncApi(server: FakeServer) {
   const serverTimeListeners = createListeners<(serverTimeMs: number) => void>();
   const requests: { operation: Operation; sessionId?: string }[] = [];
   const nextRequestCallbacks = new Map<Operation, () => unknown>();
@@ -62,19 +89,7 @@ export function createFakeSyncApi({ routes }: FakeServer) {
   }
 
   const syncApi: SyncApi = {
-    redeemCode: (request) => sendRequest("redeemCode", () => routes.redeemCode(request)),
-    refreshTokens: (refreshToken, signal) =>
-      sendRequest("refreshTokens", () => routes.refreshTokens(refreshToken), signal),
-    unpairDevice: ({ accessToken, signal }) =>
-      sendRequest("unpairDevice", () => routes.unpairDevice(accessToken), signal),
-    putSession: ({ accessToken, signal }, document) =>
-      sendRequest("putSession", () => routes.putSession(accessToken, document), signal, document.id),
-    uploadPhoto: ({ accessToken, signal }, { sessionId, photoId }) =>
-      sendRequest("uploadPhoto", () => routes.uploadPhoto(accessToken, sessionId, photoId), signal, sessionId),
-    listSessions: ({ accessToken, signal }, query) =>
-      sendRequest("listSessions", () => routes.listSessions(accessToken, query), signal),
-    downloadPhoto: ({ accessToken, signal }, sessionId, photoId) =>
-      sendRequest("downloadPhoto", () => routes.downloadPhoto(accessToken, sessionId, photoId), signal, sessionId),
+    ...bindRoutes(server, sendRequest),
     subscribeToServerTime: serverTimeListeners.subscribe,
   };
 

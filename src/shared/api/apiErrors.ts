@@ -17,7 +17,8 @@ function getResponseErrorCode(status: number, problemCode: string | null): Error
   if (status === 429) {
     return "rate_limited";
   }
-  if (status >= 500) {
+  // 511 is the status of a Wi-Fi sign-in page.
+  if (status >= 500 && status !== 511) {
     return "server_error";
   }
   return problemCode === null ? "unexpected_response" : (ERROR_CODES_BY_PROBLEM[problemCode] ?? "rejected");

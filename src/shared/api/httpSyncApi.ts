@@ -3,6 +3,7 @@ import { fromByteArray } from "base64-js";
 import type { Schema } from "yup";
 import { createResponseError, createTransportError } from "./apiErrors";
 import {
+  healthSchema,
   photoReceiptSchema,
   problemSchema,
   redeemResponseSchema,
@@ -10,7 +11,7 @@ import {
   sessionReceiptSchema,
   tokenSetSchema,
 } from "./responseSchemas";
-import type { RequestContext, SyncApi } from "./syncApi";
+import { buildRemotePhotoPath, type RequestContext, type SyncApi } from "./syncApi";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const PHOTO_TIMEOUT_MS = 90_000;
@@ -25,6 +26,12 @@ function buildAuthorizedRequest(
   request: AxiosRequestConfig,
 ): AxiosRequestConfig {
   return { ...request, signal, headers: { Authorization: `Bearer ${accessToken}` } };
+}
+
+/** axios leaves every body of an "arraybuffer" request as bytes, the server's problem documents included. */
+function decodeProblemBody(body: ArrayBuffer, headers: AxiosResponse["headers"]): unknown {
+  const isProblem = String(headers["content-type"]).startsWith("application/problem+json");
+  return isProblem ? JSON.parse(new TextDecoder().decode(body)) : body;
 }
 
 export function createHttpSyncApi({ baseUrl, adapter }: HttpSyncApiOptions): SyncApi {
@@ -100,8 +107,9 @@ export function createHttpSyncApi({ baseUrl, adapter }: HttpSyncApiOptions): Syn
 
     async downloadPhoto(context, sessionId, photoId) {
       const request = buildAuthorizedRequest(context, {
-        url: `/sessions/${sessionId}/photos/${photoId}`,
+        url: buildRemotePhotoPath(sessionId, photoId),
         responseType: "arraybuffer",
+        transformResponse: decodeProblemBody,
         timeout: PHOTO_TIMEOUT_MS,
       });
       const bytes = await sendRequest<ArrayBuffer>(
@@ -109,6 +117,10 @@ export function createHttpSyncApi({ baseUrl, adapter }: HttpSyncApiOptions): Syn
         ({ status, headers }) => status === 200 && headers["content-type"] === "image/jpeg",
       );
       return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}`;
+    },
+
+    async checkHealth(signal) {
+      await requestJson(healthSchema, { url: "/health", signal });
     },
 
     subscribeToServerTime(listener) {

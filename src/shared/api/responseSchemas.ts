@@ -35,4 +35,6 @@ export const sessionPageSchema: Schema<SessionPage> = object({
   nextCursor: string().defined().nullable(),
 }).required();
 
+export const healthSchema = object({ status: string().oneOf(["ok"]).required() }).required();
+
 export const problemSchema = object({ status: number().required(), code: string().required() }).required();

@@ -27,6 +27,11 @@ export interface PhotoUpload {
   onProgress?(fraction: number): void;
 }
 
+/** Returns the path that downloads a photo, which is the `remotePath` of its receipt. */
+export function buildRemotePhotoPath(sessionId: string, photoId: string): string {
+  return `/sessions/${sessionId}/photos/${photoId}`;
+}
+
 /** The server's device API. Every method rejects with an `AppError`. */
 export interface SyncApi {
   redeemCode(request: RedeemRequest): Promise<RedeemResponse>;
@@ -37,6 +42,8 @@ export interface SyncApi {
   listSessions(context: RequestContext, query: { cursor?: string; limit?: number }): Promise<SessionPage>;
   /** Returns a data URI, so that the photo is never written to the device. */
   downloadPhoto(context: RequestContext, sessionId: string, photoId: string): Promise<string>;
+  /** Needs no tokens, so it also provides the server's time to a revoked device. */
+  checkHealth(signal?: AbortSignal): Promise<void>;
   /** Calls `listener` with the server's clock, in epoch milliseconds, on each response from the server. */
   subscribeToServerTime(listener: (serverTimeMs: number) => void): Unsubscribe;
 }

@@ -1,5 +1,6 @@
 import { and, sql } from "drizzle-orm";
 import type { DataChangeListener } from "../domain/dataChange";
+import type { Mutex } from "../domain/mutex";
 import type { Pairing } from "../domain/pairing";
 import { PENDING_SYNC_STATUS } from "../domain/sessionFactory";
 import type { Database } from "./database";
@@ -18,25 +19,33 @@ export interface PairingRepository {
   truncateWriteAheadLog(): Promise<void>;
 }
 
-export function createPairingRepository(database: Database, onChange: DataChangeListener): PairingRepository {
+/** `sessionMutex` is shared with the session repository, so that the scope cannot change in the middle of an edit. */
+export function createPairingRepository(
+  database: Database,
+  sessionMutex: Mutex,
+  onChange: DataChangeListener,
+): PairingRepository {
+  const pairingQuery = database.select().from(pairings).prepare();
+
   return {
     async getPairing() {
-      const [pairing] = await database.select().from(pairings);
+      const [pairing] = await pairingQuery.all();
       return pairing ?? null;
     },
 
-    async savePairing(pairing) {
-      await database.batch([
-        database.delete(pairings),
-        database.insert(pairings).values(pairing),
-        database.update(sessions).set({ syncState: "local" }).where(buildSyncStateFilter("pending", "failed")),
-        database
-          .update(sessions)
-          .set(PENDING_SYNC_STATUS)
-          .where(and(buildSyncStateFilter("local"), buildScopeFilter(pairing))),
-      ]);
-      onChange({ kind: "pairing" });
-    },
+    savePairing: (pairing) =>
+      sessionMutex.runExclusive(async () => {
+        await database.batch([
+          database.delete(pairings),
+          database.insert(pairings).values(pairing),
+          database.update(sessions).set({ syncState: "local" }).where(buildSyncStateFilter("pending", "failed")),
+          database
+            .update(sessions)
+            .set(PENDING_SYNC_STATUS)
+            .where(and(buildSyncStateFilter("local"), buildScopeFilter(pairing))),
+        ]);
+        onChange({ kind: "pairing" });
+      }),
 
     async updatePairing(values) {
       await database.update(pairings).set(values);

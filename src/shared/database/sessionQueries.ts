@@ -1,5 +1,5 @@
 import { and, asc, count, desc, eq, getTableColumns, gte, inArray, lt, sql, type SQL } from "drizzle-orm";
-import { STEP_KEYS, type SyncState } from "../domain/enums";
+import { LENSES, STEP_KEYS, type SyncState } from "../domain/enums";
 import type { RecordScope } from "../domain/pairing";
 import type { Session, SessionListItem } from "../domain/session";
 import type { Database } from "./database";
@@ -30,15 +30,32 @@ export interface SessionQueries {
 }
 
 export function createSessionQueries(database: Database): SessionQueries {
+  // These run on every keystroke or sync. Building a query costs more than running it, so they are built once.
+  // The join is one statement, so that the steps and photos belong to the revision that is read.
+  const sessionQuery = database
+    .select({ session: sessionColumns, step: stepColumns, photo: photos })
+    .from(sessions)
+    .leftJoin(stepResults, eq(stepSessionId, sessions.id))
+    .leftJoin(photos, eq(photos.sessionId, sessions.id))
+    .where(eq(sessions.id, sql.placeholder("sessionId")))
+    .prepare();
+  const uploadQueueQuery = database
+    .select({ id: sessions.id, syncState: sessions.syncState })
+    .from(sessions)
+    .where(buildSyncStateFilter("pending", "failed"))
+    .orderBy(asc(sequence))
+    .prepare();
+
   async function findSession(sessionId: string): Promise<Session | null> {
-    // One transaction, so that the steps and photos belong to the revision that is read.
-    const [[sessionRow], stepRows, photoRows] = await database.batch([
-      database.select(sessionColumns).from(sessions).where(eq(sessions.id, sessionId)),
-      database.select(stepColumns).from(stepResults).where(eq(stepSessionId, sessionId)),
-      database.select().from(photos).where(eq(photos.sessionId, sessionId)).orderBy(asc(photos.lens)),
-    ]);
-    const steps = STEP_KEYS.flatMap((stepKey) => stepRows.filter((step) => step.stepKey === stepKey));
-    return sessionRow === undefined ? null : { ...sessionRow, steps, photos: photoRows };
+    const rows = await sessionQuery.all({ sessionId });
+    if (rows[0] === undefined) {
+      return null;
+    }
+    return {
+      ...rows[0].session,
+      steps: STEP_KEYS.flatMap((stepKey) => rows.find(({ step }) => step?.stepKey === stepKey)?.step ?? []),
+      photos: LENSES.flatMap((lens) => rows.find(({ photo }) => photo?.lens === lens)?.photo ?? []),
+    };
   }
 
   async function listIds(filter: SQL | undefined): Promise<string[]> {
@@ -75,13 +92,7 @@ export function createSessionQueries(database: Database): SessionQueries {
         .where(and(buildScopeFilter(scope), gte(sessions.updatedAt, timestamp)));
     },
 
-    async listUploadQueue() {
-      return database
-        .select({ id: sessions.id, syncState: sessions.syncState })
-        .from(sessions)
-        .where(buildSyncStateFilter("pending", "failed"))
-        .orderBy(asc(sequence));
-    },
+    listUploadQueue: () => uploadQueueQuery.all(),
 
     listExistingIds: (sessionIds) => listIds(inArray(sessions.id, sessionIds)),
 

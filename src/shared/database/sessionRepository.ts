@@ -1,13 +1,14 @@
 import { and, eq } from "drizzle-orm";
 import { AppError } from "../domain/appError";
 import type { DataChangeListener } from "../domain/dataChange";
-import { createMutex } from "../domain/mutex";
+import type { Mutex } from "../domain/mutex";
+import type { RecordScope } from "../domain/pairing";
 import type { Session, SessionDraft, SessionSyncStatus } from "../domain/session";
 import type { SessionEdit } from "../domain/sessionEdits";
 import { PENDING_SYNC_STATUS } from "../domain/sessionFactory";
 import { buildSearchText } from "../domain/sessionSearch";
 import type { Database } from "./database";
-import { photos, sessions, stepResults } from "./schema";
+import { pairings, photos, sessions, stepResults } from "./schema";
 import { createSessionQueries, type SessionQueries } from "./sessionQueries";
 
 export interface SessionRepository extends SessionQueries {
@@ -15,7 +16,8 @@ export interface SessionRepository extends SessionQueries {
   insertSession(session: Session): Promise<void>;
   /**
    * The only way to change a session's content. It writes the edit, the next revision and syncState "pending" in one
-   * transaction, and rejects with "session_read_only" unless the session is open. A null edit writes nothing.
+   * transaction, and rejects with "session_read_only" unless the session is open and belongs to the paired store and
+   * device. A null edit writes nothing.
    */
   editSession(sessionId: string, buildEdit: (session: Session, timestamp: string) => SessionEdit | null): Promise<void>;
   saveDraft(sessionId: string, draft: Partial<SessionDraft>): Promise<void>;
@@ -26,22 +28,34 @@ export interface SessionRepository extends SessionQueries {
 
 export function createSessionRepository(
   database: Database,
+  sessionMutex: Mutex,
   onChange: DataChangeListener,
   getTimestamp: () => string,
 ): SessionRepository {
   const queries = createSessionQueries(database);
   // Each edit reads before it writes, and a completion must see the draft that was saved before it.
-  const { runExclusive } = createMutex();
+  const { runExclusive } = sessionMutex;
+  const scopeQuery = database
+    .select({ storeId: pairings.storeId, deviceId: pairings.deviceId })
+    .from(pairings)
+    .prepare();
 
-  async function writeRevision(previousSession: Session, session: Session): Promise<void> {
-    const { steps, photos: sessionPhotos, id, ...values } = session;
+  async function isPairedScope({ storeId, deviceId }: RecordScope): Promise<boolean> {
+    const [scope] = await scopeQuery.all();
+    return scope?.storeId === storeId && scope.deviceId === deviceId;
+  }
+
+  async function writeRevision(previousSession: Session, edit: SessionEdit, updatedAt: string): Promise<void> {
+    const { id, revision } = previousSession;
+    const { steps = previousSession.steps, photos: sessionPhotos = previousSession.photos, ...values } = edit;
+    const searchText = buildSearchText({ ...previousSession, ...values });
     const changedSteps = steps.filter((step) => !previousSession.steps.includes(step));
     const removedPhotos = previousSession.photos.filter((photo) => !sessionPhotos.includes(photo));
     const addedPhotos = sessionPhotos.filter((photo) => !previousSession.photos.includes(photo));
     await database.batch([
       database
         .update(sessions)
-        .set({ ...values, searchText: buildSearchText(session) })
+        .set({ ...values, ...PENDING_SYNC_STATUS, revision: revision + 1, updatedAt, searchText })
         .where(eq(sessions.id, id)),
       ...changedSteps.map((step) =>
         database
@@ -70,17 +84,22 @@ export function createSessionRepository(
     editSession: (sessionId, buildEdit) =>
       runExclusive(async () => {
         const session = await queries.findSession(sessionId);
-        if (session?.status !== "in_progress" || session.syncState === "local") {
+        if (session?.status !== "in_progress") {
           throw new AppError(
             "session_read_only",
-            `Cannot edit session ${sessionId}: status is "${session?.status}", syncState is "${session?.syncState}"`,
+            `Cannot edit session ${sessionId}: status is "${session?.status}", expected "in_progress"`,
+          );
+        }
+        if (!(await isPairedScope(session))) {
+          throw new AppError(
+            "session_read_only",
+            `Cannot edit session ${sessionId}: store ${session.storeId} and device ${session.deviceId} are not paired`,
           );
         }
         const updatedAt = getTimestamp();
         const edit = buildEdit(session, updatedAt);
         if (edit !== null) {
-          const revision = session.revision + 1;
-          await writeRevision(session, { ...session, ...edit, ...PENDING_SYNC_STATUS, revision, updatedAt });
+          await writeRevision(session, edit, updatedAt);
           onChange({ kind: "content", sessionId });
         }
       }),

@@ -15,6 +15,8 @@ export type ParsedOffer = { amount: number; error: null } | { amount: null; erro
 // Groups of three digits, or of two as in India, with one kind of separator.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
+// What Japanese and Vietnamese keyboards type instead of the symbols that `Intl` knows.
+const LOCAL_CURRENCY_AFFIXES: Partial<Record<string, string[]>> = { JPY: ["円"], VND: ["Đ", "VNĐ"] };
 
 export function formatMoney(amount: number, unit: CurrencyUnit, language: string): string {
   return new Intl.NumberFormat(language, {
@@ -30,15 +32,25 @@ export function getCurrencySymbol(currency: string, language: string): string {
   return formatMoney(0, { currency, currencyExponent: 0 }, language).replace("0", "").trim();
 }
 
+/** Returns the upper-case ways to write `currency` beside an amount, longest first. */
+function listCurrencyAffixes(currency: string): string[] {
+  const symbol = normalizeKeyboardInput(getCurrencySymbol(currency, "en")).toUpperCase();
+  // The symbol without and with its region, which is the start of the ISO 4217 code: "$" and "US$".
+  const narrowSymbol = /\p{Sc}/u.exec(symbol)?.[0];
+  const symbolVariants = narrowSymbol === undefined ? [] : [narrowSymbol, currency.slice(0, 2) + narrowSymbol];
+  const affixes = [currency, symbol, ...symbolVariants, ...(LOCAL_CURRENCY_AFFIXES[currency] ?? [])];
+  return affixes.sort((left, right) => right.length - left.length);
+}
+
+function removeCurrencyAffixes(text: string, currency: string): string {
+  const affixes = listCurrencyAffixes(currency);
+  const prefix = affixes.find((affix) => text.startsWith(affix)) ?? "";
+  const suffix = affixes.find((affix) => text.endsWith(affix)) ?? "";
+  return text.slice(prefix.length, text.length - suffix.length);
+}
+
 function normalizeAmountText(text: string, currency: string): string {
-  const symbol = getCurrencySymbol(currency, "en");
-  // The symbol without its region prefix: "$" for "CA$".
-  const narrowSymbol = symbol.replace(/[A-Z]/g, "");
-  return normalizeKeyboardInput(text)
-    .toUpperCase()
-    .replace(currency, " ")
-    .replace(symbol, " ")
-    .replace(narrowSymbol, " ")
+  return removeCurrencyAffixes(normalizeKeyboardInput(text).toUpperCase().trim(), currency)
     .replace(/[\u066B\u3002]/g, ".")
     .replace(/[\u060C\u3001]/g, ",")
     .replace(/[\u066C\u2019]/g, "'")

@@ -67,7 +67,11 @@ export function buildReadingsEdit(
   recordedAt: string,
 ): SessionEdit | null {
   const step = getStep(session, stepKey);
-  const mergedReadings = { ...step.readings, ...readings };
+  // Faulty hardware can report NaN or Infinity. JSON turns both into null, which the server refuses.
+  const validEntries = Object.entries(readings).filter(
+    ([, value]) => typeof value !== "number" || Number.isFinite(value),
+  );
+  const mergedReadings = { ...step.readings, ...Object.fromEntries(validEntries) };
   const isUnchanged = JSON.stringify(mergedReadings) === JSON.stringify(step.readings);
   if (isUnchanged || session.evaluationTarget === "other_device") {
     return null;

@@ -32,7 +32,8 @@ export function createAuthorizer({
   async function refreshAndSaveTokens(refreshToken: string, signal?: AbortSignal): Promise<TokenSet> {
     try {
       const tokens = await syncApi.refreshTokens(refreshToken, signal);
-      await tokenStore.saveTokens(tokens);
+      // A full disk must not stop the upload. The stored refresh token stays valid, because it does not rotate.
+      await Promise.allSettled([tokenStore.saveTokens(tokens)]);
       return tokens;
     } finally {
       pendingRefresh = null;

@@ -47,7 +47,9 @@ export function createPairingService(
     try {
       await authorizer.sendAuthorized((request) => syncApi.unpairDevice(request));
     } catch (error) {
-      if (getErrorCode(error) !== "revoked") {
+      // Tokens can stay unreadable for good. Deleting them makes the pairing unusable, and the server lets it expire.
+      const errorCode = getErrorCode(error);
+      if (errorCode !== "revoked" && errorCode !== "tokens_unreadable") {
         throw error;
       }
     }

@@ -49,16 +49,24 @@ export function createPhotoService(context: ServiceContext): PhotoService {
     }
   }
 
-  async function releaseExpiredFiles(): Promise<void> {
-    // Only the server's time counts, so that a device clock set forward deletes nothing early.
-    // A revoked pairing gets no more responses, and has to rely on the device clock.
+  function listExpiredPhotos(currentTimeMs: number): Promise<Photo[]> {
+    return photoRepository.listLocalPhotosSyncedBefore(new Date(currentTimeMs - RETENTION_MS).toISOString());
+  }
+
+  /** A revoked pairing does not sync, so it asks for the server's time once the device clock says a photo is due. */
+  async function fetchServerTimeIfRevoked(signal: AbortSignal): Promise<void> {
     const pairing = await pairingRepository.getPairing();
-    const currentTimeMs = pairing?.isRevoked ? clock.getTimeMs() : clock.getLastServerTimeMs();
-    if (currentTimeMs === null) {
-      return;
+    if (pairing?.isRevoked && (await listExpiredPhotos(clock.getTimeMs())).length > 0) {
+      await requireConnection(context);
+      await syncApi.checkHealth(signal);
     }
-    const cutoffTimestamp = new Date(currentTimeMs - RETENTION_MS).toISOString();
-    for (const photo of await photoRepository.listLocalPhotosSyncedBefore(cutoffTimestamp)) {
+  }
+
+  async function releaseExpiredFiles(): Promise<void> {
+    await Promise.allSettled([requestScope.runCancellable(fetchServerTimeIfRevoked)]);
+    // Only the server's time counts, so that a device clock set forward deletes nothing early.
+    const serverTimeMs = clock.getLastServerTimeMs();
+    for (const photo of serverTimeMs === null ? [] : await listExpiredPhotos(serverTimeMs)) {
       await photoRepository.updatePaths(photo, { localPath: null });
     }
   }
@@ -70,12 +78,15 @@ export function createPhotoService(context: ServiceContext): PhotoService {
       runExclusive(async () => {
         const id = systemInfo.generateUuid();
         const localPath = `${id}.jpg`;
-        await photoStorage.savePhoto(image, localPath);
-        await sessionRepository.editSession(sessionId, (session, takenAt) =>
-          buildPhotoEdit(session, { id, sessionId, lens, localPath, remotePath: null, takenAt }),
-        );
-        // The photo is saved even if the replaced file cannot be deleted now. The next launch tries again.
-        await Promise.allSettled([deleteOrphanedFiles()]);
+        try {
+          await photoStorage.savePhoto(image, localPath);
+          await sessionRepository.editSession(sessionId, (session, takenAt) =>
+            buildPhotoEdit(session, { id, sessionId, lens, localPath, remotePath: null, takenAt }),
+          );
+        } finally {
+          // Deletes the replaced file, or the new one after a failed edit. If that fails, the next launch tries again.
+          await Promise.allSettled([deleteOrphanedFiles()]);
+        }
       }),
 
     dropPhotos: (sessionId, photoIds) =>
@@ -91,10 +102,13 @@ export function createPhotoService(context: ServiceContext): PhotoService {
       return localPath === null ? downloadPhoto(photo) : photoStorage.readDataUri(localPath);
     },
 
-    deleteUnusedFiles: () =>
-      runExclusive(async () => {
+    async deleteUnusedFiles() {
+      try {
         await releaseExpiredFiles();
-        await deleteOrphanedFiles();
-      }),
+      } finally {
+        // Also after a failed write, because this frees space on a full disk.
+        await runExclusive(deleteOrphanedFiles);
+      }
+    },
   };
 }

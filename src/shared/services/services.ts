@@ -6,6 +6,7 @@ import { createPreferencesRepository, type PreferencesRepository } from "../data
 import { createSessionRepository } from "../database/sessionRepository";
 import type { SqlConnection } from "../database/sqlConnection";
 import type { DataChange, DataChangeListener } from "../domain/dataChange";
+import { createMutex } from "../domain/mutex";
 import type { UploadProgress } from "../domain/uploadProgress";
 import { createAuthorizer } from "./authorizer";
 import { createBackgroundTasks, type BackgroundTasks } from "./backgroundTasks";
@@ -51,7 +52,8 @@ export async function createServices(options: ServiceOptions): Promise<Services>
   }
 
   const database = await initializeDatabase(options.connection);
-  const pairingRepository = createPairingRepository(database, handleChange);
+  const sessionMutex = createMutex();
+  const pairingRepository = createPairingRepository(database, sessionMutex, handleChange);
   const tokenStore = createTokenStore(device.secureStorage);
   const clock = createClock({
     getDeviceTimeMs: () => device.systemInfo.getTimeMs(),
@@ -63,7 +65,7 @@ export async function createServices(options: ServiceOptions): Promise<Services>
     device,
     syncApi,
     pairingRepository,
-    sessionRepository: createSessionRepository(database, handleChange, clock.getTimestamp),
+    sessionRepository: createSessionRepository(database, sessionMutex, handleChange, clock.getTimestamp),
     photoRepository: createPhotoRepository(database, handleChange),
     tokenStore,
     authorizer: createAuthorizer({ syncApi, tokenStore, pairingRepository, clock }),

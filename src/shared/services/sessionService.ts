@@ -8,6 +8,7 @@ import {
   buildCancellationEdit,
   buildCompletionEdit,
   buildConditionEdit,
+  buildPhotoRemovalEdit,
   buildReadingsEdit,
   buildStepEdit,
   parseDeviceDetails,
@@ -109,7 +110,13 @@ export function createSessionService(context: ServiceContext, photoService: Phot
       await editSession(sessionId, buildCompletionEdit);
     },
 
-    cancelSession: (sessionId, reason) =>
-      editSession(sessionId, (_session, timestamp) => buildCancellationEdit(reason, timestamp)),
+    async cancelSession(sessionId, reason) {
+      // A finished record that declares a photo without a file could never sync.
+      const photoIds = await listUnrecoverablePhotoIds(sessionId);
+      await editSession(sessionId, (session, timestamp) => ({
+        ...buildPhotoRemovalEdit(session, photoIds),
+        ...buildCancellationEdit(reason, timestamp),
+      }));
+    },
   };
 }

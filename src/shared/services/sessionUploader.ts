@@ -1,10 +1,13 @@
 import { buildSessionDocument } from "../api/sessionDocument";
-import type { SessionReceipt } from "../api/syncApi";
-import { AppError } from "../domain/appError";
+import { buildRemotePhotoPath, type SessionReceipt } from "../api/syncApi";
+import { AppError, getErrorCode, type ErrorCode } from "../domain/appError";
 import type { Photo, Session } from "../domain/session";
 import type { UploadProgress } from "../domain/uploadProgress";
 import type { PhotoService } from "./photoService";
 import type { ServiceContext } from "./serviceContext";
+
+/** These concern one photo or the local bookkeeping, so the rest of the record can still reach the server. */
+const DEFERRABLE_ERROR_CODES: ErrorCode[] = ["photo_missing", "photo_rejected", "storage_full"];
 
 export interface SessionUploader {
   /** Resolves only when the server has confirmed this revision of `session` and each of its photos. */
@@ -32,20 +35,38 @@ export function createSessionUploader(
     const document = buildSessionDocument(session);
     const receipt = await authorizer.sendAuthorized((request) => syncApi.putSession(request, document), signal);
     assertReceiptMatches(receipt, session);
-    if (receipt.recordNumber !== session.recordNumber) {
-      await sessionRepository.saveRecordNumber(session.id, receipt.recordNumber);
-    }
     return receipt;
   }
 
-  async function uploadPhoto(
-    photo: Photo,
-    localPath: string,
-    signal: AbortSignal,
-    onPhotoProgress: (fraction: number) => void,
-  ): Promise<void> {
+  async function saveReceipt(session: Session, { recordNumber, missingPhotoIds }: SessionReceipt): Promise<void> {
+    if (recordNumber !== session.recordNumber) {
+      await sessionRepository.saveRecordNumber(session.id, recordNumber);
+    }
+    for (const photo of session.photos) {
+      // The server has this photo, but the response to its upload was lost.
+      if (photo.remotePath === null && !missingPhotoIds.includes(photo.id)) {
+        await photoRepository.updatePaths(photo, { remotePath: buildRemotePhotoPath(session.id, photo.id) });
+      }
+    }
+  }
+
+  async function uploadPhoto(session: Session, photo: Photo, photoNumber: number, signal: AbortSignal): Promise<void> {
+    const localPath = await photoService.findLocalFile(photo);
+    if (localPath === null) {
+      if (session.status === "in_progress") {
+        await photoService.dropPhotos(session.id, [photo.id]);
+      }
+      throw new AppError("photo_missing", `Cannot upload photo ${photo.id}: no local file`);
+    }
+
+    const photoCount = session.photos.length;
+    const reportProgress = (photoFraction: number): void => {
+      const fraction = (photoNumber + photoFraction) / (photoCount + 1);
+      onProgress({ sessionId: session.id, photoNumber, photoCount, fraction });
+    };
+    reportProgress(0);
     const file = await device.photoStorage.getUploadPart(localPath);
-    const upload = { sessionId: photo.sessionId, photoId: photo.id, file, onProgress: onPhotoProgress };
+    const upload = { sessionId: session.id, photoId: photo.id, file, onProgress: reportProgress };
     const receipt = await authorizer.sendAuthorized((request) => syncApi.uploadPhoto(request, upload), signal);
     if (receipt.id !== photo.id) {
       throw new AppError("unexpected_response", `Receipt for photo ${receipt.id} does not confirm photo ${photo.id}`);
@@ -53,29 +74,24 @@ export function createSessionUploader(
     await photoRepository.updatePaths(photo, { remotePath: receipt.remotePath });
   }
 
-  /** Uploads each of `photos` that has a file, and only then rejects for those that have none. */
-  async function uploadPhotos(session: Session, photos: Photo[], signal: AbortSignal): Promise<void> {
-    const photoIdsWithoutFile: string[] = [];
-    for (const [index, photo] of photos.entries()) {
-      const localPath = await photoService.findLocalFile(photo);
-      if (localPath === null) {
-        photoIdsWithoutFile.push(photo.id);
-        continue;
+  async function uploadDocumentAndPhotos(session: Session, signal: AbortSignal): Promise<void> {
+    const deferredErrors: unknown[] = [];
+    function deferError(error: unknown): void {
+      if (!DEFERRABLE_ERROR_CODES.includes(getErrorCode(error))) {
+        throw error;
       }
-      const photoCount = session.photos.length;
-      const photoNumber = photoCount - photos.length + index + 1;
-      const reportProgress = (photoFraction: number): void => {
-        const fraction = (photoNumber + photoFraction) / (photoCount + 1);
-        onProgress({ sessionId: session.id, photoNumber, photoCount, fraction });
-      };
-      reportProgress(0);
-      await uploadPhoto(photo, localPath, signal, reportProgress);
+      deferredErrors.push(error);
     }
-    if (photoIdsWithoutFile.length > 0) {
-      if (session.status === "in_progress") {
-        await photoService.dropPhotos(session.id, photoIdsWithoutFile);
-      }
-      throw new AppError("photo_missing", `Cannot upload photos [${photoIdsWithoutFile.join(", ")}]: no local file`);
+
+    const receipt = await putDocument(session, signal);
+    await saveReceipt(session, receipt).catch(deferError);
+    const requestedPhotos = session.photos.filter(({ id }) => receipt.missingPhotoIds.includes(id));
+    const receivedCount = session.photos.length - requestedPhotos.length;
+    for (const [index, photo] of requestedPhotos.entries()) {
+      await uploadPhoto(session, photo, receivedCount + index + 1, signal).catch(deferError);
+    }
+    if (deferredErrors.length > 0) {
+      throw deferredErrors[0];
     }
   }
 
@@ -83,9 +99,7 @@ export function createSessionUploader(
     async uploadSession(session, signal) {
       onProgress({ sessionId: session.id, photoNumber: 0, photoCount: session.photos.length, fraction: 0 });
       try {
-        const { missingPhotoIds } = await putDocument(session, signal);
-        const requestedPhotos = session.photos.filter(({ id }) => missingPhotoIds.includes(id));
-        await uploadPhotos(session, requestedPhotos, signal);
+        await uploadDocumentAndPhotos(session, signal);
       } finally {
         onProgress(null);
       }

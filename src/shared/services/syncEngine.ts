@@ -25,12 +25,19 @@ export interface SyncEngine {
   stopSync(): Promise<void>;
 }
 
+function rethrowIfRunEnding(error: unknown): void {
+  if (RUN_ENDING_ERROR_CODES.includes(getErrorCode(error))) {
+    throw error;
+  }
+}
+
 export function createSyncEngine(context: ServiceContext, uploader: SessionUploader): SyncEngine {
   const { authorizer, clock, requestScope, sessionRepository, syncApi } = context;
   const { runExclusive } = createMutex();
   // A failed record is skipped while it has a timer. Timers, unlike `nextRetryAt`, do not depend on the device clock.
   const retryTimers = new Map<string, Timer>();
   let debounceTimer: Timer | undefined;
+  let queuedFullRun: Promise<ErrorCode | null> | null = null;
   let isStopped = false;
 
   function cancelRetry(sessionId: string): void {
@@ -47,7 +54,7 @@ export function createSyncEngine(context: ServiceContext, uploader: SessionUploa
     const delayMs = getRetryDelayMs(failureCount);
     const timer = setTimeout(() => {
       retryTimers.delete(session.id);
-      void enqueueRun(uploadDueSessions);
+      enqueueDueUploads();
     }, delayMs);
     retryTimers.set(session.id, timer);
     await sessionRepository.saveSyncStatus(session.id, session.revision, {
@@ -66,14 +73,12 @@ export function createSyncEngine(context: ServiceContext, uploader: SessionUploa
       await sessionRepository.saveSyncStatus(session.id, session.revision, {
         ...PENDING_SYNC_STATUS,
         syncState: "synced",
-        syncedAt: clock.getTimestamp(),
+        // Retention compares this with the server's time.
+        syncedAt: new Date(clock.getLastServerTimeMs() ?? clock.getTimeMs()).toISOString(),
       });
     } catch (error) {
-      const errorCode = getErrorCode(error);
-      if (RUN_ENDING_ERROR_CODES.includes(errorCode)) {
-        throw error;
-      }
-      await recordFailure(session, errorCode);
+      rethrowIfRunEnding(error);
+      await recordFailure(session, getErrorCode(error));
     }
   }
 
@@ -82,12 +87,20 @@ export function createSyncEngine(context: ServiceContext, uploader: SessionUploa
     await requireActivePairing(context);
     const queue = await sessionRepository.listUploadQueue();
     const dueEntries = queue.filter(({ id, syncState }) => syncState === "pending" || !retryTimers.has(id));
+    // A full disk can keep a failure from being stored. The later records are still uploaded.
+    const storageErrors: unknown[] = [];
     for (const { id } of dueEntries) {
       await requireConnection(context);
       const session = await sessionRepository.findSession(id);
       if (session !== null) {
-        await syncSession(session, signal);
+        await syncSession(session, signal).catch((error: unknown) => {
+          rethrowIfRunEnding(error);
+          storageErrors.push(error);
+        });
       }
+    }
+    if (storageErrors.length > 0) {
+      throw storageErrors[0];
     }
     return dueEntries.length;
   }
@@ -101,22 +114,28 @@ export function createSyncEngine(context: ServiceContext, uploader: SessionUploa
     }
   }
 
-  function enqueueRun(run: (signal: AbortSignal) => Promise<unknown>): Promise<ErrorCode | null> {
-    return runExclusive(async () => {
-      if (isStopped) {
-        return "cancelled";
-      }
-      return requestScope.runCancellable(run).then(() => null, getErrorCode);
-    });
+  async function executeRun(run: (signal: AbortSignal) => Promise<unknown>): Promise<ErrorCode | null> {
+    return isStopped ? "cancelled" : requestScope.runCancellable(run).then(() => null, getErrorCode);
+  }
+
+  function enqueueDueUploads(): void {
+    void runExclusive(() => executeRun(uploadDueSessions));
   }
 
   return {
-    syncNow: () => enqueueRun(uploadAllSessions),
+    syncNow() {
+      // Callers share a run that has not started, so that a burst of triggers counts as one failed attempt.
+      queuedFullRun ??= runExclusive(() => {
+        queuedFullRun = null;
+        return executeRun(uploadAllSessions);
+      });
+      return queuedFullRun;
+    },
 
     scheduleSync() {
       clearTimeout(debounceTimer);
       if (!isStopped) {
-        debounceTimer = setTimeout(() => void enqueueRun(uploadDueSessions), EDIT_DEBOUNCE_MS);
+        debounceTimer = setTimeout(enqueueDueUploads, EDIT_DEBOUNCE_MS);
       }
     },
 

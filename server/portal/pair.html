@@ -18,7 +18,7 @@
     <main>
       <section id="valid-link" hidden>
         <h2>Pair this device</h2>
-        <p>The app opens with this code filled in.</p>
+        <p>The app fills in this code for you.</p>
         <div id="code" class="code" translate="no"></div>
         <a id="app-link" class="button primary">Open Gradebench</a>
       </section>

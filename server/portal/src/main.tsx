@@ -5,9 +5,13 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { StrictMode } from "react";
 import { createRoot } from "react-dom/client";
 import { RouterProvider } from "react-router/dom";
+import { config as configureZod } from "zod";
 import { queryClient } from "./api/queryClient.ts";
 import { router } from "./router.tsx";
 import { resolveCssVariables, theme } from "./theme/theme.ts";
+
+// The Content-Security-Policy forbids the code generation that Zod uses by default.
+configureZod({ jitless: true });
 
 const rootElement = document.getElementById("root");
 if (!rootElement) throw new Error('index.html has no element with id "root"');

@@ -1,5 +1,5 @@
-import { Modal } from "@mantine/core";
-import { useEffect, useState, type ReactNode } from "react";
+import { Flex, Modal } from "@mantine/core";
+import { useEffect, type ReactNode } from "react";
 
 interface DialogProps {
   title: string;
@@ -10,18 +10,17 @@ interface DialogProps {
 /** A modal that is open while mounted, so each opening starts with fresh state. A click outside keeps it open. */
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   // Modal restores focus only when `opened` changes, not on unmount.
-  const [opener] = useState(document.activeElement);
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    const opener = document.activeElement;
+    return () => {
       if (opener instanceof HTMLElement) opener.focus();
-    },
-    [opener],
-  );
+    };
+  }, []);
 
   return (
-    <Modal.Root opened centered radius="lg" padding="xl" size={480} closeOnClickOutside={false} onClose={onClose}>
+    <Modal.Root opened centered padding="xl" size={480} closeOnClickOutside={false} onClose={onClose}>
       <Modal.Overlay />
-      <Modal.Content>
+      <Modal.Content radius="lg">
         {/* Without this role, the header element is a second banner landmark. */}
         <Modal.Header role="presentation" pt="md" pb="xs">
           <Modal.Title fz="xl" lh="xl" fw={700} style={{ overflowWrap: "anywhere" }}>
@@ -32,5 +31,14 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
         <Modal.Body>{children}</Modal.Body>
       </Modal.Content>
     </Modal.Root>
+  );
+}
+
+/** A dialog's buttons, the main one last. On a phone they stack at full width. */
+export function DialogActions({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Flex direction={{ base: "column-reverse", xs: "row" }} justify="flex-end" gap="sm" mt="xs">
+      {children}
+    </Flex>
   );
 }

@@ -1,8 +1,8 @@
-import { Alert, Button, Group, Stack } from "@mantine/core";
+import { Alert, Button, Stack } from "@mantine/core";
 import { useState, type ReactNode } from "react";
 import { hasErrorCode, type ErrorCode } from "../api/client.ts";
 import type { Tone } from "../theme/theme.ts";
-import { Dialog } from "./Dialog.tsx";
+import { Dialog, DialogActions } from "./Dialog.tsx";
 import { ErrorAlert } from "./ErrorAlert.tsx";
 
 export interface FormDialogProps {
@@ -42,7 +42,7 @@ export function FormDialog(props: FormDialogProps): ReactNode {
               Your changes aren’t saved. Discard them?
             </Alert>
           )}
-          <Group justify="flex-end" gap="sm" mt="xs">
+          <DialogActions>
             {/* The key remounts the button, so that autoFocus scrolls the question into view. */}
             <Button
               key={String(isConfirmingDiscard)}
@@ -55,7 +55,7 @@ export function FormDialog(props: FormDialogProps): ReactNode {
             <Button type="submit" color={submitTone} loading={mutation.isPending}>
               {submitLabel}
             </Button>
-          </Group>
+          </DialogActions>
         </Stack>
       </form>
     </Dialog>

@@ -20,7 +20,7 @@ export function StateMessage({ icon, tone = "success", title, description, actio
         <Icon path={icon} size={34} />
       </ThemeIcon>
       <Title order={2}>{title}</Title>
-      <Text c="dimmed" maw={420} mb={action ? "xs" : 0} style={{ overflowWrap: "anywhere" }}>
+      <Text c="dimmed" maw={420} mb={action ? "xs" : 0} style={{ overflowWrap: "anywhere", textWrap: "balance" }}>
         {description}
       </Text>
       {action}

@@ -34,7 +34,6 @@
   --focus-color: var(--color-on-brand);
 
   display: flex;
-  background: var(--gradient-brand);
   color: var(--color-on-brand);
 
   :focus-visible {
@@ -50,6 +49,7 @@
   padding: 1.375rem 0.875rem;
   overflow-y: auto;
   border-radius: 0 var(--mantine-radius-xl) var(--mantine-radius-xl) 0;
+  background: var(--gradient-brand);
 }
 
 .topBar {
@@ -57,6 +57,7 @@
   gap: 0.75rem;
   padding: 0.75rem clamp(1rem, 3vw, 2rem) 1rem;
   border-radius: 0 0 1.5rem 1.5rem;
+  background: var(--gradient-brand-bar);
 }
 
 .sidebarHeading {

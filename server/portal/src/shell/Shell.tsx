@@ -1,4 +1,4 @@
-import { Drawer, UnstyledButton } from "@mantine/core";
+import { Drawer, UnstyledButton, useMatches } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiMenu } from "@mdi/js";
 import type { ReactNode } from "react";
@@ -11,6 +11,7 @@ import { StoreSwitcher } from "./StoreSwitcher.tsx";
 
 export function Shell(): ReactNode {
   const [isDrawerOpen, drawer] = useDisclosure();
+  const hasSidebar = useMatches({ base: false, md: true });
   return (
     <div className={classes.shell}>
       <a href="#main" className={classes.skipLink}>
@@ -25,7 +26,7 @@ export function Shell(): ReactNode {
         </UnstyledButton>
         <StoreSwitcher />
       </header>
-      <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} size={288}>
+      <Drawer.Root opened={isDrawerOpen && !hasSidebar} onClose={drawer.close} size={288}>
         <Drawer.Overlay />
         <Drawer.Content bg="transparent">
           <Sidebar

@@ -10,6 +10,11 @@
   &:focus-within {
     box-shadow: inset 0 0 0 1px var(--input-bd);
   }
+
+  /* iOS zooms the page when a field with text under 16px receives focus. */
+  @media (pointer: coarse) {
+    font-size: 1rem;
+  }
 }
 
 .inputLabel {
@@ -34,6 +39,10 @@
 .segmentLabel {
   padding: 0.5rem 1rem;
   font-weight: 600;
+}
+
+.option[data-combobox-selected] {
+  color: var(--color-on-primary);
 }
 
 .alertMessage {

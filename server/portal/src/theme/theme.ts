@@ -78,6 +78,10 @@ export const theme = createTheme({
     DatePickerInput: {
       defaultProps: {
         size: "md",
+        hideOutsideDates: true,
+        weekendDays: [],
+        // The default padding makes the calendar wider than a 320px screen.
+        popoverProps: { styles: { dropdown: { padding: 4 } } },
         clearButtonProps: { "aria-label": "Clear dates" },
         ariaLabels: {
           previousMonth: "Previous month",
@@ -97,15 +101,29 @@ export const theme = createTheme({
       defaultProps: { shadow: "md", withinPortal: false, withInitialFocusPlaceholder: false },
       styles: { item: { minHeight: 44 } },
     },
-    MultiSelect: FIELD_DEFAULTS,
     NativeSelect: FIELD_DEFAULTS,
+    Notification: { defaultProps: { withBorder: true } },
     PasswordInput: FIELD_DEFAULTS,
-    Radio: { defaultProps: { size: "md" }, classNames: { radio: classes.selectionControl } },
+    Popover: { defaultProps: { shadow: "md" } },
+    Radio: {
+      defaultProps: { size: "md" },
+      classNames: { radio: classes.selectionControl },
+      styles: { description: { marginTop: 0 } },
+    },
     SegmentedControl: {
       defaultProps: { withItemsBorders: false },
       classNames: { root: classes.segmentedControl, label: classes.segmentLabel },
     },
-    Select: { defaultProps: { size: "md", checkIconPosition: "right", allowDeselect: false } },
+    Select: {
+      defaultProps: {
+        size: "md",
+        checkIconPosition: "right",
+        allowDeselect: false,
+        maxDropdownHeight: 180,
+        comboboxProps: { withinPortal: false },
+      },
+      classNames: { option: classes.option },
+    },
     Textarea: FIELD_DEFAULTS,
     TextInput: FIELD_DEFAULTS,
   },
@@ -119,7 +137,7 @@ const MANTINE_TOKEN_BINDINGS = {
   "--mantine-color-error": "var(--color-danger)",
   "--mantine-color-default": "var(--color-card)",
   "--mantine-color-default-color": "var(--color-text)",
-  "--mantine-color-default-border": "var(--color-divider)",
+  "--mantine-color-default-border": "color-mix(in srgb, var(--color-divider) 75%, var(--color-outline))",
   "--mantine-primary-color-contrast": "var(--color-on-primary)",
 };
 

@@ -26,9 +26,13 @@
   --color-on-brand: #ffffff;
   --color-brand-control: rgb(0 0 0 / 17%);
   --color-brand-outline: rgb(255 255 255 / 40%);
+  --glow-color-stops: #ffb061, rgb(255 176 97 / 30%) 55%, rgb(255 176 97 / 0%);
   --gradient-brand:
-    radial-gradient(ellipse 75% 32% at 118% 104%, #ffb061, rgb(255 176 97 / 0%)),
+    radial-gradient(ellipse 80% 36% at 118% 104%, var(--glow-color-stops)),
     linear-gradient(165deg, #08523f, #128062 125%);
+  --gradient-brand-bar:
+    radial-gradient(ellipse 38% 170% at 106% 135%, var(--glow-color-stops)),
+    linear-gradient(110deg, #08523f, #128062 125%);
 
   --shadow-card: 0 2px 10px rgb(20 32 28 / 6%);
   --font-text: "Inter Variable", system-ui, sans-serif;

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { expectProblem } from "../../../test/support/problems.ts";
 import { createTestPortal } from "../../../test/support/staff.ts";
 import { createTestApp } from "../../../test/support/testApp.ts";
-import { createPortalPagesRouter } from "./pages.ts";
+import { assertPortalBuilt, createPortalPagesRouter } from "./pages.ts";
 
 function createAppWithPages() {
   const buildDirectory = mkdtempSync(path.join(tmpdir(), "gradebench-portal-"));
@@ -20,7 +20,7 @@ function createAppWithPages() {
 }
 
 test("names the build command when the build is missing", () => {
-  expect(() => createPortalPagesRouter(import.meta.dirname)).toThrow("npm --prefix server run build");
+  expect(() => assertPortalBuilt(import.meta.dirname)).toThrow("npm --prefix server run build");
 });
 
 test("redirects / to the portal", async () => {

@@ -9,11 +9,14 @@ import { setDefaultCacheControl, setSecurityHeaders } from "./security.ts";
 
 const DEFAULT_BUILD_DIRECTORY = path.join(import.meta.dirname, "../../../portal/dist");
 
-/** Serves the built portal at /portal and the pairing page at /pair. Throws an OperatorError without a build. */
-export function createPortalPagesRouter(buildDirectory: string = DEFAULT_BUILD_DIRECTORY): Hono {
+export function assertPortalBuilt(buildDirectory: string = DEFAULT_BUILD_DIRECTORY): void {
   if (!existsSync(path.join(buildDirectory, "index.html"))) {
     throw new OperatorError("The portal is not built. Run: npm --prefix server run build");
   }
+}
+
+/** Serves the built portal at /portal and the pairing page at /pair. */
+export function createPortalPagesRouter(buildDirectory: string = DEFAULT_BUILD_DIRECTORY): Hono {
   const router = new Hono();
   const prepareDocument = every(setSecurityHeaders, setDefaultCacheControl("no-cache"));
 

@@ -9,13 +9,14 @@ interface AuthFormProps {
   description: string;
   submitLabel: string;
   footnote?: string;
-  mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
+  isSubmitting: boolean;
+  error: Error | null;
   onSubmit: ComponentProps<"form">["onSubmit"];
   children: ReactNode;
 }
 
 export function AuthForm(props: AuthFormProps): ReactNode {
-  const { title, description, submitLabel, footnote, mutation, onSubmit, children } = props;
+  const { title, description, submitLabel, footnote, isSubmitting, error, onSubmit, children } = props;
   usePageTitle(title);
   return (
     <Card p="xl">
@@ -28,8 +29,8 @@ export function AuthForm(props: AuthFormProps): ReactNode {
             <Text c="dimmed">{description}</Text>
           </Stack>
           {children}
-          <ErrorAlert error={mutation.error} />
-          <Button type="submit" h={48} mt={4} loading={mutation.isPending || mutation.isSuccess}>
+          <ErrorAlert error={error} />
+          <Button type="submit" h={48} mt={4} loading={isSubmitting}>
             {submitLabel}
           </Button>
           {footnote && (

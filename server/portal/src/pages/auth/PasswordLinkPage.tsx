@@ -37,7 +37,8 @@ function PasswordLinkForm({ token, link }: { token: string; link: Schemas["Passw
           : "Choose a new password. You’ll be signed out everywhere else."
       }
       submitLabel={isInvitation ? "Accept invitation" : "Save password"}
-      mutation={redeemLink}
+      isSubmitting={redeemLink.isPending || redeemLink.isSuccess}
+      error={redeemLink.error}
       onSubmit={form.onSubmit((values) => redeemLink.mutate(values))}
     >
       <TextInput label="Email" autoComplete="username" value={link.email} readOnly />

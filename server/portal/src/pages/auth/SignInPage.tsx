@@ -14,7 +14,7 @@ export function SignInPage(): ReactNode {
   // React Router does not type the history state; RequireSignIn sets it.
   const { state } = useLocation() as Location<SignInState | null>;
   const queryClient = useQueryClient();
-  const { data: user } = useQuery(currentUserQuery);
+  const { data: user, error: currentUserError } = useQuery(currentUserQuery);
   const form = useForm({
     initialValues: { email: "", password: "" },
     validate: schemaResolver(signInSchema, { sync: true }),
@@ -37,7 +37,8 @@ export function SignInPage(): ReactNode {
         }
         submitLabel="Sign in"
         footnote="Forgot your password? Ask a manager for a reset link."
-        mutation={signIn}
+        isSubmitting={signIn.isPending}
+        error={signIn.error ?? currentUserError}
         onSubmit={form.onSubmit((values) => signIn.mutate(values))}
       >
         <TextInput label="Email" type="email" autoComplete="username" {...form.getInputProps("email")} />

@@ -1,10 +1,10 @@
-import { Button, Group, Stack, Text, Textarea } from "@mantine/core";
+import { Button, Stack, Text, Textarea } from "@mantine/core";
 import { useClipboard } from "@mantine/hooks";
 import { mdiCheck, mdiContentCopy } from "@mdi/js";
 import type { ReactNode } from "react";
 import { formatDateTime } from "../../../../src/domain/storeTime.ts";
 import type { Schemas } from "../../api/client.ts";
-import { Dialog } from "../../components/Dialog.tsx";
+import { Dialog, DialogActions } from "../../components/Dialog.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { useSession } from "../../session/useSession.ts";
 
@@ -32,7 +32,7 @@ export function LinkDialog({ link, onClose }: { link: IssuedLink; onClose: () =>
             input: { fontFamily: "var(--font-code)", fontSize: "var(--mantine-font-size-xs)", wordBreak: "break-all" },
           }}
         />
-        <Group justify="flex-end" gap="sm" mt="xs">
+        <DialogActions>
           <Button variant="default" onClick={onClose}>
             Done
           </Button>
@@ -43,7 +43,7 @@ export function LinkDialog({ link, onClose }: { link: IssuedLink; onClose: () =>
           >
             {clipboard.copied ? "Copied" : "Copy link"}
           </Button>
-        </Group>
+        </DialogActions>
       </Stack>
     </Dialog>
   );

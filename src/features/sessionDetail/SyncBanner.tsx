@@ -23,7 +23,11 @@ export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps):
 
   function getWaitMessage(): string {
     if (session.syncState === "synced") {
-      return t("sessionDetail.wait.otherRecords");
+      const message = t("sessionDetail.wait.otherRecords");
+      // "Sync now" cannot upload the records of an earlier pairing.
+      return counts.unsyncedCount === 0 && counts.outOfScopeCount > 0
+        ? `${message} ${t("sync.outOfScopeMessage")}`
+        : message;
     }
     if (session.syncErrorCode === "photo_missing") {
       return t("sessionDetail.wait.photoMissing");

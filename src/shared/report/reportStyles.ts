@@ -2,7 +2,7 @@ import { LIGHT_COLORS, LIGHT_TONES } from "../theme/colors";
 import { html } from "./html";
 
 const { text, textSecondary, outline, primary } = LIGHT_COLORS;
-const { success, info, warning, danger, neutral } = LIGHT_TONES;
+const TONE_RULES = Object.entries(LIGHT_TONES).map(([tone, { foreground }]) => `.${tone} { color: ${foreground}; }`);
 /** Darker than the screens' divider, which a laser printer drops. */
 const RULE_COLOR = "#CFCCC6";
 
@@ -68,21 +68,8 @@ export const REPORT_STYLES = html`
     .secondary {
       color: ${textSecondary};
     }
-    .success {
-      color: ${success.foreground};
-    }
-    .info {
-      color: ${info.foreground};
-    }
-    .warning {
-      color: ${warning.foreground};
-    }
     .danger {
-      color: ${danger.foreground};
       font-weight: 700;
-    }
-    .neutral {
-      color: ${neutral.foreground};
     }
     .row {
       display: flex;
@@ -259,5 +246,6 @@ export const REPORT_STYLES = html`
       width: 72px;
       margin-left: 12px;
     }
+    ${TONE_RULES}
   </style>
 `;

@@ -8,6 +8,7 @@ import { createLogger } from "../src/logger.ts";
 import { runEntryPoint } from "../src/runEntryPoint.ts";
 import { getDevelopmentDatabaseUrl, prepareDatabase } from "./databaseServer.ts";
 import { createDevRouter } from "./routes.ts";
+import { seedSampleData } from "./sampleData/seed.ts";
 import { seedSampleStore } from "./sampleStore.ts";
 
 await runEntryPoint(async () => {
@@ -23,6 +24,7 @@ await runEntryPoint(async () => {
   const logger = createLogger().child({}, { level: "warn" });
   const dependencies = { config, database, logger, clock: systemClock };
   await seedSampleStore(database, systemClock.getCurrentTime());
+  await seedSampleData(dependencies);
 
   const app = createApp(dependencies).route("/dev", createDevRouter(dependencies));
   const shutdownSignal = waitForShutdownSignal();

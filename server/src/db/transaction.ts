@@ -19,3 +19,11 @@ export async function runTransaction<Result>(
     }
   }
 }
+
+/** Runs `operation` on one snapshot, so that a session's steps and photos belong to its revision. */
+export function runSnapshotRead<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(operation, { isolationLevel: "repeatable read", accessMode: "read only" });
+}

@@ -1,4 +1,4 @@
-import type { OutcomeKind } from "./annotationSchemas.ts";
+import type { OutcomeKind, SerialField } from "./annotationSchemas.ts";
 import { formatMoney, type CurrencyFormat } from "./money.ts";
 import type { Grade, SessionStatus, StepKey } from "./session.ts";
 
@@ -34,6 +34,12 @@ export const PHOTO_LABELS = {
   host_device: { front: "Front camera", rear: "Rear camera" },
   other_device: { front: "Device front", rear: "Device back" },
 };
+
+export function getSerialLabel(field: SerialField, serial: string | null): string {
+  if (field === "secondarySerial") return "Second IMEI";
+  if (serial === null) return "IMEI or serial";
+  return /^\d{14,16}$/.test(serial) ? "IMEI" : "Serial";
+}
 
 /** Example: "Grade B" or "For parts". */
 export function describeGrade(grade: Grade): string {

@@ -6,10 +6,18 @@ import type { AccessRow } from "./accessRow.ts";
 import { auditRows } from "./auditRows.ts";
 import { authRows } from "./authRows.ts";
 import { deviceRows } from "./deviceRows.ts";
+import { evaluationRows } from "./evaluationRows.ts";
 import { staffRows } from "./staffRows.ts";
 import { storeRows } from "./storeRows.ts";
 
-const ACCESS_TABLE: AccessRow[] = [...auditRows, ...authRows, ...deviceRows, ...staffRows, ...storeRows];
+const ACCESS_TABLE: AccessRow[] = [
+  ...auditRows,
+  ...authRows,
+  ...deviceRows,
+  ...evaluationRows,
+  ...staffRows,
+  ...storeRows,
+];
 
 interface Caller {
   role: Role;

@@ -5,6 +5,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   unauthorized: "You were signed out. Sign in again.",
   forbidden: "Your role doesn’t allow this. Ask a manager or an owner.",
   not_found: "This no longer exists, or it isn’t in one of your stores.",
+  outcome_conflict: "Only a completed evaluation can be purchased or declined.",
   email_taken: "This email address already has an account. If it’s in your staff list, use its menu there.",
   last_owner: "This is the only active owner. Make someone else an owner first.",
   staff_conflict: "Someone else just changed this person. Reload the page and try again.",

@@ -2,10 +2,8 @@ import { photoRemovals } from "../../db/schema/annotations.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { PHOTO_LABELS } from "../../domain/labels.ts";
-import { ApiError } from "../../http/errors.ts";
-import { isSameId } from "../../http/schemas.ts";
 import { lockPermittedEvaluation, type EvaluationRequest } from "../evaluations/access.ts";
-import { listPhotos, updatePhotoState } from "../photos/declarations.ts";
+import { getPhoto, updatePhotoState } from "../photos/declarations.ts";
 import { deletePhotoFiles } from "../photos/storage.ts";
 import { insertSessionAuditEntry } from "./audit.ts";
 
@@ -17,8 +15,7 @@ export async function removePhoto(
 ): Promise<void> {
   const storeId = await runTransaction(database, async (transaction) => {
     const { session } = await lockPermittedEvaluation(transaction, request);
-    const photo = (await listPhotos(transaction, [session.id])).find(({ id }) => isSameId(id, photoId));
-    if (!photo) throw new ApiError("not_found");
+    const photo = await getPhoto(transaction, session.id, photoId);
     if (photo.removedAt !== null) return session.storeId;
 
     await updatePhotoState(transaction, photo, { removedAt: request.now });

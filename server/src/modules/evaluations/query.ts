@@ -5,7 +5,7 @@ import { sessions, type SessionRow } from "../../db/schema/sessions.ts";
 import { ALL_STORES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { addDays, getDayStart } from "../../domain/storeTime.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
-import { buildCursorCondition, type Cursor } from "../portal/paging.ts";
+import { buildCursorCondition, buildPage, PAGE_SIZE, type Cursor } from "../portal/paging.ts";
 import { buildSearchCondition, type IndexedCondition } from "./search.ts";
 
 const MAX_OPEN_DURATION_MS = 60 * MINUTE_MS;
@@ -125,6 +125,15 @@ export function listEvaluationRows(
     .from(sql`${pageKeys} AS page_keys`)
     .innerJoin(sessions, eq(sessions.id, sql`page_keys.id`))
     .orderBy(sql`page_keys.reporting_time DESC, page_keys.id DESC`);
+}
+
+export async function listEvaluationPage(
+  executor: Executor,
+  query: EvaluationQuery,
+  cursor: Cursor | undefined,
+): Promise<{ items: SessionRow[]; nextCursor: string | null }> {
+  const rows = await listEvaluationRows(executor, query, { cursor, limit: PAGE_SIZE + 1 });
+  return buildPage(rows, ({ reportingTime, id }) => ({ time: reportingTime, id }));
 }
 
 /** The count is exact when the filter has a first day. Otherwise `isCountCapped` means "more than `totalCount`". */

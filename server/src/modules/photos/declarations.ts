@@ -1,13 +1,19 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { photos, sessions } from "../../db/schema/sessions.ts";
+import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
 import type { DeclaredPhoto } from "../sessions/schemas.ts";
 
 export type PhotoRow = typeof photos.$inferSelect;
 
+export function getPhotoState(photo: PhotoRow): "received" | "missing" | "removed" {
+  if (photo.removedAt !== null) return "removed";
+  return photo.uploadedAt === null ? "missing" : "received";
+}
+
 export function isPhotoMissing(photo: PhotoRow): boolean {
-  return photo.uploadedAt === null && photo.removedAt === null;
+  return getPhotoState(photo) === "missing";
 }
 
 export function getMissingPhotoIds(photoRows: PhotoRow[]): string[] {
@@ -16,6 +22,13 @@ export function getMissingPhotoIds(photoRows: PhotoRow[]): string[] {
 
 export function listPhotos(executor: Executor, sessionIds: string[]): Promise<PhotoRow[]> {
   return executor.select().from(photos).where(inArray(photos.sessionId, sessionIds)).orderBy(photos.lens);
+}
+
+/** Throws not_found unless the session declares `photoId`. */
+export async function getPhoto(executor: Executor, sessionId: string, photoId: string): Promise<PhotoRow> {
+  const photo = (await listPhotos(executor, [sessionId])).find(({ id }) => isSameId(id, photoId));
+  if (!photo) throw new ApiError("not_found");
+  return photo;
 }
 
 /** Marks `photo` as uploaded or removed and updates `hasMissingPhotos`. The caller holds the session's row lock. */

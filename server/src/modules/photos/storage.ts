@@ -2,7 +2,7 @@ import { access, constants, mkdir, open, readFile, rm, writeFile } from "node:fs
 import path from "node:path";
 import { OperatorError } from "../../operatorError.ts";
 
-const PHOTO_VARIANTS = ["full", "thumbnail"] as const;
+export const PHOTO_VARIANTS = ["full", "thumbnail"] as const;
 
 type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 export type PhotoImages = Record<PhotoVariant, Buffer>;

@@ -1,12 +1,15 @@
 import type { AppDependencies } from "../../dependencies.ts";
 import { createRouter } from "../../http/router.ts";
+import { createAnnotationRouter } from "../annotations/routes.ts";
 import { createAuditRouter } from "../audit/routes.ts";
 import { requireSignIn, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { createAccountRouter } from "../auth/accountRoutes.ts";
 import { createAuth } from "../auth/auth.ts";
 import { createPublicAuthRouter } from "../auth/publicRoutes.ts";
+import { createCounterRouter } from "../counter/routes.ts";
 import { createPairingCodeRouter } from "../devices/pairingCodeRoutes.ts";
 import { createDeviceRouter } from "../devices/routes.ts";
+import { createEvaluationRouter } from "../evaluations/routes.ts";
 import { createStoreRouter } from "../stores/routes.ts";
 import { createStaffRouter } from "../staff/routes.ts";
 import { createInstallLinkRouter } from "./installLinkRoutes.ts";
@@ -34,8 +37,11 @@ export function createPortalApiRouter(dependencies: AppDependencies): PortalRout
   // Every router below requires a sign-in.
   router.use(requireSignIn(auth, dependencies.database));
   router.route("/", createAccountRouter(dependencies));
+  router.route("/", createAnnotationRouter(dependencies));
   router.route("/", createAuditRouter(dependencies));
+  router.route("/", createCounterRouter(dependencies));
   router.route("/", createDeviceRouter(dependencies));
+  router.route("/", createEvaluationRouter(dependencies));
   router.route("/", createPairingCodeRouter(dependencies));
   router.route("/", createStaffRouter(dependencies));
   router.route("/", createStoreRouter(dependencies));

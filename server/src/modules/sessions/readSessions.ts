@@ -1,15 +1,29 @@
 import { and, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 import type { Database, Executor } from "../../db/database.ts";
 import { sessions, stepResults, type SessionRow } from "../../db/schema/sessions.ts";
+import { runSnapshotRead } from "../../db/transaction.ts";
 import type { AuthenticatedPairing } from "../pairing/authentication.ts";
 import { getMissingPhotoIds, listPhotos, type PhotoRow } from "../photos/declarations.ts";
-import type { PageQuery, SessionPage, StoredSession } from "./schemas.ts";
+import type { PageQuery, SessionPage, StepResult, StoredSession } from "./schemas.ts";
 
 type StepRow = typeof stepResults.$inferSelect;
 
 /** Matches the sessions that `pairing` may access: those of its store and its device. */
 export function matchDeviceSessions(pairing: AuthenticatedPairing): SQL | undefined {
   return and(eq(sessions.storeId, pairing.storeId), eq(sessions.deviceId, pairing.deviceId));
+}
+
+export function listSteps(executor: Executor, sessionIds: string[]): Promise<StepRow[]> {
+  // MySQL sorts an ENUM by its declaration order, which is the order of the steps.
+  return executor
+    .select()
+    .from(stepResults)
+    .where(inArray(stepResults.sessionId, sessionIds))
+    .orderBy(stepResults.sessionId, stepResults.stepKey);
+}
+
+export function buildStepResult({ stepKey, result, note, subResults, readings, recordedAt }: StepRow): StepResult {
+  return { stepKey, result, note, subResults, readings, recordedAt: recordedAt.toISOString() };
 }
 
 function buildStoredSession(row: SessionRow, stepRows: StepRow[], photoRows: PhotoRow[]): StoredSession {
@@ -34,14 +48,7 @@ function buildStoredSession(row: SessionRow, stepRows: StepRow[], photoRows: Pho
     startedAt: row.startedAt.toISOString(),
     completedAt: row.completedAt?.toISOString() ?? null,
     updatedAt: row.updatedAt.toISOString(),
-    steps: stepRows.map(({ stepKey, result, note, subResults, readings, recordedAt }) => ({
-      stepKey,
-      result,
-      note,
-      subResults,
-      readings,
-      recordedAt: recordedAt.toISOString(),
-    })),
+    steps: stepRows.map(buildStepResult),
     photos: photoRows.map(({ id, lens, takenAt }) => ({ id, lens, takenAt: takenAt.toISOString() })),
     missingPhotoIds: getMissingPhotoIds(photoRows),
   };
@@ -51,13 +58,7 @@ function buildStoredSession(row: SessionRow, stepRows: StepRow[], photoRows: Pho
 export async function loadStoredSessions(executor: Executor, rows: SessionRow[]): Promise<StoredSession[]> {
   if (rows.length === 0) return [];
   const sessionIds = rows.map((row) => row.id);
-  // MySQL sorts an ENUM by its declaration order, which is the order of the steps.
-  const stepRows = await executor
-    .select()
-    .from(stepResults)
-    .where(inArray(stepResults.sessionId, sessionIds))
-    .orderBy(stepResults.sessionId, stepResults.stepKey);
-  const stepsBySession = Map.groupBy(stepRows, (step) => step.sessionId);
+  const stepsBySession = Map.groupBy(await listSteps(executor, sessionIds), (step) => step.sessionId);
   const photosBySession = Map.groupBy(await listPhotos(executor, sessionIds), (photo) => photo.sessionId);
   return rows.map((row) =>
     buildStoredSession(row, stepsBySession.get(row.id) ?? [], photosBySession.get(row.id) ?? []),
@@ -70,18 +71,14 @@ export function listDeviceSessions(
   pairing: AuthenticatedPairing,
   { cursor, limit }: PageQuery,
 ): Promise<SessionPage> {
-  return database.transaction(
-    async (transaction) => {
-      const rows = await transaction
-        .select()
-        .from(sessions, { forceIndex: "sessions_store_device" })
-        .where(and(matchDeviceSessions(pairing), cursor ? lt(sessions.recordNumber, Number(cursor)) : undefined))
-        .orderBy(desc(sessions.recordNumber))
-        .limit(limit + 1);
-      const items = await loadStoredSessions(transaction, rows.slice(0, limit));
-      return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.recordNumber) : null };
-    },
-    // One snapshot, so that a session's steps and photos belong to its revision.
-    { isolationLevel: "repeatable read", accessMode: "read only" },
-  );
+  return runSnapshotRead(database, async (transaction) => {
+    const rows = await transaction
+      .select()
+      .from(sessions, { forceIndex: "sessions_store_device" })
+      .where(and(matchDeviceSessions(pairing), cursor ? lt(sessions.recordNumber, Number(cursor)) : undefined))
+      .orderBy(desc(sessions.recordNumber))
+      .limit(limit + 1);
+    const items = await loadStoredSessions(transaction, rows.slice(0, limit));
+    return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.recordNumber) : null };
+  });
 }

@@ -3,8 +3,10 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expoCli.cjs";
+import { fileURLToPath } from "node:url";
+import { EXPO_ENVIRONMENT } from "./expoEnvironment.mts";
 
+const EXPO_CLI_PATH = fileURLToPath(import.meta.resolve("expo/bin/cli"));
 const PLATFORMS = ["ios", "android"];
 // Source map paths start at the repository root.
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|e2e|server)\/|^\/src\/.*\.test\.tsx?$/;

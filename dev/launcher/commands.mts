@@ -1,5 +1,5 @@
 import type { ConcurrentlyCommandInput } from "concurrently";
-import { EXPO_ENVIRONMENT } from "../../scripts/expoCli.cjs";
+import { EXPO_ENVIRONMENT } from "../../scripts/expoEnvironment.mts";
 import { LOOPBACK_ADDRESS, type LauncherSettings } from "./settings.mts";
 
 export function buildCommands(settings: LauncherSettings): ConcurrentlyCommandInput[] {

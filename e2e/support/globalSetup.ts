@@ -8,10 +8,11 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import sirv from "sirv";
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../../scripts/expoCli.cjs";
+import { EXPO_ENVIRONMENT } from "../../scripts/expoEnvironment.mts";
 import { exitIfChromiumMissing } from "./chromium";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 
 /** Exports the preview to a temporary directory, serves it on a free port and returns its URL. */
 async function startPreview(resources: AsyncDisposableStack): Promise<string> {

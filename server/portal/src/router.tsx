@@ -17,6 +17,11 @@ const publicRoutes: RouteObject[] = [
 
 const allRoleRoutes: RouteObject[] = [
   { index: true, Component: StartRedirect },
+  { path: "counter", lazy: { Component: async () => (await import("./pages/counter/CounterPage.tsx")).CounterPage } },
+  {
+    path: "evaluations/:sessionId",
+    lazy: { Component: async () => (await import("./pages/record/RecordPage.tsx")).RecordPage },
+  },
   {
     path: "change-password",
     lazy: { Component: async () => (await import("./pages/auth/ChangePasswordPage.tsx")).ChangePasswordPage },
@@ -25,6 +30,10 @@ const allRoleRoutes: RouteObject[] = [
 ];
 
 const managerRoutes: RouteObject[] = [
+  {
+    path: "evaluations",
+    lazy: { Component: async () => (await import("./pages/evaluations/EvaluationsPage.tsx")).EvaluationsPage },
+  },
   { path: "devices", lazy: { Component: async () => (await import("./pages/devices/DevicesPage.tsx")).DevicesPage } },
   { path: "staff", lazy: { Component: async () => (await import("./pages/staff/StaffPage.tsx")).StaffPage } },
   {

@@ -3,12 +3,13 @@ import { useEffect, type ReactNode } from "react";
 
 interface DialogProps {
   title: string;
+  width?: number;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal that is open while mounted, so each opening starts with fresh state. A click outside keeps it open. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, width = 480, onClose, children }: DialogProps): ReactNode {
   // Modal restores focus only when `opened` changes, not on unmount.
   useEffect(() => {
     const opener = document.activeElement;
@@ -18,7 +19,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   }, []);
 
   return (
-    <Modal.Root opened centered padding="xl" size={480} closeOnClickOutside={false} onClose={onClose}>
+    <Modal.Root opened centered padding="xl" size={width} closeOnClickOutside={false} onClose={onClose}>
       <Modal.Overlay />
       <Modal.Content radius="lg">
         {/* Without this role, the header element is a second banner landmark. */}

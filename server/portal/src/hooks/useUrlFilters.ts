@@ -1,7 +1,7 @@
 import { useSearchParams } from "react-router";
 import type { ZodType } from "zod";
 
-interface UrlFilters<Filters> {
+export interface UrlFilters<Filters> {
   filters: Filters;
   hasFilters: boolean;
   /** An empty, null or undefined value removes its filter. */

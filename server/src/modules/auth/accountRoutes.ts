@@ -9,7 +9,7 @@ import { idSchema } from "../../http/schemas.ts";
 import { requireRole, type PortalEnv, type PortalRouter } from "./access.ts";
 import { changePassword } from "./passwords.ts";
 
-const storeSchema = z
+export const storeSchema = z
   .object({ id: idSchema, name: z.string(), currency: z.string(), currencyExponent: z.int(), timeZone: z.string() })
   .openapi("Store");
 

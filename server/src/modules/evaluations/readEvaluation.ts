@@ -15,7 +15,7 @@ export function readEvaluation({ config, database }: AppDependencies, request: E
     const { id, serial, secondarySerial, startedAt, completedAt } = session;
     const photoRows = await listPhotos(transaction, [id]);
     return {
-      ...buildStaffSummary(session),
+      ...buildStaffSummary(session, store),
       url: `${config.publicUrl}/portal/evaluations/${id}`,
       evaluationTarget: session.evaluationTarget,
       recordedSerials: { serial, secondarySerial },

@@ -7,7 +7,7 @@ import { ApiError } from "../../http/errors.ts";
 import { createRouter, describeJsonResponse } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
-import { getPermittedStoreIds } from "../auth/actor.ts";
+import { getPermittedStore, getPermittedStoreIds } from "../auth/actor.ts";
 import { getPhoto, getPhotoState } from "../photos/declarations.ts";
 import { PHOTO_VARIANTS, readPhotoFile } from "../photos/storage.ts";
 import { cursorSchema } from "../portal/paging.ts";
@@ -84,7 +84,7 @@ export function createEvaluationRouter(dependencies: AppDependencies): PortalRou
     ]);
     const previouslyEvaluatedIds = await findPreviouslyEvaluatedIds(database, actor.organizationId, page.items);
     const items = page.items.map((session) => ({
-      ...buildStaffSummary(session),
+      ...buildStaffSummary(session, getPermittedStore(actor, session.storeId)),
       hasMissingPhotos: session.hasMissingPhotos,
       hasPreviousEvaluations: previouslyEvaluatedIds.has(session.id),
     }));

@@ -2,6 +2,7 @@ import { z } from "@hono/zod-openapi";
 import { OUTCOME_KINDS } from "../../domain/annotationSchemas.ts";
 import { GRADES, LENSES, SESSION_STATUSES, STEP_KEYS } from "../../domain/session.ts";
 import { idSchema } from "../../http/schemas.ts";
+import { storeSchema } from "../auth/accountRoutes.ts";
 import { sessionDocumentSchema } from "../sessions/schemas.ts";
 
 const timeSchema = z.iso.datetime();
@@ -13,7 +14,6 @@ export const evaluationParamsSchema = z.object({ sessionId: idSchema });
 /** The fields that a customer at the counter may see. */
 export const evaluationSummarySchema = z.object({
   id: idSchema,
-  storeId: idSchema,
   recordNumber: z.int(),
   deviceLabel: z.string(),
   technicianName: z.string(),
@@ -25,6 +25,7 @@ export const evaluationSummarySchema = z.object({
 
 const staffSummarySchema = evaluationSummarySchema.extend({
   ...serialsSchema.shape,
+  store: storeSchema,
   customerRef: z.string().nullable(),
   failedStepKeys: z.array(z.enum(STEP_KEYS)),
   offerAmount: amountSchema,

@@ -1,4 +1,4 @@
-import { STEP_KEYS } from "../src/shared/domain/enums";
+import { STEP_KEYS, type Lens } from "../src/shared/domain/enums";
 import type { NewSessionInput } from "../src/shared/domain/sessionFactory";
 import type { Services } from "../src/shared/services/services";
 
@@ -33,4 +33,16 @@ export async function createCompletedSession(services: Services, options: Sessio
   await services.sessionService.saveDraft(id, { offerText: "120" });
   await services.sessionService.completeSession(id);
   return id;
+}
+
+export async function getSession({ sessionService }: Services, sessionId: string) {
+  const session = await sessionService.findSession(sessionId);
+  if (session === null) throw new Error(`Session ${sessionId} does not exist`);
+  return session;
+}
+
+export async function getPhoto(services: Services, sessionId: string, lens: Lens) {
+  const photo = (await getSession(services, sessionId)).photos.find((candidate) => candidate.lens === lens);
+  if (photo === undefined) throw new Error(`Session ${sessionId} has no photo for lens "${lens}"`);
+  return photo;
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { createResponseError } from "../../src/shared/api/apiErrors";
 import type { RedeemRequest, SessionDocument, StoredSession } from "../../src/shared/api/syncApi";
-import type { PairingKind } from "../../src/shared/domain/enums";
+import { STEP_KEYS, type PairingKind } from "../../src/shared/domain/enums";
 import { normalizePairingCode } from "../../src/shared/domain/pairing";
 
 const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -19,6 +19,19 @@ const DEFAULT_STORE = {
 export type FakeStore = typeof DEFAULT_STORE & { storeId: string };
 type FakePairing = { store: FakeStore; deviceId: string; hasEnded: boolean };
 type FakeCode = { store: FakeStore; pairingKind: PairingKind; expiresAtMs: number; pairing?: FakePairing };
+
+function isValidDocument(document: SessionDocument, { store, deviceId }: FakePairing) {
+  const { cancelReason, completedAt, grade, offerAmount, status, steps } = document;
+  const hasAllResults = steps.filter(({ result }) => result !== null).length === STEP_KEYS.length;
+  return (
+    document.storeId === store.storeId &&
+    document.deviceId === deviceId &&
+    document.currency === store.currency &&
+    steps.every(({ result, note }) => result !== "na" || note.trim() !== "") &&
+    (status !== "cancelled" || Boolean(cancelReason?.trim())) &&
+    (status !== "completed" || (hasAllResults && ![grade, offerAmount, completedAt].includes(null)))
+  );
+}
 
 /** The state and rules of the device API, in memory. Its clock is `Date.now()`. */
 export function createFakeServer() {
@@ -79,6 +92,9 @@ export function createFakeServer() {
     const { revision, status } = getOwnSession(pairing, document.id);
     if (document.revision < revision || isDeepStrictEqual(document, record.document)) return;
     if (document.revision === revision || status !== "in_progress") throw createResponseError(409, "session_conflict");
+    for (const { id } of record.document.photos) {
+      if (!document.photos.some((photo) => photo.id === id)) receivedPhotoIds.delete(id);
+    }
     record.document = document;
   }
 
@@ -109,10 +125,7 @@ export function createFakeServer() {
 
     putSession(accessToken: string, document: SessionDocument) {
       const pairing = authenticateToken(accessToken);
-      const { storeId, currency } = pairing.store;
-      if (document.storeId !== storeId || document.deviceId !== pairing.deviceId || document.currency !== currency) {
-        throw createResponseError(400, "validation_failed");
-      }
+      if (!isValidDocument(document, pairing)) throw createResponseError(400, "validation_failed");
       saveDocument(pairing, JSON.parse(JSON.stringify(document)));
       const { id, revision, recordNumber, missingPhotoIds } = getOwnSession(pairing, document.id);
       return { id, revision, recordNumber, missingPhotoIds };

@@ -47,17 +47,26 @@ export async function launchServices<Phone extends LaunchablePhone>(phone: Phone
   return { ...phone, ...services, progressReports };
 }
 
-/** Returns running services on a paired phone with no request in flight. */
-export async function createTestServices(options: TestPhoneOptions = {}) {
-  const services = await launchServices(createTestPhone(options));
-  const code = services.server.issueCode(services.store, options);
+export type TestServices = Awaited<ReturnType<typeof launchServices<TestPhone>>>;
+
+/** Pairs, waits for the sync that follows, and clears the request log. */
+export async function pairWithStore(
+  services: TestServices,
+  store: FakeStore = services.store,
+  pairingKind?: PairingKind,
+) {
+  const code = services.server.issueCode(store, { pairingKind });
   await services.pairingService.pairDevice({ code, technicianName: "Technician 07" });
   await services.syncEngine.syncNow();
   services.syncApi.requests.length = 0;
-  return services;
 }
 
-export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
+/** Returns running services on a paired phone with no request in flight. */
+export async function createTestServices(options: TestPhoneOptions = {}) {
+  const services = await launchServices(createTestPhone(options));
+  await pairWithStore(services, services.store, options.pairingKind);
+  return services;
+}
 
 /** Stops `services` and starts new ones on the same phone. */
 export async function relaunchServices(services: TestServices): Promise<TestServices> {

@@ -31,7 +31,8 @@ function buildAuthorizedRequest(
 /** axios leaves every body of an "arraybuffer" request as bytes, the server's problem documents included. */
 function decodeProblemBody(body: ArrayBuffer, headers: AxiosResponse["headers"]): unknown {
   const isProblem = String(headers["content-type"]).startsWith("application/problem+json");
-  return isProblem ? JSON.parse(new TextDecoder().decode(body)) : body;
+  // Only `status` and `code` are read, and both are ASCII.
+  return isProblem ? JSON.parse(String.fromCharCode(...new Uint8Array(body))) : body;
 }
 
 export function createHttpSyncApi({ baseUrl, adapter }: HttpSyncApiOptions): SyncApi {

@@ -31,6 +31,10 @@ const allRoleRoutes: RouteObject[] = [
 
 const managerRoutes: RouteObject[] = [
   {
+    path: "overview",
+    lazy: { Component: async () => (await import("./pages/overview/OverviewPage.tsx")).OverviewPage },
+  },
+  {
     path: "evaluations",
     lazy: { Component: async () => (await import("./pages/evaluations/EvaluationsPage.tsx")).EvaluationsPage },
   },

@@ -8,6 +8,7 @@ export const AUDIT_ACTION_LABELS = {
   "session.comment_added": "Comment added",
   "session.serial_corrected": "Serial corrected",
   "session.photo_removed": "Photo removed",
+  "export.created": "Records exported",
   "staff.invited": "Staff member invited",
   "staff.link_issued": "Sign-in link created",
   "staff.invitation_accepted": "Invitation accepted",

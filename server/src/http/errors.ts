@@ -19,6 +19,8 @@ export const ERROR_CATALOGUE = {
   link_invalid: { status: 410, title: "The link is unknown, used or expired" },
   code_expired: { status: 410, title: "The pairing code has expired or was already used" },
   payload_too_large: { status: 413, title: "The request body is too large" },
+  export_too_large: { status: 422, title: "The export has more rows than its format allows" },
+  export_busy: { status: 429, title: "Too many exports are running" },
   rate_limited: { status: 429, title: "Too many requests" },
   internal_error: { status: 500, title: "The server failed to process the request" },
   database_unavailable: { status: 503, title: "The database is unavailable" },

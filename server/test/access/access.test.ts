@@ -7,6 +7,7 @@ import { auditRows } from "./auditRows.ts";
 import { authRows } from "./authRows.ts";
 import { deviceRows } from "./deviceRows.ts";
 import { evaluationRows } from "./evaluationRows.ts";
+import { reportRows } from "./reportRows.ts";
 import { staffRows } from "./staffRows.ts";
 import { storeRows } from "./storeRows.ts";
 
@@ -15,6 +16,7 @@ const ACCESS_TABLE: AccessRow[] = [
   ...authRows,
   ...deviceRows,
   ...evaluationRows,
+  ...reportRows,
   ...staffRows,
   ...storeRows,
 ];

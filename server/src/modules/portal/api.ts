@@ -10,6 +10,8 @@ import { createCounterRouter } from "../counter/routes.ts";
 import { createPairingCodeRouter } from "../devices/pairingCodeRoutes.ts";
 import { createDeviceRouter } from "../devices/routes.ts";
 import { createEvaluationRouter } from "../evaluations/routes.ts";
+import { createExportRouter } from "../exports/routes.ts";
+import { createOverviewRouter } from "../overview/routes.ts";
 import { createStoreRouter } from "../stores/routes.ts";
 import { createStaffRouter } from "../staff/routes.ts";
 import { createInstallLinkRouter } from "./installLinkRoutes.ts";
@@ -42,6 +44,8 @@ export function createPortalApiRouter(dependencies: AppDependencies): PortalRout
   router.route("/", createCounterRouter(dependencies));
   router.route("/", createDeviceRouter(dependencies));
   router.route("/", createEvaluationRouter(dependencies));
+  router.route("/", createExportRouter(dependencies));
+  router.route("/", createOverviewRouter(dependencies));
   router.route("/", createPairingCodeRouter(dependencies));
   router.route("/", createStaffRouter(dependencies));
   router.route("/", createStoreRouter(dependencies));

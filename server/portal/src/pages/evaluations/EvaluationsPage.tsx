@@ -7,6 +7,7 @@ import { DataTable } from "../../components/DataTable.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { Pager } from "../../components/Pager.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
+import { ExportButton } from "../../export/ExportButton.tsx";
 import { useCursorPaging } from "../../hooks/useCursorPaging.ts";
 import { useSession } from "../../session/useSession.ts";
 import { ActiveFilters } from "./ActiveFilters.tsx";
@@ -41,7 +42,11 @@ export function EvaluationsPage(): ReactNode {
 
   return (
     <div className={classes.page}>
-      <PageHeader title="Evaluations" description={describeScope(filter, user.stores)} />
+      <PageHeader
+        title="Evaluations"
+        description={describeScope(filter, user.stores)}
+        actions={<ExportButton filter={filter} />}
+      />
       <EvaluationFilters />
       <Group gap="xs" mb="sm" mih={32}>
         <Text role="status" fw={600} me="xs">

@@ -1,0 +1,156 @@
+.figures {
+  container-type: inline-size;
+  font-variant-numeric: tabular-nums;
+}
+
+.link {
+  color: inherit;
+  text-decoration: none;
+  transition: background-color 100ms;
+
+  &:hover {
+    background-color: var(--color-inset);
+  }
+
+  &:active {
+    background-color: var(--color-divider);
+  }
+}
+
+.totals {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 0.75rem;
+
+  @container (width >= 44rem) {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: 1rem;
+  }
+}
+
+.total {
+  container-type: inline-size;
+  padding: 1.25rem min(1.25rem, 4.5vw);
+  border-radius: var(--mantine-radius-lg);
+  background-color: var(--color-card);
+  box-shadow: var(--shadow-card);
+}
+
+.totalLabel {
+  color: var(--color-text-secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.03em;
+  text-transform: uppercase;
+}
+
+.totalValue {
+  /* All four values shrink until the longest one fits its card. */
+  font-size: clamp(0.875rem, 165cqi / var(--value-length), 2rem);
+  font-weight: 700;
+  line-height: 1.35;
+  letter-spacing: -0.02em;
+  overflow-wrap: anywhere;
+}
+
+.caption {
+  color: var(--color-text-secondary);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.dailyCard {
+  --color-chart-other: light-dark(#b4e0cd, #2b5c4b);
+}
+
+.chart {
+  height: 14rem;
+}
+
+.dailyTable {
+  max-height: 24rem;
+  overflow: auto;
+}
+
+.cellLink {
+  /* The negative margin enlarges the touch target without enlarging the row. */
+  display: inline-block;
+  min-width: 2.75rem;
+  margin: -0.75rem -0.5rem;
+  padding: 0.75rem 0.5rem;
+  border-radius: var(--mantine-radius-sm);
+  color: var(--color-primary);
+  font-weight: 600;
+}
+
+.breakdowns {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 1rem;
+
+  > * {
+    flex: 1 1 18rem;
+    min-width: 0;
+  }
+}
+
+.shares {
+  display: grid;
+  grid-template-columns: auto minmax(2rem, 1fr) auto auto;
+  column-gap: 0.75rem;
+  margin-inline: -0.5rem;
+}
+
+.shareRow {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: subgrid;
+  align-items: center;
+  min-height: 2.25rem;
+  padding-inline: 0.5rem;
+  border-radius: var(--mantine-radius-sm);
+  font-size: var(--mantine-font-size-sm);
+
+  @media (pointer: coarse) {
+    min-height: 2.75rem;
+  }
+}
+
+.barTrack {
+  display: flex;
+  height: 0.625rem;
+  border-radius: 1rem;
+  background-color: var(--color-inset);
+
+  > * {
+    border-radius: inherit;
+  }
+}
+
+.alertRow {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 2.8125rem;
+  font-size: var(--mantine-font-size-sm);
+
+  & + & {
+    border-top: 1px solid var(--color-divider);
+  }
+}
+
+.alertCount {
+  min-width: 1.625rem;
+  padding: 0.25rem 0.5rem;
+  border-radius: 1rem;
+  background-color: var(--color-neutral-surface);
+  color: var(--color-neutral);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  line-height: 1.125rem;
+  text-align: center;
+
+  &[data-active] {
+    background-color: var(--color-warning-surface);
+    color: var(--color-warning);
+  }
+}

@@ -1,0 +1,69 @@
+import { inArray } from "drizzle-orm";
+import type { Executor } from "../../db/database.ts";
+import { outcomes } from "../../db/schema/annotations.ts";
+import { stepResults, type SessionRow } from "../../db/schema/sessions.ts";
+import type { EvaluationFilter } from "../../domain/evaluationFilter.ts";
+import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
+import { buildEvaluationQuery, listEvaluationRows } from "../evaluations/query.ts";
+import type { Cursor } from "../portal/paging.ts";
+
+export interface ExportRequest {
+  actor: Actor;
+  filter: EvaluationFilter;
+  now: Date;
+}
+
+export interface ExportRow {
+  session: SessionRow;
+  store: PermittedStore;
+  steps: Pick<typeof stepResults.$inferSelect, "stepKey" | "result" | "note">[];
+  voidReason: string | null;
+}
+
+/** Small enough that converting one batch blocks the event loop only briefly. */
+const BATCH_SIZE = 250;
+const LARGE_EXPORT_ROW_COUNT = 10_000;
+
+async function loadExportRows(executor: Executor, actor: Actor, sessionRows: SessionRow[]): Promise<ExportRow[]> {
+  const { sessionId, stepKey, result, note } = stepResults;
+  const sessionIds = sessionRows.map(({ id }) => id);
+  const stepRows = await executor
+    .select({ sessionId, stepKey, result, note })
+    .from(stepResults)
+    .where(inArray(sessionId, sessionIds));
+  const stepsBySessionId = Map.groupBy(stepRows, (step) => step.sessionId);
+
+  const voidedSessionIds = sessionRows.filter(({ outcome }) => outcome === "voided").map(({ id }) => id);
+  const outcomeRows = await executor
+    .select()
+    .from(outcomes)
+    .where(inArray(outcomes.sessionId, voidedSessionIds))
+    .orderBy(outcomes.id);
+  const latestReasons = new Map(outcomeRows.map((outcome) => [outcome.sessionId, outcome.reason]));
+
+  return sessionRows.map((session) => ({
+    session,
+    store: getPermittedStore(actor, session.storeId),
+    steps: stepsBySessionId.get(session.id) ?? [],
+    voidReason: latestReasons.get(session.id) ?? null,
+  }));
+}
+
+/** Yields the filtered list in batches, newest first. A slow consumer holds no connection between batches. */
+export async function* readExportBatches(
+  executor: Executor,
+  { actor, filter, now }: ExportRequest,
+): AsyncGenerator<ExportRow[]> {
+  const query = await buildEvaluationQuery(executor, actor, filter, now);
+  let cursor: Cursor | undefined;
+  for (let rowCount = 0; ; rowCount += BATCH_SIZE) {
+    // The indexes for purchase dates and searches sort every match for each batch, which is quadratic in the row count.
+    const indexNames = rowCount < LARGE_EXPORT_ROW_COUNT ? query.indexNames : ["sessions_store_time"];
+    const sessionRows = await listEvaluationRows(executor, { ...query, indexNames }, { cursor, limit: BATCH_SIZE });
+    const lastRow = sessionRows.at(-1);
+    if (!lastRow) return;
+    yield await loadExportRows(executor, actor, sessionRows);
+    if (sessionRows.length < BATCH_SIZE) return;
+    cursor = { time: lastRow.reportingTime, id: lastRow.id };
+  }
+}

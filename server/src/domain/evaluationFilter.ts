@@ -3,6 +3,7 @@ import { OUTCOME_KINDS } from "./annotationSchemas.ts";
 import { GRADES, SESSION_STATUSES, STEP_KEYS } from "./session.ts";
 
 export const ALL_STORES = "all";
+export const OUTCOME_FILTER_VALUES = [...OUTCOME_KINDS, "none"] as const;
 export const MAX_SEARCH_LENGTH = 100;
 
 const daySchema = z.iso.date().refine((day) => day >= "1970" && day < "3000", "must be in the years 1970 to 2999");
@@ -21,7 +22,7 @@ export const evaluationFilterSchema = z
     status: z.enum(SESSION_STATUSES),
     grade: z.enum(GRADES).describe("Selects completed evaluations only, since any other grade is a draft."),
     technician: z.string().min(1).max(120),
-    outcome: z.enum([...OUTCOME_KINDS, "none"]),
+    outcome: z.enum(OUTCOME_FILTER_VALUES),
     failedStep: z.enum(STEP_KEYS),
     missingSerial: flagSchema.describe("No serial was recorded or added by a correction."),
     missingPhotos: flagSchema.describe("A declared photo is neither uploaded nor removed."),

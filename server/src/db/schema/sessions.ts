@@ -108,10 +108,9 @@ export const sessions = mysqlTable(
   (table) => [
     unique("sessions_store_record_number").on(table.storeId, table.recordNumber),
     index("sessions_store_device").on(table.storeId, table.deviceId, table.recordNumber),
-    // Filters. Each index is in list order; a column after `id` covers a filter that is often combined with it.
+    // Filters. Each index continues in list order; the grade filter also tests `status`.
     index("sessions_store_time").on(table.storeId, table.reportingTime),
-    index("sessions_store_status").on(table.storeId, table.status, table.reportingTime, table.id, table.outcome),
-    index("sessions_store_outcome").on(table.storeId, table.outcome, table.reportingTime, table.id, table.status),
+    index("sessions_store_state").on(table.storeId, table.status, table.outcome, table.reportingTime),
     index("sessions_store_grade").on(table.storeId, table.grade, table.reportingTime, table.id, table.status),
     index("sessions_store_technician").on(table.storeId, table.technicianName, table.reportingTime),
     index("sessions_store_missing_serial").on(
@@ -125,6 +124,7 @@ export const sessions = mysqlTable(
     index("sessions_store_purchase_date").on(table.storeId, table.purchaseDate, table.reportingTime),
     // Search.
     index("sessions_device_label").on(table.organizationId, table.deviceLabel),
+    index("sessions_customer_ref").on(table.organizationId, table.customerRef),
     index("sessions_reversed_customer_ref").on(table.organizationId, table.reversedCustomerRef),
     index("sessions_reversed_serial").on(table.organizationId, table.reversedSerial),
     index("sessions_reversed_secondary_serial").on(table.organizationId, table.reversedSecondarySerial),

@@ -49,6 +49,22 @@ test("filters by the latest outcome, or by having none", async () => {
   expect(await listEvaluationIds(owner, { outcome: "none" })).toEqual([withoutOutcome.id]);
 });
 
+test("merges every outcome of a status in list order", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const purchased = await createTestEvaluation(portal);
+  const withoutOutcome = await createTestEvaluation(portal);
+  const declined = await createTestEvaluation(portal);
+  await createTestEvaluation(portal, CANCELLED);
+  await postOutcome(owner, purchased.id, { kind: "purchased", amountPaid: 100 });
+  await postOutcome(owner, declined.id, { kind: "declined" });
+
+  expect(await listEvaluationIds(owner, { status: "completed" })).toEqual([
+    declined.id,
+    withoutOutcome.id,
+    purchased.id,
+  ]);
+});
+
 test.for([IN_PROGRESS, CANCELLED])("neither shows nor matches the draft grade of status $status", async (status) => {
   const { portal, owner } = await createPortalWithOwner();
   await createTestEvaluation(portal, { ...status, grade: "A", offerAmount: 5000 });

@@ -1,82 +1,28 @@
-import { and, count, desc, eq, getTableColumns, gte, isNull, lt, lte, or, sql, type SQL } from "drizzle-orm";
-import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
+import { and, count, desc, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { sessions, type SessionRow } from "../../db/schema/sessions.ts";
 import { ALL_STORES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
-import { addDays, getDayStart } from "../../domain/storeTime.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
 import { buildCursorCondition, buildPage, PAGE_SIZE, type Cursor } from "../portal/paging.ts";
-import { buildSearchCondition, type IndexedCondition } from "./search.ts";
+import { buildFieldConditions, buildStateConditions, buildStoreCondition } from "./filterConditions.ts";
+import { buildSearchCondition } from "./search.ts";
 
-const MAX_OPEN_DURATION_MS = 60 * MINUTE_MS;
 /** Without a first day, an exact count would read the whole history. */
 const MAX_UNBOUNDED_COUNT = 100;
+const STATE_INDEX_NAME = "sessions_store_state";
+/** These ranges do not grow with the history, so their matches are read whole and sorted. */
+const BOUNDED_INDEX_NAMES = ["PRIMARY", "sessions_store_purchase_date"];
 
 /** An EvaluationFilter as SQL on `sessions`, within the actor's stores. */
 export interface EvaluationQuery {
   stores: PermittedStore[];
   /** The whole WHERE clause. */
   condition: SQL;
-  /** Disjoint parts of `condition`, each of which one index range serves. */
-  partitions: (SQL | undefined)[];
+  /** `condition` is one of `storeConditions`, one of `stateConditions` if there are any, and `fieldCondition`. */
+  parts: { storeConditions: (SQL | undefined)[]; stateConditions: (SQL | undefined)[]; fieldCondition?: SQL };
   /** For `forceIndex`. Unaided, MySQL prefers the index in list order even when it must scan all of it. */
   indexNames: string[];
   hasFirstDay: boolean;
-}
-
-function buildFieldConditions(filter: EvaluationFilter, now: Date): IndexedCondition[] {
-  const { status, grade, technician, outcome, failedStep } = filter;
-  const conditions: (IndexedCondition | "" | undefined)[] = [
-    status && { condition: eq(sessions.status, status), indexName: "sessions_store_status" },
-    grade && {
-      condition: and(eq(sessions.grade, grade), eq(sessions.status, "completed")),
-      indexName: "sessions_store_grade",
-    },
-    technician && { condition: eq(sessions.technicianName, technician), indexName: "sessions_store_technician" },
-    outcome && {
-      condition: outcome === "none" ? isNull(sessions.outcome) : eq(sessions.outcome, outcome),
-      indexName: "sessions_store_outcome",
-    },
-    failedStep && { condition: sql`JSON_CONTAINS(${sessions.failedStepKeys}, ${JSON.stringify(failedStep)})` },
-    filter.missingSerial && {
-      condition: eq(sessions.isSerialMissing, true),
-      indexName: "sessions_store_missing_serial",
-    },
-    filter.missingPhotos && {
-      condition: eq(sessions.hasMissingPhotos, true),
-      indexName: "sessions_store_missing_photos",
-    },
-    filter.openOverHour && {
-      condition: and(
-        eq(sessions.status, "in_progress"),
-        isNull(sessions.outcome),
-        lt(sessions.reportingTime, addMilliseconds(now, -MAX_OPEN_DURATION_MS)),
-      ),
-      indexName: "sessions_store_status",
-    },
-    filter.dateBasis === "purchase" ? buildPurchaseDateCondition(filter) : undefined,
-  ];
-  return conditions.filter((condition) => typeof condition === "object");
-}
-
-function buildPurchaseDateCondition({ from, to }: EvaluationFilter): IndexedCondition {
-  const upperBound = to === undefined ? undefined : lte(sessions.purchaseDate, to);
-  return from === undefined
-    ? { condition: and(eq(sessions.outcome, "purchased"), upperBound), indexName: "sessions_store_outcome" }
-    : { condition: and(gte(sessions.purchaseDate, from), upperBound), indexName: "sessions_store_purchase_date" };
-}
-
-/** Matches `store` and the evaluation dates, whose bounds depend on its time zone. */
-function buildStoreCondition(
-  { id, timeZone }: PermittedStore,
-  { dateBasis, from, to }: EvaluationFilter,
-): SQL | undefined {
-  if (dateBasis === "purchase") return eq(sessions.storeId, id);
-  return and(
-    eq(sessions.storeId, id),
-    from === undefined ? undefined : gte(sessions.reportingTime, getDayStart(from, timeZone)),
-    to === undefined ? undefined : lt(sessions.reportingTime, getDayStart(addDays(to, 1), timeZone)),
-  );
 }
 
 /** Throws not_found unless `filter.storeId` is permitted. Reads the database only to resolve `filter.search`. */
@@ -92,28 +38,40 @@ export async function buildEvaluationQuery(
     stores.length === 0 ? [sql`FALSE`] : stores.map((store) => buildStoreCondition(store, filter));
   const terms = [await buildSearchCondition(executor, actor, search), ...buildFieldConditions(filter, now)];
   const fieldCondition = and(...terms.map((term) => term.condition));
-  const condition = sql`${and(or(...storeConditions), fieldCondition)}`;
-  const query = { stores, condition, hasFirstDay: filter.from !== undefined };
-
+  const stateConditions = buildStateConditions(filter);
   const indexNames = terms.flatMap((term) => term.indexName ?? []);
-  if (indexNames.includes("PRIMARY")) return { ...query, partitions: [condition], indexNames: ["PRIMARY"] };
+  if (stateConditions.length > 0) indexNames.push(STATE_INDEX_NAME);
+  if (indexNames.length === 0) indexNames.push("sessions_store_time");
+  const boundedIndexName = BOUNDED_INDEX_NAMES.find((name) => indexNames.includes(name));
   return {
-    ...query,
-    partitions: storeConditions.map((storeCondition) => and(storeCondition, fieldCondition)),
-    indexNames: indexNames.length > 0 ? indexNames : ["sessions_store_time"],
+    stores,
+    condition: sql`${and(or(...storeConditions), or(...stateConditions), fieldCondition)}`,
+    parts: { storeConditions, stateConditions, fieldCondition },
+    indexNames: boundedIndexName ? [boundedIndexName] : indexNames,
+    hasFirstDay: filter.from !== undefined,
   };
+}
+
+/** Splits `condition` into disjoint conditions, each of which one index range serves. */
+function listPartitions({ condition, parts, indexNames }: EvaluationQuery): (SQL | undefined)[] {
+  if (indexNames.some((name) => BOUNDED_INDEX_NAMES.includes(name))) return [condition];
+  const { storeConditions, stateConditions, fieldCondition } = parts;
+  const stateRanges = indexNames.includes(STATE_INDEX_NAME) ? stateConditions : [or(...stateConditions)];
+  return storeConditions.flatMap((storeCondition) =>
+    stateRanges.map((stateCondition) => and(storeCondition, stateCondition, fieldCondition)),
+  );
 }
 
 /** Returns up to `limit` rows after `cursor`, by descending `reportingTime` and `id`. */
 export function listEvaluationRows(
   executor: Executor,
-  { partitions, indexNames }: EvaluationQuery,
+  query: EvaluationQuery,
   { cursor, limit }: { cursor?: Cursor; limit: number },
 ): Promise<SessionRow[]> {
-  const selects = partitions.map((partition) =>
+  const selects = listPartitions(query).map((partition) =>
     executor
       .select({ id: sessions.id, reportingTime: sessions.reportingTime })
-      .from(sessions, { forceIndex: indexNames })
+      .from(sessions, { forceIndex: query.indexNames })
       .where(and(partition, buildCursorCondition(sessions.reportingTime, sessions.id, cursor)))
       .orderBy(desc(sessions.reportingTime), desc(sessions.id))
       .limit(limit),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, like, or, sql, type Column, type SQL } from "drizzle-orm";
+import { and, eq, inArray, like, or, sql, type Column, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { serialCorrections } from "../../db/schema/annotations.ts";
 import { sessions } from "../../db/schema/sessions.ts";
@@ -91,13 +91,15 @@ async function findDeviceLabels(executor: Executor, organizationId: string, text
   return rows.map(({ deviceLabel }) => deviceLabel);
 }
 
-/** A number matches the end of a reference, which keeps an IMEI search an index seek. Other text matches any part. */
-function buildReferenceCondition(text: string, isNumeric: boolean): IndexedCondition {
-  const pattern = `${isNumeric ? "" : "%"}${escapeLikePattern(reverseText(text))}%`;
-  return {
-    condition: and(isNotNull(sessions.reversedCustomerRef), like(sessions.reversedCustomerRef, pattern)),
-    indexName: "sessions_reversed_customer_ref",
-  };
+/** Matches the start or the end of a reference. No index can seek to its middle. */
+function buildReferenceConditions(text: string): IndexedCondition[] {
+  return [
+    { condition: like(sessions.customerRef, `${escapeLikePattern(text)}%`), indexName: "sessions_customer_ref" },
+    {
+      condition: like(sessions.reversedCustomerRef, `${escapeLikePattern(reverseText(text))}%`),
+      indexName: "sessions_reversed_customer_ref",
+    },
+  ];
 }
 
 /** Matches the sessions that `search` names by serial, record number, model or reference. */
@@ -115,7 +117,7 @@ export async function buildSearchCondition(
   // Models and references are stored as typed, so the unnormalized text is searched too.
   for (const spelling of new Set([text, search.trim()])) {
     const deviceLabels = await findDeviceLabels(executor, actor.organizationId, spelling);
-    alternatives.push(buildReferenceCondition(spelling, /^\d+$/.test(serial)), {
+    alternatives.push(...buildReferenceConditions(spelling), {
       condition: inArray(sessions.deviceLabel, deviceLabels),
       indexName: "sessions_device_label",
     });

@@ -10,30 +10,26 @@
   color: #000000;
   font-size: 5.5pt;
   font-weight: 500;
-  line-height: 1.15;
+  /* Whole pixels, because Chromium rounds each baseline to one. */
+  line-height: 9px;
   text-rendering: geometricPrecision;
 }
 
 .fields {
   display: flex;
   flex-direction: column;
-  gap: 0.4mm;
+  gap: 1px;
 }
 
 .heading {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  font-size: 7pt;
+  border-bottom: 1px solid;
+  font-size: 7.5pt;
   font-weight: 700;
+  line-height: 12px;
   white-space: nowrap;
-}
-
-.grade {
-  padding: 0.1mm 0.5mm;
-  border: 0.25mm solid;
-  border-radius: 0.8mm;
-  font-size: 6.5pt;
 }
 
 .model {
@@ -42,6 +38,7 @@
   overflow: hidden;
   font-size: 7pt;
   font-weight: 600;
+  line-height: 11px;
   overflow-wrap: anywhere;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;

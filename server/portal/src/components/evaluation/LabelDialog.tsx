@@ -20,7 +20,7 @@ function Label({ evaluation }: Pick<LabelDialogProps, "evaluation">): ReactNode 
       <div className={classes.fields}>
         <div className={classes.heading}>
           <span>No. {recordNumber}</span>
-          <span className={classes.grade}>{grade ? describeGrade(grade) : SESSION_STATUS_LABELS[status]}</span>
+          <span>{grade ? describeGrade(grade) : SESSION_STATUS_LABELS[status]}</span>
         </div>
         <div className={classes.model}>{deviceLabel}</div>
         <div className={classes.serial}>{serial ?? secondarySerial ?? "No serial"}</div>

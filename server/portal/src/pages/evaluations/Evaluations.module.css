@@ -7,6 +7,11 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 0.75rem;
   margin-bottom: 1rem;
+
+  input,
+  select {
+    text-overflow: ellipsis;
+  }
 }
 
 .search,
@@ -79,6 +84,10 @@
   font-size: var(--mantine-font-size-xs);
   min-width: 15.5ch;
   white-space: pre-line;
+}
+
+.time span {
+  white-space: nowrap;
 }
 
 .pills {

@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { joinPhrases } from "../../../../src/domain/labels.ts";
 import { describeFailedSteps } from "../../../../src/domain/labelsSteps.ts";
 import { formatMoney } from "../../../../src/domain/money.ts";
-import { formatDay, getStoreDay } from "../../../../src/domain/storeTime.ts";
+import { formatDay, formatTime, getStoreDay } from "../../../../src/domain/storeTime.ts";
 import type { Schemas } from "../../api/client.ts";
 import type { Column } from "../../components/DataTable.tsx";
-import { DateTimeCell } from "../../components/DateTimeCell.tsx";
 import { GradeTile } from "../../components/evaluation/GradeTile.tsx";
 import { RecordLink } from "../../components/evaluation/RecordLink.tsx";
 import { StatusPill } from "../../components/StatusPill.tsx";
@@ -44,6 +43,16 @@ function renderIdentifiers({ serial, secondarySerial, customerRef }: Row): React
   return renderCaptionedValue(serials ? <div className={classes.serials}>{serials}</div> : "Not recorded", customerRef);
 }
 
+function renderOrigin({ reportingTime, technicianName, store }: Row, hasSeveralStores: boolean): ReactNode {
+  return renderCaptionedValue(
+    <time dateTime={reportingTime} className={classes.time}>
+      <span>{formatDay(getStoreDay(reportingTime, store.timeZone))},</span>{" "}
+      <span>{formatTime(reportingTime, store.timeZone)}</span>
+    </time>,
+    joinPhrases([technicianName, hasSeveralStores && store.name]),
+  );
+}
+
 function renderStatus(row: Row): ReactNode {
   return (
     <div className={classes.pills}>
@@ -71,11 +80,7 @@ export function buildColumns({ hasSeveralStores }: { hasSeveralStores: boolean }
   return [
     { header: "Device", renderCell: renderDevice },
     { header: "IMEI or serial", renderCell: renderIdentifiers },
-    {
-      header: "Technician",
-      renderCell: (row) => renderCaptionedValue(row.technicianName, hasSeveralStores && row.store.name),
-    },
-    { header: "Date", renderCell: (row) => <DateTimeCell instant={row.reportingTime} timeZone={row.store.timeZone} /> },
+    { header: "Evaluated", renderCell: (row) => renderOrigin(row, hasSeveralStores) },
     { header: "Status", renderCell: renderStatus },
     { header: "Amount", kind: "number", renderCell: renderAmount },
   ];

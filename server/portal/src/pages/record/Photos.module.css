@@ -5,7 +5,7 @@
   figcaption {
     margin-top: 0.375rem;
     color: var(--color-text-secondary);
-    font-size: var(--mantine-font-size-xs);
+    font-size: 0.75rem;
     text-align: center;
   }
 
@@ -18,6 +18,21 @@
 
   .touchMapFigure {
     flex: 8;
+    white-space: nowrap;
+  }
+
+  /* Paper has no viewer, so the photos take the whole row. */
+  @media print {
+    flex-wrap: wrap;
+    justify-content: center;
+
+    figure {
+      flex-basis: 40%;
+    }
+
+    .touchMapFigure {
+      flex: 0 0 28%;
+    }
   }
 }
 

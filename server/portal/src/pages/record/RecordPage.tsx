@@ -3,7 +3,7 @@ import { useParams, useSearchParams } from "react-router";
 import { z } from "zod";
 import { joinPhrases, SESSION_STATUS_LABELS } from "../../../../src/domain/labels.ts";
 import { formatDateTime } from "../../../../src/domain/storeTime.ts";
-import type { Schemas } from "../../api/client.ts";
+import { hasErrorCode, type Schemas } from "../../api/client.ts";
 import { useEvaluation } from "../../components/evaluation/useEvaluation.ts";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
@@ -64,9 +64,12 @@ function RecordContent({ evaluation }: { evaluation: Schemas["Evaluation"] }): R
 
 function RecordLoader({ sessionId }: { sessionId: string }): ReactNode {
   const query = useEvaluation(sessionId);
+  const isForbidden = hasErrorCode(query.error, "forbidden");
   return (
     <>
-      {!query.data && <PageHeader title="Record" />}
+      {(!query.data || isForbidden) && (
+        <PageHeader title="Record" description={isForbidden && "Technicians can open today’s evaluations only."} />
+      )}
       <QueryState query={query}>{(evaluation) => <RecordContent evaluation={evaluation} />}</QueryState>
     </>
   );

@@ -29,6 +29,8 @@
   }
 
   .report {
+    /* The page area clips a border on its edge. */
+    padding-inline: 1px;
     print-color-adjust: exact;
     text-rendering: geometricPrecision;
   }

@@ -23,9 +23,14 @@ import { usePairingLinks } from "./usePairingLinks";
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
+// Info.plist has UIViewControllerBasedStatusBarAppearance set to true, so iOS takes the status bar from the top screen's
+// options and ignores the screen's <StatusBar>. The two must agree.
+const DEFAULT_OPTIONS: NativeStackNavigationOptions = { headerShown: false, statusBarStyle: "light" };
+
 const FULL_SCREEN_TOOL_OPTIONS: NativeStackNavigationOptions = {
   animation: "fade",
   gestureEnabled: false,
+  statusBarHidden: true,
   navigationBarHidden: true,
   autoHideHomeIndicator: true,
 };
@@ -41,7 +46,7 @@ export function RootNavigator(): ReactNode {
   return (
     <PairingContext value={pairing}>
       <NavigationContainer ref={navigationRef} theme={theme}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
           {pairing === null ? (
             <Stack.Group screenOptions={{ animation: "fade" }}>
               {unpairing === null ? (

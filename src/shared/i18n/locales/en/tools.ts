@@ -55,7 +55,7 @@ export const tools = {
       unknown: "$t(record.readings.chargingState.unknown)",
     },
     disclaimer: "As this device reports it. Not battery health.",
-    unavailable: "This device doesn’t report it all. Watch its own battery icon.",
+    unavailable: "Not reported. Watch the device’s own battery icon.",
   },
   camera: {
     capture: "Take photo",

@@ -32,7 +32,7 @@ export const steps: Translations["steps"] = {
       battery: "Cắm sạc vào thiết bị kia rồi rút ra. Biểu tượng sạc sẽ thay đổi theo.",
       camera:
         "Thử cả hai camera trên thiết bị kia, rồi dùng máy này chụp mặt trước và mặt sau của nó. Tránh chụp vào người.",
-      audio: "Trên thiết bị kia, phát nhạc chuông, nghe cuộc gọi qua loa trong, rồi ghi âm và phát lại.",
+      audio: "Trên thiết bị kia, phát nhạc chuông, nghe cuộc gọi qua loa thoại, rồi ghi âm và phát lại.",
       motion: "Trên thiết bị kia, bật tự động xoay và xoay theo mọi hướng. Màn hình sẽ xoay theo.",
       buttons: "Nhấn từng nút trên thiết bị kia và đánh dấu kết quả.",
       connectivity:

@@ -23,7 +23,7 @@ export const tools: Translations["tools"] = {
   },
   display: {
     showColors: "Xem màu toàn màn hình",
-    tapHint: "Chạm để sang màu tiếp theo",
+    tapHint: "Chạm để đổi màu",
     colorProgress: "{{color}}, {{colorNumber}}/{{colorCount}}",
     color: {
       red: "Đỏ",
@@ -90,7 +90,7 @@ export const tools: Translations["tools"] = {
   audio: {
     start: {
       speaker: "Phát âm qua loa ngoài",
-      earpiece: "Phát âm qua loa trong",
+      earpiece: "Phát âm qua loa thoại",
       microphone: "Ghi âm 5 giây",
     },
     idle: {
@@ -105,7 +105,7 @@ export const tools: Translations["tools"] = {
     levelMeter: "Mức micrô, cao nhất {{peakPercent}}%",
     toneFailed: "Không phát được âm. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
     recordingFailed: "Ghi âm không hoàn tất. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
-    routeHint: "Ngắt tai nghe. Loa trong nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
+    routeHint: "Ngắt tai nghe. Loa thoại nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
   },
   motion: {
     forwardTilt: "Nghiêng dọc",
@@ -140,7 +140,7 @@ export const tools: Translations["tools"] = {
       unknown: "$t(tools.unknown)",
     },
     transportHint: {
-      connected: "Đang dùng cho dữ liệu",
+      connected: "Đang sử dụng",
       not_connected: "Kết nối trong Cài đặt",
       unknown: "Hãy xem trong Cài đặt",
       maskedByWifi: "Tắt Wi-Fi để xem",

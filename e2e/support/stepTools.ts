@@ -1,0 +1,103 @@
+import { expect, type Locator } from "@playwright/test";
+import { COLUMN_COUNT, ROW_COUNT } from "../../src/features/steps/touch/cellMap";
+import type { PhonePage } from "./phonePage";
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** A pointer that moves further than this between going down and up makes a stroke, not a tap. */
+const MAX_TAP_DISTANCE = 10;
+
+/** Counts the taps that the page receives from now on. The returned function reads the count. */
+export async function startTapCounter({ page }: PhonePage): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle((maxDistance) => {
+    const state = { tapCount: 0 };
+    const downEvents = new Map<number, PointerEvent>();
+    window.addEventListener("pointerdown", (event) => downEvents.set(event.pointerId, event), true);
+    window.addEventListener(
+      "pointerup",
+      ({ pointerId, x, y }) => {
+        const downEvent = downEvents.get(pointerId)!;
+        if (Math.hypot(x - downEvent.x, y - downEvent.y) <= maxDistance) state.tapCount += 1;
+      },
+      true,
+    );
+    return state;
+  }, MAX_TAP_DISTANCE);
+  return () => counter.evaluate((state) => state.tapCount);
+}
+
+/** Sends one stroke. Each frame holds the position of every finger, as fractions of the size of `target`. */
+async function drawStroke(target: Locator, frames: Point[][]): Promise<void> {
+  await target.scrollIntoViewIfNeeded();
+  const box = (await target.boundingBox())!;
+  // Playwright's touchscreen can only tap.
+  const client = await target.page().context().newCDPSession(target.page());
+  for (const [frameIndex, points] of frames.entries()) {
+    await client.send("Input.dispatchTouchEvent", {
+      type: frameIndex === 0 ? "touchStart" : "touchMove",
+      touchPoints: points.map(({ x, y }, id) => ({ id, x: box.x + x * box.width, y: box.y + y * box.height })),
+    });
+  }
+  await client.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await client.detach();
+}
+
+export async function viewAllColors(phone: PhonePage): Promise<void> {
+  await phone.getButton("Show colours full screen").click();
+  for (const [index, colorName] of ["Red", "Green", "Blue", "White", "Black", "Gradient"].entries()) {
+    await phone.getButton(`${colorName}, ${index + 1} of 6`).click();
+  }
+}
+
+export async function dragBrightnessToBothEnds({ page }: PhonePage): Promise<void> {
+  const frames = [0.8, 1, 1.05, 0.5, 0, -0.05].map((x) => [{ x, y: 0.5 }]);
+  await drawStroke(page.getByRole("slider", { name: "Brightness" }), frames);
+}
+
+/** Opens the grid and sends one stroke through every cell, with no touch point in the cells of `deadCellIndexes`. */
+export async function sweepGrid(phone: PhonePage, deadCellIndexes: number[] = []): Promise<void> {
+  const frames = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => [
+    { x: ((index % COLUMN_COUNT) + 0.5) / COLUMN_COUNT, y: (Math.floor(index / COLUMN_COUNT) + 0.5) / ROW_COUNT },
+  ]).filter((_, index) => !deadCellIndexes.includes(index));
+  await phone.getButton("Open grid").click();
+  await drawStroke(phone.page.getByTestId("touch-grid"), frames);
+}
+
+export async function pinchAndSwipeTarget({ page }: PhonePage): Promise<void> {
+  const target = page.getByRole("img", { name: "Pinch and swipe here" });
+  const offsets = [0.1, 0.15, 0.2, 0.25, 0.3, 0.35, 0.4];
+  await drawStroke(
+    target,
+    offsets.map((offset) => [
+      { x: 0.5 - offset, y: 0.5 },
+      { x: 0.5 + offset, y: 0.5 },
+    ]),
+  );
+  await drawStroke(
+    target,
+    offsets.map((offset) => [{ x: offset * 2, y: 0.5 }]),
+  );
+}
+
+export async function takeBothPhotos(phone: PhonePage): Promise<void> {
+  await phone.getButton("Take photo: Front camera").click();
+  for (const title of ["Front camera", "Rear camera"]) {
+    await expect(phone.getHeading(title)).toBeVisible();
+    await phone.getButton("Take photo").click();
+  }
+  await expect(phone.getButton("Open photo: Rear camera")).toBeVisible();
+}
+
+/** Plays both tones and the recording to their end, and marks each as passed. */
+export async function passAudioChecks(phone: PhonePage): Promise<void> {
+  const buttonNames = { Speaker: "Play speaker tone", Earpiece: "Play earpiece tone", Microphone: "Record 5 seconds" };
+  for (const [index, [title, buttonName]] of Object.entries(buttonNames).entries()) {
+    await phone.getButton(buttonName).click();
+    // The recording and its playback last 10 s together.
+    await expect(phone.getText("Played")).toHaveCount(index + 1, { timeout: 30_000 });
+    await phone.getOption(title, "Pass").click();
+  }
+}

@@ -5,6 +5,7 @@ import { loadSettings } from "./settings.mts";
 import { printSummary } from "./summary.mts";
 
 const KILL_TIMEOUT_MS = 15_000;
+const PARENT_CHECK_INTERVAL_MS = 500;
 
 const settings = await loadSettings().catch((error: Error) => {
   console.error(error.message);
@@ -17,9 +18,19 @@ const { commands, result } = concurrently(buildCommands(settings), {
   killTimeout: KILL_TIMEOUT_MS,
 });
 
+function stopCommands(): void {
+  for (const command of commands) command.kill();
+}
+
+// A signal sent to npm alone ends only the shell between npm and this process.
+const initialParentPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== initialParentPid) stopCommands();
+}, PARENT_CHECK_INTERVAL_MS);
+
 printSummary(settings).catch((error: Error) => {
   console.error(`Cannot get the test logins and a pairing code from the server: ${error.message}`);
-  for (const command of commands) command.kill();
+  stopCommands();
 });
 
 // An explicit exit also ends the polling of printSummary when a process fails to start.

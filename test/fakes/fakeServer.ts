@@ -162,11 +162,18 @@ export function createFakeServer() {
     listStoredSessions,
     createStore: (values: Partial<FakeStore> = {}) => ({ ...DEFAULT_STORE, storeId: crypto.randomUUID(), ...values }),
     expireAccessTokens: () => accessTokens.forEach((token) => (token.expiresAtMs = 0)),
-    issueCode(store: FakeStore, options: { pairingKind?: PairingKind; isExpired?: boolean } = {}) {
+    issueCode(
+      store: Partial<FakeStore> & { storeId: string },
+      options: { pairingKind?: PairingKind; isExpired?: boolean } = {},
+    ) {
       const { pairingKind = "customer_device", isExpired = false } = options;
       const digits = codes.size.toString(CODE_ALPHABET.length).padStart(6, "0");
       const code = Array.from(digits, (digit) => CODE_ALPHABET[parseInt(digit, CODE_ALPHABET.length)]).join("");
-      codes.set(code, { store, pairingKind, expiresAtMs: isExpired ? 0 : Date.now() + CODE_LIFETIME_MS });
+      codes.set(code, {
+        store: { ...DEFAULT_STORE, ...store },
+        pairingKind,
+        expiresAtMs: isExpired ? 0 : Date.now() + CODE_LIFETIME_MS,
+      });
       return code;
     },
   };

@@ -19,7 +19,7 @@ export interface RequestContext {
   signal?: AbortSignal;
 }
 
-export interface PhotoUpload {
+interface PhotoUpload {
   sessionId: string;
   photoId: string;
   file: UploadPart;

@@ -7,7 +7,7 @@ import { requireActivePairing, requireConnection, type ServiceContext } from "./
 // The longest calendar day, on which daylight saving time ends.
 const MAX_DAY_LENGTH_MS = 25 * 60 * 60_000;
 
-export interface RemoteSessionPage {
+interface RemoteSessionPage {
   items: Session[];
   nextCursor: string | null;
 }

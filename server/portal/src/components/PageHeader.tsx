@@ -13,7 +13,7 @@ export function PageHeader({ title, description, actions }: PageHeaderProps): Re
   usePageTitle(title);
   return (
     <Group justify="space-between" gap="sm" mb="md">
-      <Box flex="1 1 18rem" miw={0} style={{ overflowWrap: "anywhere" }}>
+      <Box flex={{ base: "1 1 14rem", sm: "1 1 18rem" }} miw={0} style={{ overflowWrap: "anywhere" }}>
         <Title lts="-0.02em">{title}</Title>
         {description && (
           <Text c="dimmed" size="sm">

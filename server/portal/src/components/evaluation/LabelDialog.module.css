@@ -26,7 +26,7 @@
   align-items: center;
   justify-content: space-between;
   border-bottom: 1px solid;
-  font-size: 7.5pt;
+  font-size: 7pt;
   font-weight: 700;
   line-height: 12px;
   white-space: nowrap;
@@ -44,11 +44,16 @@
   -webkit-line-clamp: 2;
 }
 
-/* The largest size at which 20 characters fit. */
+/* The largest sizes at which 16 and 20 characters fit. */
 .serial {
   font-family: var(--font-code);
-  font-size: 6.5pt;
+  font-size: 8pt;
   font-weight: 600;
+  line-height: 11px;
+
+  &[data-long="true"] {
+    font-size: 6.5pt;
+  }
 }
 
 .results {

@@ -15,6 +15,7 @@ interface LabelDialogProps {
 
 function Label({ evaluation }: Pick<LabelDialogProps, "evaluation">): ReactNode {
   const { recordNumber, grade, status, deviceLabel, serial, secondarySerial, failedStepKeys, steps, url } = evaluation;
+  const serialText = serial ?? secondarySerial ?? "No serial";
   return (
     <div className={classes.label}>
       <div className={classes.fields}>
@@ -23,7 +24,9 @@ function Label({ evaluation }: Pick<LabelDialogProps, "evaluation">): ReactNode 
           <span>{grade ? describeGrade(grade) : SESSION_STATUS_LABELS[status]}</span>
         </div>
         <div className={classes.model}>{deviceLabel}</div>
-        <div className={classes.serial}>{serial ?? secondarySerial ?? "No serial"}</div>
+        <div className={classes.serial} data-long={serialText.length > 16}>
+          {serialText}
+        </div>
         <div className={classes.results}>{describeFailedSteps(failedStepKeys) || describeResultCounts(steps)}</div>
       </div>
       <div className={classes.code}>

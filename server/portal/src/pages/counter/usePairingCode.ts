@@ -4,7 +4,7 @@ import type { PairingKind } from "../../../../src/domain/pairing.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 
 /** With the app's 1 s debounce, a change reaches Counter within 3 s. */
-export const POLL_INTERVAL_MS = 1500;
+export const POLL_INTERVAL_MS = 1000;
 const COUNTDOWN_INTERVAL_MS = 250;
 const DEFAULT_KIND = "customer_device";
 

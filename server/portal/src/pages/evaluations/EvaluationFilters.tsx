@@ -51,7 +51,7 @@ export function EvaluationFilters(): ReactNode {
       </Button>
       <div className={classes.fields} data-expanded={isExpanded}>
         <NativeSelect
-          className={classes.store}
+          className={classes.wideField}
           label="Store"
           data={[
             { value: ALL_STORES, label: "All your stores" },
@@ -60,7 +60,9 @@ export function EvaluationFilters(): ReactNode {
           value={filter.storeId}
           onChange={(event) => updateFilters({ storeId: event.currentTarget.value })}
         />
-        <DayRangeFilter from={filter.from} to={filter.to} onChange={updateFilters} />
+        <div className={classes.wideField}>
+          <DayRangeFilter from={filter.from} to={filter.to} onChange={updateFilters} />
+        </div>
         <FilterSelect
           label="Date of"
           allLabel="Evaluation"

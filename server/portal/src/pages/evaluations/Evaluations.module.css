@@ -16,7 +16,7 @@
 
 .search,
 .toggle,
-.store,
+.wideField,
 .flags {
   grid-column: 1 / -1;
 }
@@ -47,7 +47,7 @@
     display: none;
   }
 
-  .store {
+  .wideField {
     grid-column: auto;
   }
 }

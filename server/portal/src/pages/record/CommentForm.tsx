@@ -29,6 +29,7 @@ export function CommentForm({ sessionId }: { sessionId: string }): ReactNode {
             placeholder="Add a comment"
             autosize
             maxRows={10}
+            styles={{ input: { paddingBlock: 10 } }}
             readOnly={addComment.isPending}
             {...form.getInputProps("text")}
           />

@@ -35,6 +35,8 @@
     text-rendering: geometricPrecision;
   }
 
+  /* Dialogs and notifications render in a portal. */
+  body:has(.report) > [data-portal],
   .report .screenOnly {
     display: none;
   }

@@ -7,9 +7,11 @@ import { startHttpServer, waitForShutdownSignal } from "../src/http/listen.ts";
 import { createLogger } from "../src/logger.ts";
 import { runEntryPoint } from "../src/runEntryPoint.ts";
 import { getDevelopmentDatabaseUrl, prepareDatabase } from "./databaseServer.ts";
+import { createOnDemandPagesRouter } from "./portalPages.ts";
 import { createDevRouter } from "./routes.ts";
 import { seedSampleData } from "./sampleData/seed.ts";
 import { seedSampleStore } from "./sampleStore.ts";
+import { seedTestLogins, TEST_LOGINS } from "./testLogins.ts";
 
 await runEntryPoint(async () => {
   const config = loadConfig({
@@ -24,12 +26,17 @@ await runEntryPoint(async () => {
   const logger = createLogger().child({}, { level: "warn" });
   const dependencies = { config, database, logger, clock: systemClock };
   await seedSampleStore(database, systemClock.getCurrentTime());
+  await seedTestLogins(database, systemClock.getCurrentTime());
   await seedSampleData(dependencies);
 
-  const app = createApp(dependencies).route("/dev", createDevRouter(dependencies));
+  const app = createApp(dependencies)
+    .route("/dev", createDevRouter(dependencies))
+    .route("/", createOnDemandPagesRouter({ watchSources: true }));
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(app.fetch, config);
   console.log(`Development server listening on ${server.url}`);
+  console.log(`Portal: ${config.publicUrl}/portal/`);
+  for (const { role, email, password } of TEST_LOGINS) console.log(`  ${role}: ${email} / ${password}`);
 
   await shutdownSignal;
   await server.close();

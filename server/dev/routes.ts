@@ -9,6 +9,7 @@ import { idSchema } from "../src/http/schemas.ts";
 import { issuePairingCode } from "../src/modules/pairing/codes.ts";
 import { revokePairings } from "./revokePairings.ts";
 import { SAMPLE_STORE_ID } from "./sampleStore.ts";
+import { TEST_LOGINS } from "./testLogins.ts";
 
 const LOOPBACK_RANGES = ["127.0.0.0/8", "::1"];
 
@@ -44,6 +45,8 @@ export function createDevRouter(dependencies: AppDependencies): OpenAPIHono {
     const { deviceId } = context.req.valid("json");
     return context.json(await revokePairings(dependencies, { deviceId }));
   });
+
+  router.get("/logins", (context) => context.json(TEST_LOGINS));
 
   return router;
 }

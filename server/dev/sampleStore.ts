@@ -2,7 +2,7 @@ import type { Database } from "../src/db/database.ts";
 import { organizations, stores } from "../src/db/schema/organizations.ts";
 
 // Fixed ids make seeding idempotent, also after the store is renamed in the portal.
-const SAMPLE_ORGANIZATION_ID = "00000000-0000-4000-8000-000000000001";
+export const SAMPLE_ORGANIZATION_ID = "00000000-0000-4000-8000-000000000001";
 export const SAMPLE_STORE_ID = "00000000-0000-4000-8000-000000000002";
 
 /** Creates the sample organization and its store, unless they exist. */

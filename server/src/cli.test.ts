@@ -1,8 +1,12 @@
 import { expect, inject, test } from "vitest";
 import { redeemCode } from "../test/support/devices.ts";
 import { startProcess } from "../test/support/processes.ts";
+import { createPortalClient, createTestPortal, redeemLink } from "../test/support/staff.ts";
 import { createTestStore } from "../test/support/stores.ts";
 import { createTestApp } from "../test/support/testApp.ts";
+
+const CREATE_ORGANIZATION =
+  "create-organization --name Chain --store-name Souq --currency BHD --time-zone Asia/Bahrain";
 
 function runCli(commandLine: string, settings: Record<string, string> = createTestApp().environment) {
   return startProcess(["src/cli.ts", ...commandLine.split(" ")], settings).waitForExit();
@@ -25,7 +29,41 @@ test("issue-pairing-code prints redeemable codes of the given kind", async () =>
   expect(await (await redeemCode(testApp, codes[0])).json()).toMatchObject({ storeId, pairingKind: "store_unit" });
 });
 
+test("create-organization prints an invitation that signs the owner in", async () => {
+  const testApp = createTestApp();
+
+  const { stdout } = await runCli(`${CREATE_ORGANIZATION} --owner-email First.Owner@example.com`);
+
+  const { organizationId, storeId, invitationUrl } = JSON.parse(stdout);
+  const owner = createPortalClient(testApp, await redeemLink(testApp, invitationUrl));
+  expect(await owner.getJson("/me")).toMatchObject({
+    email: "first.owner@example.com",
+    role: "owner",
+    organizationId,
+    stores: [{ id: storeId, currency: "BHD" }],
+  });
+});
+
+test("create-organization refuses an owner who already has an account", async () => {
+  const { email } = await (await createTestPortal()).signInAs("owner");
+
+  const result = await runCli(`${CREATE_ORGANIZATION} --owner-email ${email}`);
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("already has an account") });
+});
+
+test("reset-password prints a link that signs the user in", async () => {
+  const portal = await createTestPortal();
+  const { id, email } = await portal.signInAs("owner");
+
+  const { stdout } = await runCli(`reset-password --email ${email}`);
+
+  const owner = createPortalClient(portal, await redeemLink(portal, JSON.parse(stdout).resetUrl));
+  expect(await owner.getJson("/me")).toMatchObject({ id });
+});
+
 test.for([
+  ["reset-password --email nobody@example.com", /--email "nobody@example.com" matches no user/],
   ["pair", /Unknown command "pair".*migrate/],
   ["issue-pairing-code --store-id 42", /--store-id "42" matches no store/],
   [

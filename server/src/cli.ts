@@ -2,6 +2,7 @@ import type { Command } from "./commands/command.ts";
 import { runCreateOrganization } from "./commands/createOrganization.ts";
 import { runIssuePairingCode } from "./commands/issuePairingCode.ts";
 import { runMigrate } from "./commands/migrate.ts";
+import { runResetPassword } from "./commands/resetPassword.ts";
 import { OperatorError } from "./operatorError.ts";
 import { runEntryPoint } from "./runEntryPoint.ts";
 
@@ -9,6 +10,7 @@ const COMMANDS = new Map<string, Command>([
   ["migrate", runMigrate],
   ["create-organization", runCreateOrganization],
   ["issue-pairing-code", runIssuePairingCode],
+  ["reset-password", runResetPassword],
 ]);
 
 await runEntryPoint(async () => {

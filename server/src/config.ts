@@ -98,3 +98,8 @@ export function loadConfig(environment: Environment): Config {
 export function loadDatabaseUrl(environment: Environment): string {
   return parseSettings(settingsSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
+
+/** Validates only PUBLIC_URL, for commands that print a link. */
+export function loadPublicUrl(environment: Environment): string {
+  return parseSettings(settingsSchema.pick({ PUBLIC_URL: true }), environment).PUBLIC_URL;
+}

@@ -1,8 +1,18 @@
+import { execSync } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
-import { expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { createUnmigratedDatabase, startProcess } from "../test/support/processes.ts";
 import { createTestApp } from "../test/support/testApp.ts";
+
+// The production server refuses to start without the portal's build. Vitest's NODE_ENV would select React's debug build.
+beforeAll(() => {
+  execSync("npm run build", {
+    cwd: import.meta.dirname,
+    env: { ...process.env, NODE_ENV: "production" },
+    stdio: "pipe",
+  });
+});
 
 function startServer(overrides: Record<string, string> = {}) {
   return startProcess(["src/main.ts"], { ...createTestApp().environment, PORT: "0", ...overrides });

@@ -6,16 +6,18 @@ import { assertDatabaseMigrated } from "./db/migrate.ts";
 import { startHttpServer, waitForShutdownSignal } from "./http/listen.ts";
 import { createLogger } from "./logger.ts";
 import { preparePhotoDirectory } from "./modules/photos/storage.ts";
+import { assertPortalBuilt, createPortalPagesRouter } from "./modules/portal/pages.ts";
 import { runEntryPoint } from "./runEntryPoint.ts";
 
 await runEntryPoint(async () => {
   const config = loadConfig(process.env);
+  assertPortalBuilt();
   const database = await connectDatabase(config.databaseUrl);
   await assertDatabaseMigrated(database);
   await preparePhotoDirectory(config.photoDirectory);
 
   const logger = createLogger();
-  const app = createApp({ config, database, logger, clock: systemClock });
+  const app = createApp({ config, database, logger, clock: systemClock }).route("/", createPortalPagesRouter());
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(app.fetch, config);
   logger.info({ url: server.url }, "listening");

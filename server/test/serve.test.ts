@@ -25,3 +25,9 @@ test("keeps its data across SIGKILL and deletes it on SIGTERM", async () => {
   expect(existsSync(photoDirectory)).toBe(false);
   await expect(connectDatabase(createTestDatabaseUrl(databaseName))).rejects.toThrow("has no database");
 });
+
+test("builds the portal on the first page request", async () => {
+  const { url } = await startServer().readFirstJsonLine();
+
+  expect(await (await fetch(url)).text()).toMatch(/<script type="module"[^>]* src="\/portal\/assets\//);
+});

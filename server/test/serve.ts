@@ -1,5 +1,5 @@
 /**
- * Runs the production app with the control routes under /test, for the app's integration and end-to-end tests.
+ * Runs the production app, the portal and the control routes under /test, for integration and end-to-end tests.
  * Prints one JSON line, {url, databaseName, photoDirectory}, when ready, and deletes its data on SIGTERM.
  *
  * PORT                 default 0, which selects a free port
@@ -11,6 +11,7 @@ import { mkdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { dropDatabase, prepareDatabase } from "../dev/databaseServer.ts";
+import { createOnDemandPagesRouter } from "../dev/portalPages.ts";
 import { createApp } from "../src/app.ts";
 import { systemClock } from "../src/clock.ts";
 import { loadConfig } from "../src/config.ts";
@@ -48,7 +49,9 @@ await runEntryPoint(async () => {
       logger: createLogger(process.stderr).child({}, { level: "warn" }),
       clock: systemClock,
     };
-    const app = createApp(dependencies).route("/test", createControlRouter(dependencies));
+    const app = createApp(dependencies)
+      .route("/test", createControlRouter(dependencies))
+      .route("/", createOnDemandPagesRouter({ watchSources: false }));
     console.log(JSON.stringify({ url: server.url, databaseName, photoDirectory }));
 
     await shutdownSignal;

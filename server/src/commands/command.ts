@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util";
-import type { z } from "zod";
+import { z } from "zod";
 import { loadDatabaseUrl } from "../config.ts";
 import { closeDatabase, connectDatabase, type Database } from "../db/database.ts";
 import { assertDatabaseMigrated } from "../db/migrate.ts";
@@ -7,6 +7,8 @@ import { OperatorError } from "../operatorError.ts";
 
 /** Receives the arguments after the command's name and returns the value to print as JSON. */
 export type Command = (args: string[]) => Promise<object>;
+
+export const emailOptionSchema = z.string().trim().toLowerCase().pipe(z.email("must be an email address").max(254));
 
 function readOptionValues(args: string[], names: string[]): Record<string, unknown> {
   const options = Object.fromEntries(names.map((name) => [name, { type: "string" as const }]));

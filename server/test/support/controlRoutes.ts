@@ -8,6 +8,7 @@ import type { AppDependencies } from "../../src/dependencies.ts";
 import type { PairingKind } from "../../src/domain/pairing.ts";
 import { issuePairingCode } from "../../src/modules/pairing/codes.ts";
 import { loadStoredSessions } from "../../src/modules/sessions/readSessions.ts";
+import { createStaffAccount } from "./staffAccounts.ts";
 import { createTestStore } from "./stores.ts";
 
 interface CodeRequest {
@@ -25,6 +26,10 @@ export function createControlRouter(dependencies: AppDependencies) {
     const body = await context.req.text();
     return context.json(await createTestStore(dependencies, JSON.parse(body || "{}")));
   });
+
+  router.post("/staff", async (context) =>
+    context.json(await createStaffAccount(dependencies, await context.req.json())),
+  );
 
   router.post("/pairing-codes", async (context) => {
     const { storeId, kind, isExpired } = await context.req.json<CodeRequest>();

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { faker } from "@faker-js/faker/locale/base";
 import { eq } from "drizzle-orm";
 import { addMilliseconds, DAY_MS } from "../../src/clock.ts";
-import type { Transaction } from "../../src/db/database.ts";
+import type { Database, Transaction } from "../../src/db/database.ts";
 import { stores } from "../../src/db/schema/organizations.ts";
 import type { AppDependencies } from "../../src/dependencies.ts";
 import { createOperatorActor } from "../../src/modules/audit/auditLog.ts";
@@ -19,15 +19,21 @@ const FIRST_STORE: StoreProfile = {
   id: SAMPLE_STORE_ID,
   timeZone: "America/Chicago",
   technicianNames: ["Mai Tran", "Marcus Bell", "Hana Sato", "Owen Price"],
-  meanDailyCount: 10,
+  meanDailyCount: 9,
 };
 
 const SECOND_STORE: StoreProfile = {
   id: "00000000-0000-4000-8000-000000000003",
   timeZone: "America/New_York",
   technicianNames: ["Amara Okafor", "Theo Lindqvist"],
-  meanDailyCount: 4,
+  meanDailyCount: 3,
 };
+
+/** Returns a Database on which every service's own transaction joins `transaction`, without a savepoint's round trips. */
+function bindDatabase({ $client }: Database, transaction: Transaction): Database {
+  const joinTransaction: Database["transaction"] = (operation) => operation(transaction);
+  return Object.assign(transaction, { $client, transaction: joinTransaction });
+}
 
 /** Returns false if the store exists, which marks the sample data as seeded. */
 async function insertSecondStore(transaction: Transaction, organizationId: string, createdAt: Date): Promise<boolean> {
@@ -71,8 +77,7 @@ export function seedSampleData(dependencies: AppDependencies, dayCount = 60): Pr
     if (!(await insertSecondStore(transaction, organizationId, now))) return;
     console.log(`Adding ${dayCount} days of sample evaluations (first start only)…`);
     faker.seed(RANDOM_SEED);
-    // The services take a Database. On this one, their transactions are savepoints of the outer transaction.
-    const database = Object.assign(transaction, { $client: dependencies.database.$client });
+    const database = bindDatabase(dependencies.database, transaction);
 
     for (const store of [FIRST_STORE, SECOND_STORE]) {
       const technicians = new Map<string, Actor | undefined>();

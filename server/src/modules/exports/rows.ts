@@ -21,7 +21,7 @@ export interface ExportRow {
 }
 
 /** Small enough that converting one batch blocks the event loop only briefly. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 const LARGE_EXPORT_ROW_COUNT = 10_000;
 
 async function loadExportRows(executor: Executor, actor: Actor, sessionRows: SessionRow[]): Promise<ExportRow[]> {

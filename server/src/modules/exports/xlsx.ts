@@ -18,6 +18,8 @@ interface XlsxExporter {
 }
 
 const MAX_WORKER_COUNT = 2;
+/** A workbook that exceeds the heap limit fails alone, instead of exhausting the memory of the host. */
+const WORKER_LIMITS = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 32 };
 const RETRY_AFTER_SECONDS = 30;
 
 /** Throws export_too_large if `query` matches more than `maxRowCount` rows. */
@@ -50,7 +52,10 @@ export function createXlsxExporter(databaseUrl: string): XlsxExporter {
         throw new ApiError("export_busy", detail, { retryAfterSeconds: RETRY_AFTER_SECONDS });
       }
       const workerData: XlsxWorkerData = { databaseUrl, request };
-      const worker = new Worker(new URL("./xlsxWorker.ts", import.meta.url), { workerData });
+      const worker = new Worker(new URL("./xlsxWorker.ts", import.meta.url), {
+        workerData,
+        resourceLimits: WORKER_LIMITS,
+      });
       workerCount++;
 
       // The compressed output is buffered, so a slow download does not keep a worker.

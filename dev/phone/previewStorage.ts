@@ -5,6 +5,13 @@ import { simulatedHardware } from "../hardware/simulatedHardware";
 import type { SqlConnection } from "../../src/shared/database/sqlConnection";
 import { openExpoDatabase } from "../../src/shared/device/adapters/expoDatabase";
 
+declare global {
+  interface Window {
+    /** The app's connection, through which the benchmark adds history and times statements. */
+    previewDatabase?: SqlConnection;
+  }
+}
+
 const GROWING_STATEMENT_PATTERN = /^\s*(insert|update|create)\b/i;
 
 function assertFreeSpace() {
@@ -39,6 +46,7 @@ export const previewSecureStorage: SecureStorage = {
 /** Opens the real expo-sqlite database. While `isStorageFull` is set, statements that need space fail. */
 export async function openPreviewDatabase(): Promise<SqlConnection> {
   const connection = await openExpoDatabase();
+  window.previewDatabase = connection;
   return {
     async executeStatement(sql, parameters) {
       if (GROWING_STATEMENT_PATTERN.test(sql)) assertFreeSpace();

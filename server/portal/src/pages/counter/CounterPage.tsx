@@ -16,6 +16,9 @@ import { EvaluationCard } from "./EvaluationCard.tsx";
 import { PairingCard } from "./PairingCard.tsx";
 import { POLL_INTERVAL_MS, usePairingCode } from "./usePairingCode.ts";
 
+/** A refetch without data replaces the error with the loading state, so frequent ones would flicker. */
+const LOAD_RETRY_INTERVAL_MS = 15_000;
+
 function StoreCounter({ storeId }: { storeId: string }): ReactNode {
   const pairing = usePairingCode(storeId);
   const paging = useCursorPaging(storeId);
@@ -23,7 +26,7 @@ function StoreCounter({ storeId }: { storeId: string }): ReactNode {
   const evaluationsQuery = useQuery({
     queryKey: ["counter", query],
     queryFn: () => getResponseData(api.GET("/portal/api/counter", { params: { query } })),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.data ? POLL_INTERVAL_MS : LOAD_RETRY_INTERVAL_MS),
   });
 
   return (

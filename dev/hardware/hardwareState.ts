@@ -18,8 +18,8 @@ export interface HardwareState {
   sideTiltDegrees: number;
   areButtonsReported: boolean;
   isAudioWorking: boolean;
-  cameraPermission: PermissionStatus;
-  microphonePermission: PermissionStatus;
+  cameraPermission: Exclude<PermissionStatus, "blocked">;
+  microphonePermission: Exclude<PermissionStatus, "blocked">;
   frontCamera: LensCondition;
   rearCamera: LensCondition;
 }

@@ -3,8 +3,10 @@ import type { FakeDevice } from "../../test/fakes/device/fakeDevice";
 import { simulatedHardware } from "../hardware/simulatedHardware";
 import { observeState } from "./subscriptions";
 
+/** As on iOS, a denied permission cannot be requested again. */
 async function getStatus(kind: PermissionKind) {
-  return simulatedHardware.getState()[`${kind}Permission`];
+  const status = simulatedHardware.getState()[`${kind}Permission`];
+  return status === "denied" ? "blocked" : status;
 }
 
 export function createPreviewPermissions(appLifecycle: FakeDevice["appLifecycle"]): Permissions {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../../../test/renderApp";
 import { renderStep, setInForeground } from "../../../test/renderStep";
+import type { PermissionStatus } from "../../shared/device/permissions";
 
 jest.useFakeTimers();
 
@@ -8,7 +9,7 @@ describe.each([
   ["camera", "camera", "Take photo: Front camera", "Camera access denied – open Settings"],
   ["microphone", "audio", "Record 5 seconds", "Microphone access denied – open Settings"],
 ] as const)("the %s permission", (kind, stepKey, buttonName, expectedTitle) => {
-  function renderWithStatus(status: "denied" | "undetermined") {
+  function renderWithStatus(status: PermissionStatus) {
     return renderStep(stepKey, { prepare: ({ device }) => device.permissions.setStatus(kind, status) });
   }
 
@@ -22,16 +23,19 @@ describe.each([
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  test("starts the tool without a second tap once granted", async () => {
-    await renderWithStatus("undetermined");
+  test.each(["undetermined", "denied"] as const)(
+    "is requested while %s, and a grant starts the tool",
+    async (status) => {
+      await renderWithStatus(status);
 
-    await pressButton(buttonName);
+      await pressButton(buttonName);
 
-    expect(await screen.findByRole("button", { name: kind === "camera" ? "Cancel" : "Stop" })).toBeOnTheScreen();
-  });
+      expect(await screen.findByRole("button", { name: kind === "camera" ? "Cancel" : "Stop" })).toBeOnTheScreen();
+    },
+  );
 
   test("saves the denial and opens Settings", async () => {
-    const { device, expectSaved } = await renderWithStatus("denied");
+    const { device, expectSaved } = await renderWithStatus("blocked");
 
     await pressButton("Open Settings");
 
@@ -40,7 +44,7 @@ describe.each([
   });
 
   test("is read again, without a request, on foreground", async () => {
-    const { device, expectSaved } = await renderWithStatus("denied");
+    const { device, expectSaved } = await renderWithStatus("blocked");
     await setInForeground(device, false);
     device.permissions.setStatus(kind, "granted");
 

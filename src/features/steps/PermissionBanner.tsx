@@ -7,14 +7,14 @@ import type { Permission } from "./usePermission";
 export function PermissionBanner({ permission }: { permission: Permission }): ReactNode {
   const { t } = useTranslation();
   const { kind, status, openSettings } = permission;
-  if (status !== "denied" && status !== "failed") {
+  if (status === "granted" || status === "undetermined") {
     return null;
   }
   return (
     <Banner
       tone="warning"
       icon={kind === "camera" ? "no-photography" : "mic-off"}
-      title={t(`tools.permission.${kind}.${status}`)}
+      title={t(`tools.permission.${kind}.${status === "failed" ? "failed" : "denied"}`)}
       message={t("tools.permission.message")}
       action={{ label: t("common.openSettings"), onPress: openSettings }}
     />

@@ -26,7 +26,7 @@ export function usePermission(
   async function updateStatus(pendingStatus: Promise<PermissionStatus>): Promise<boolean> {
     const nextStatus = await pendingStatus.catch(() => "failed" as const);
     setStatus(nextStatus);
-    if (nextStatus === "denied") {
+    if (nextStatus === "denied" || nextStatus === "blocked") {
       reportReadings({ isPermissionDenied: true });
     } else if (nextStatus === "granted" && readingsStore.getState().isPermissionDenied) {
       reportReadings({ isPermissionDenied: false });

@@ -1,7 +1,7 @@
 export type PermissionKind = "camera" | "microphone";
 
-/** "undetermined": a request shows the system prompt. "denied": the user has refused it. */
-export type PermissionStatus = "granted" | "denied" | "undetermined";
+/** A request shows the system prompt for "undetermined" and "denied". Only Settings can change "blocked". */
+export type PermissionStatus = "granted" | "undetermined" | "denied" | "blocked";
 
 export interface Permissions {
   /** Never shows a prompt, so it is safe to call on foreground. */

@@ -14,7 +14,7 @@ export function createFakePermissions() {
     async requestAccess(kind: PermissionKind) {
       requestedKinds.push(kind);
       await applyFault("requestAccess");
-      if (statuses[kind] === "undetermined") statuses[kind] = promptResponses[kind];
+      if (statuses[kind] === "undetermined" || statuses[kind] === "denied") statuses[kind] = promptResponses[kind];
       return statuses[kind];
     },
     setFault,
@@ -22,7 +22,7 @@ export function createFakePermissions() {
     setStatus(kind: PermissionKind, status: PermissionStatus) {
       statuses[kind] = status;
     },
-    /** Sets the status that a request gives to an "undetermined" permission. The default is "granted". */
+    /** Sets the status that a request gives to an "undetermined" or "denied" permission. The default is "granted". */
     setPromptResponse(kind: PermissionKind, status: PermissionStatus) {
       promptResponses[kind] = status;
     },

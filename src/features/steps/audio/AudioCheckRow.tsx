@@ -36,7 +36,7 @@ export function AudioCheckRow({ session, buffer, checkKey, checks }: AudioCheckR
       variant="success"
       icon={isMicrophone ? "mic" : "play-arrow"}
       label={t(`tools.audio.start.${checkKey}`)}
-      isDisabled={isMicrophone && checks.permission.status === "denied"}
+      isDisabled={isMicrophone && checks.permission.status === "blocked"}
       onPress={() => checks.startCheck(checkKey)}
     />
   );

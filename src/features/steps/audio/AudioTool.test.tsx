@@ -65,9 +65,9 @@ test("aborts the recording on background, and neither resumes nor counts it", as
   expect(screen.queryByText("Played")).toBeNull();
 });
 
-test("plays a tone while the microphone is denied", async () => {
+test("plays a tone while the microphone is blocked", async () => {
   const { device } = await renderStep("audio", {
-    prepare: (services) => services.device.permissions.setStatus("microphone", "denied"),
+    prepare: (services) => services.device.permissions.setStatus("microphone", "blocked"),
   });
 
   await pressButton("Play earpiece tone");

@@ -30,7 +30,7 @@ export function CameraTool({ session, buffer }: StepToolProps<"camera">): ReactN
             key={lens}
             session={session}
             lens={lens}
-            isDisabled={permission.status === "denied"}
+            isDisabled={permission.status === "blocked"}
             onOpenViewfinder={() => openViewfinder(lens)}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { PermissionResponse } from "expo";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { Camera } from "expo-camera";
-import type { PermissionKind, Permissions } from "../permissions";
+import type { PermissionKind, Permissions, PermissionStatus } from "../permissions";
 
 function readPermission(kind: PermissionKind): Promise<PermissionResponse> {
   return kind === "camera" ? Camera.getCameraPermissionsAsync() : getRecordingPermissionsAsync();
@@ -11,9 +11,14 @@ function requestPermission(kind: PermissionKind): Promise<PermissionResponse> {
   return kind === "camera" ? Camera.requestCameraPermissionsAsync() : requestRecordingPermissionsAsync();
 }
 
+/** Android also reports "denied" after a dismissed prompt, an expired "Only this time" and "Ask every time". */
+function mapStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+  return status === "denied" && !canAskAgain ? "blocked" : status;
+}
+
 export function createExpoPermissions(): Permissions {
   return {
-    getStatus: async (kind) => (await readPermission(kind)).status,
-    requestAccess: async (kind) => (await requestPermission(kind)).status,
+    getStatus: async (kind) => mapStatus(await readPermission(kind)),
+    requestAccess: async (kind) => mapStatus(await requestPermission(kind)),
   };
 }

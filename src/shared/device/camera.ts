@@ -18,7 +18,7 @@ export interface ViewfinderProps {
 
 export interface Camera {
   /**
-   * The live picture, which fills its parent view. It needs the camera permission and holds the camera while mounted.
+   * The camera preview, which fills its parent view. It needs the camera permission and holds the camera while mounted.
    * A new `lens` or a new `key` restarts the camera.
    */
   Viewfinder: ComponentType<ViewfinderProps>;

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, FieldMessage, Icon } from "../../../shared/components";
+import { MIN_BRIGHTNESS_LEVEL } from "../../../shared/device/brightness";
 import { useTheme } from "../../../shared/theme";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
 import { useDisplayStyles } from "./displayStyles";
 import { useBrightness } from "./useBrightness";
 
-/** Some screens turn off at 0. */
-const MIN_PERCENT = 5;
+const MIN_PERCENT = MIN_BRIGHTNESS_LEVEL * 100;
 const MAX_PERCENT = 100;
 
 export function BrightnessSlider({ buffer }: { buffer: ReadingsBuffer<"display"> }): ReactNode {

@@ -1,5 +1,5 @@
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from "expo-brightness";
-import { AppState, Platform } from "react-native";
+import { AppState, Platform, type AppStateStatus } from "react-native";
 import { createExpoBrightness } from "./expoBrightness";
 
 const SYSTEM_LEVEL = 0.4;
@@ -10,6 +10,10 @@ jest.mock("expo-brightness", () => ({
   setBrightnessAsync: jest.fn(async (level) => void (mockLevel = level)),
   restoreSystemBrightnessAsync: jest.fn(async () => void (mockLevel = 0.4)),
 }));
+
+function emitAppState(state: AppStateStatus) {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state);
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -43,6 +47,22 @@ test("writes nothing when there is no change to restore", async () => {
 test("restores the level when the app becomes inactive", async () => {
   const brightness = createExpoBrightness();
   await brightness.setLevel(1);
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]("inactive");
+  emitAppState("inactive");
+  expect(await brightness.getLevel()).toBe(SYSTEM_LEVEL);
+});
+
+test("applies the requested level again when the app returns from inactive", async () => {
+  const brightness = createExpoBrightness();
+  await brightness.setLevel(1);
+  emitAppState("inactive");
+  emitAppState("active");
+  expect(await brightness.getLevel()).toBe(1);
+});
+
+test("keeps the restored level when the app becomes active", async () => {
+  const brightness = createExpoBrightness();
+  await brightness.setLevel(1);
+  await brightness.restoreLevel();
+  emitAppState("active");
   expect(await brightness.getLevel()).toBe(SYSTEM_LEVEL);
 });

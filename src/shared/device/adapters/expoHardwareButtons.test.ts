@@ -1,5 +1,5 @@
 import { setIsAudioActiveAsync } from "expo-audio";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { VolumeManager, type RingMuteSwitchEventCallback, type VolumeResult } from "react-native-volume-manager";
 import { createListeners } from "../../../../test/fakes/device/listeners";
 import type { ReportedButton } from "../hardwareButtons";
@@ -8,6 +8,8 @@ import { createExpoHardwareButtons } from "./expoHardwareButtons";
 jest.mock("expo-audio", () => ({ setIsAudioActiveAsync: jest.fn() }));
 jest.mock("react-native-volume-manager", () => ({ VolumeManager: {} }));
 jest.useFakeTimers();
+
+beforeEach(() => Object.assign(AppState, { currentState: "active" }));
 
 const STEP_COUNT = Platform.OS === "ios" ? 16 : 25;
 
@@ -31,6 +33,7 @@ function installVolumeManager(initialStep: number) {
   Object.assign(VolumeManager, {
     getVolume: async () => ({ volume: getVolume("music"), ring: getVolume("ring") }),
     setVolume: jest.fn(async (volume, { type }) => setStep(type, Math.trunc(volume * STEP_COUNT))),
+    setNativeSilenceCheckInterval: jest.fn(),
     addVolumeListener: jest.fn((listener) => ({ remove: volumeListeners.subscribe(listener) })),
     addSilentListener: jest.fn((listener) => ({ remove: silentListeners.subscribe(listener) })),
   });
@@ -97,6 +100,22 @@ test("leaves no listener or volume change after an immediate resubscription", as
   await jest.runAllTimersAsync();
   expect(steps.music).toBe(3);
   expect(volumeListeners.getListenerCount() + silentListeners.getListenerCount()).toBe(0);
+});
+
+test("repeats a restore that was requested in the background, on iOS only", async () => {
+  const { steps } = installVolumeManager(3);
+  const hardwareButtons = createExpoHardwareButtons();
+  const { unsubscribe } = await subscribeToButtons(hardwareButtons);
+  Object.assign(AppState, { currentState: "background" });
+  unsubscribe();
+  await jest.runAllTimersAsync();
+  steps.music = 8;
+
+  Object.assign(AppState, { currentState: "active" });
+  (await subscribeToButtons(hardwareButtons)).unsubscribe();
+  await jest.runAllTimersAsync();
+
+  expect(steps.music).toBe(Platform.OS === "ios" ? 3 : 8);
 });
 
 test("keeps the system volume indicator enabled on iOS", async () => {

@@ -1,5 +1,5 @@
 import { setIsAudioActiveAsync } from "expo-audio";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { VolumeManager, type VolumeResult } from "react-native-volume-manager";
 import { createMutex } from "../../domain/mutex";
 import type { HardwareButtons, ReportedButton } from "../hardwareButtons";
@@ -9,13 +9,16 @@ import type { HardwareButtons, ReportedButton } from "../hardwareButtons";
  * observing them would count one press several times.
  */
 type Stream = "music" | "ring";
+type Volumes = Record<Stream, number>;
 
 const MIDDLE_VOLUME = 0.5;
 const MAX_DISTANCE_FROM_MIDDLE = 0.3;
 /** Less than one volume step. Android truncates to a step, so a value that it reported can round down without it. */
 const VOLUME_TOLERANCE = 0.002;
+/** The library polls the switch. With its default of 2 s, it misses a quick toggle in both directions. */
+const SILENT_SWITCH_POLL_INTERVAL_SECONDS = 0.5;
 
-async function readVolumes(): Promise<Record<Stream, number>> {
+async function readVolumes(): Promise<Volumes> {
   // Android adds one property for each stream, which the library's types omit.
   const result: VolumeResult & { ring?: number } = await VolumeManager.getVolume();
   return { music: result.volume, ring: result.ring ?? 0 };
@@ -27,11 +30,11 @@ function writeVolume(stream: Stream, volume: number): Promise<void> {
   return VolumeManager.setVolume(isAndroid ? volume + VOLUME_TOLERANCE : volume, { type: stream, showUI: !isAndroid });
 }
 
-/** Derives presses from volume changes. Returns a function that stops observing and restores the volume. */
-async function observeButtons(onPress: (button: ReportedButton) => void): Promise<() => Promise<void>> {
-  // iOS reports volume changes only to an active audio session, and expo-audio deactivates it after playback.
-  await setIsAudioActiveAsync(true);
-  const originalVolumes = await readVolumes();
+/** Derives presses from volume changes. Returns a function that stops observing and writes `originalVolumes`. */
+async function observeButtons(
+  originalVolumes: Volumes,
+  onPress: (button: ReportedButton) => void,
+): Promise<() => Promise<void>> {
   const previousVolumes = { ...originalVolumes };
   const changedStreams = new Set<Stream>(["music"]);
   let isWriting = false;
@@ -60,6 +63,7 @@ async function observeButtons(onPress: (button: ReportedButton) => void): Promis
   }
 
   await centerVolume("music");
+  VolumeManager.setNativeSilenceCheckInterval(SILENT_SWITCH_POLL_INTERVAL_SECONDS);
   const subscriptions = [
     VolumeManager.addVolumeListener(handleVolumeChange),
     VolumeManager.addSilentListener(({ initialQuery }) => {
@@ -68,28 +72,42 @@ async function observeButtons(onPress: (button: ReportedButton) => void): Promis
   ];
 
   return async () => {
-    subscriptions.forEach((subscription) => subscription.remove());
-    for (const stream of changedStreams) await writeVolume(stream, originalVolumes[stream]);
+    isWriting = true;
+    try {
+      for (const stream of changedStreams) await writeVolume(stream, originalVolumes[stream]);
+    } finally {
+      // Last, because on Android each write registers the library's broadcast receiver again.
+      subscriptions.forEach((subscription) => subscription.remove());
+    }
   };
 }
 
 export function createExpoHardwareButtons(): HardwareButtons {
   // Without the mutex, a quick resubscription would save the middle volume as the original.
   const mutex = createMutex();
+  let originalVolumes: Volumes | null = null;
   return {
     subscribe(observer) {
       let isSubscribed = true;
       const observation = mutex
-        .runExclusive(() => observeButtons((button) => observer.onPress(button)))
+        .runExclusive(async () => {
+          // iOS reports volume changes only to an active audio session, and expo-audio deactivates it after playback.
+          await setIsAudioActiveAsync(true);
+          originalVolumes ??= await readVolumes();
+          return observeButtons(originalVolumes, (button) => observer.onPress(button));
+        })
         .catch(() => {
           if (isSubscribed) observer.onUnavailable();
         });
       return () => {
         isSubscribed = false;
+        // iOS can ignore a write from the background, so the next subscription repeats that restore.
+        const isRestoreReliable = Platform.OS === "android" || AppState.currentState !== "background";
         mutex
           .runExclusive(async () => {
             const stopObserving = await observation;
             await stopObserving?.();
+            if (isRestoreReliable) originalVolumes = null;
           })
           .catch((error) => console.warn("Volume restore failed", error));
       };

@@ -1,7 +1,7 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import type { NetworkMonitor } from "../networkMonitor";
 
-/** An undetermined state counts as connected, so that it never holds an upload back. */
+/** An undetermined state counts as connected, so that it never blocks an upload. */
 function hasConnection(state: NetInfoState): boolean {
   return state.isConnected !== false;
 }

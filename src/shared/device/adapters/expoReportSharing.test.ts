@@ -26,6 +26,11 @@ test.each([
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ html: REQUEST.html, width, height }));
 });
 
+test("overrides the system font size", async () => {
+  await createExpoReportSharing().sharePdf(REQUEST);
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test("shares a PDF under the requested name, without reserved characters", async () => {
   await createExpoReportSharing().sharePdf(REQUEST);
   const expectedFile = new File(Paths.cache, "Print/Pixel-8-128-12.pdf");

@@ -11,10 +11,18 @@ const PAGE_SIZES_IN_POINTS: Record<PageSize, { width: number; height: number }> 
 /** Only iOS reads this option. Android takes its margins from the document's `@page` rule. */
 const MARGINS_IN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
 
+/** Without it, Android scales the text by the system font size, and the report overflows its page. */
+const TEXT_ZOOM_PERCENT = 100;
+
 const RESERVED_FILE_NAME_CHARACTERS = /[\s\\/:*?"<>|#%]+/g;
 
 async function printAndShare({ html, fileName, pageSize }: PdfRequest) {
-  const { uri } = await printToFileAsync({ html, ...PAGE_SIZES_IN_POINTS[pageSize], margins: MARGINS_IN_POINTS });
+  const { uri } = await printToFileAsync({
+    html,
+    ...PAGE_SIZES_IN_POINTS[pageSize],
+    margins: MARGINS_IN_POINTS,
+    textZoom: TEXT_ZOOM_PERCENT,
+  });
   const printedFile = new File(uri);
   // The receiving app can read the file after the sheet closes, so it stays until TemporaryFiles.deleteAll runs.
   const namedFile = new File(printedFile.parentDirectory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, "-"));

@@ -1,22 +1,26 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import type { ExpoConfig } from "expo/config";
 import { AndroidConfig } from "expo/config-plugins";
 
 const REPOSITORY_ROOT = path.dirname(__dirname);
-const PREBUILD_INPUTS = ["package.json", "app.config.ts", "plugins", "assets"];
+const PREBUILD_INPUTS = ["package.json", "plugins"];
+const IMAGE_PATH_PATTERN = /\.\/assets\/[\w/-]+\.png/g;
 
 let projectDirectory: string;
 let manifest: AndroidConfig.Manifest.AndroidManifest["manifest"];
 
-function runExpo(commandArguments: string[], appVariant = "") {
-  return execFileSync("npx", ["expo", ...commandArguments], {
-    cwd: projectDirectory,
-    encoding: "utf8",
-    stdio: "pipe",
-    env: { ...process.env, APP_VARIANT: appVariant, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-  });
+function loadConfig(appVariant = "") {
+  jest.replaceProperty(process, "env", { ...process.env, APP_VARIANT: appVariant });
+  jest.resetModules();
+  return jest.requireActual<{ default: ExpoConfig }>("../app.config").default;
+}
+
+/** Resizing the icons and the splash image would take most of the duration of the prebuild. */
+function omitImagePath(_key: string, value: unknown) {
+  return typeof value === "string" && value.match(IMAGE_PATH_PATTERN) ? undefined : value;
 }
 
 function readOutput(relativePath: string) {
@@ -49,11 +53,23 @@ beforeAll(async () => {
     cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectDirectory, input), { recursive: true });
   }
   symlinkSync(path.join(REPOSITORY_ROOT, "node_modules"), path.join(projectDirectory, "node_modules"), "junction");
-  runExpo(["prebuild", "--no-install"]);
+  writeFileSync(path.join(projectDirectory, "app.json"), JSON.stringify({ expo: loadConfig() }, omitImagePath));
+  execFileSync("npx", ["expo", "prebuild", "--no-install"], {
+    cwd: projectDirectory,
+    stdio: "pipe",
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
   manifest = await readManifest(path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"));
 }, 300_000);
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+test.each([...(JSON.stringify(loadConfig()).match(IMAGE_PATH_PATTERN) ?? [])])(
+  "refers to the existing image %s",
+  (imagePath) => {
+    expect(existsSync(path.join(REPOSITORY_ROOT, imagePath))).toBe(true);
+  },
+);
 
 describe("Android", () => {
   test("requests exactly the permissions of the tools, including those that libraries merge in", () => {
@@ -129,6 +145,12 @@ describe("iOS", () => {
     );
   });
 
+  test("makes the status bar view-controller based, which the status bar options of the stack require", () => {
+    expect(readOutput("ios/Gradebench/Info.plist")).toMatch(
+      /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
+    );
+  });
+
   test("declares no background mode", () => {
     expect(readOutput("ios/Gradebench/Info.plist")).not.toContain("UIBackgroundModes");
   });
@@ -138,8 +160,7 @@ describe("iOS", () => {
   });
 
   test("permits http on the local network in the development variant", () => {
-    const { ios } = JSON.parse(runExpo(["config", "--type", "introspect", "--json"], "development"));
-    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    expect(loadConfig("development").ios?.infoPlist?.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: true,
     });

@@ -43,6 +43,22 @@ test("acceptance check 7: the battery shows Charging and its level, then Not cha
   await expect(phone.getText("Not charging")).toBeVisible({ timeout: 5_000 });
 });
 
+test("ignores an extra tap on Pass after the last color", async ({ pairedPhone: phone }) => {
+  await phone.startEvaluation();
+  const passOption = phone.getOption("Your result", "Pass");
+  const passBox = (await passOption.boundingBox())!;
+  // The paused clock keeps the guard's timer from expiring on a slow machine.
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await viewAllColors(phone);
+  await expect(passOption).toBeVisible();
+
+  await phone.page.mouse.click(passBox.x + passBox.width / 2, passBox.y + passBox.height / 2);
+
+  await phone.page.clock.resume();
+  await passOption.hover();
+  await expect(passOption).not.toBeChecked();
+});
+
 test("leaves a dead zone unfilled, and closes the grid on a long press without choosing a result", async ({
   createPhone,
   store,

@@ -1,5 +1,5 @@
 import { expect, type Locator } from "@playwright/test";
-import { COLUMN_COUNT, ROW_COUNT } from "../../src/features/steps/touch/cellMap";
+import { TOUCH_CELL_COUNT, TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../src/shared/domain/touchGrid";
 import type { PhonePage } from "./phonePage";
 
 interface Point {
@@ -31,7 +31,8 @@ export async function startTapCounter({ page }: PhonePage): Promise<() => Promis
 
 /** Sends one stroke. Each frame holds the position of every finger, as fractions of the size of `target`. */
 async function drawStroke(target: Locator, frames: Point[][]): Promise<void> {
-  await target.scrollIntoViewIfNeeded();
+  // Scrolls to `target` and waits until it receives pointer events.
+  await target.hover({ trial: true });
   const box = (await target.boundingBox())!;
   // Playwright's touchscreen can only tap.
   const client = await target.page().context().newCDPSession(target.page());
@@ -59,8 +60,11 @@ export async function dragBrightnessToBothEnds({ page }: PhonePage): Promise<voi
 
 /** Opens the grid and sends one stroke through every cell, with no touch point in the cells of `deadCellIndexes`. */
 export async function sweepGrid(phone: PhonePage, deadCellIndexes: number[] = []): Promise<void> {
-  const frames = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => [
-    { x: ((index % COLUMN_COUNT) + 0.5) / COLUMN_COUNT, y: (Math.floor(index / COLUMN_COUNT) + 0.5) / ROW_COUNT },
+  const frames = Array.from({ length: TOUCH_CELL_COUNT }, (_, index) => [
+    {
+      x: ((index % TOUCH_COLUMN_COUNT) + 0.5) / TOUCH_COLUMN_COUNT,
+      y: (Math.floor(index / TOUCH_COLUMN_COUNT) + 0.5) / TOUCH_ROW_COUNT,
+    },
   ]).filter((_, index) => !deadCellIndexes.includes(index));
   await phone.getButton("Open grid").click();
   await drawStroke(phone.page.getByTestId("touch-grid"), frames);

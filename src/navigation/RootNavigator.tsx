@@ -24,7 +24,7 @@ import { usePairingLinks } from "./usePairingLinks";
 const Stack = createNativeStackNavigator<RouteParameters>();
 
 // Info.plist has UIViewControllerBasedStatusBarAppearance set to true, so iOS takes the status bar from the top screen's
-// options and ignores the screen's <StatusBar>. The two must agree.
+// options. The <StatusBar> of BrandGradient is for the startup screens outside this stack.
 const DEFAULT_OPTIONS: NativeStackNavigationOptions = { headerShown: false, statusBarStyle: "light" };
 
 const FULL_SCREEN_TOOL_OPTIONS: NativeStackNavigationOptions = {

@@ -4,6 +4,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { SessionLoader } from "../../shared/components/record/SessionLoader";
 import { STEP_KEYS } from "../../shared/domain/enums";
 import { useScreenWakeLock } from "../../shared/hooks/useScreenWakeLock";
+import { RefocusTapGuard } from "./RefocusTapGuard";
 import { StepLayout } from "./StepLayout";
 
 /** One route for all steps. It stays mounted under the summary, so its wake lock lasts for the whole session. */
@@ -17,16 +18,18 @@ export function StepScreen({ route }: ScreenProps<"Step">): ReactNode {
   useScreenWakeLock();
 
   return (
-    <SessionLoader sessionId={sessionId} title={progressLabel}>
-      {(session) => (
-        <StepLayout
-          key={stepKey}
-          session={session}
-          stepKey={stepKey}
-          progressLabel={progressLabel}
-          isReview={isReview}
-        />
-      )}
-    </SessionLoader>
+    <RefocusTapGuard>
+      <SessionLoader sessionId={sessionId} title={progressLabel}>
+        {(session) => (
+          <StepLayout
+            key={stepKey}
+            session={session}
+            stepKey={stepKey}
+            progressLabel={progressLabel}
+            isReview={isReview}
+          />
+        )}
+      </SessionLoader>
+    </RefocusTapGuard>
   );
 }

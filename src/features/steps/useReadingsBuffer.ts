@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from "zustand";
 import type { StepKey } from "../../shared/domain/enums";
 import type { ReadingsByStep, Session } from "../../shared/domain/session";
 import { getStep } from "../../shared/domain/sessionProgress";
-import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useRuntime } from "../../shared/hooks/useRuntime";
 import { useActiveEffect } from "./useActiveEffect";
+import { useSaveWithRetry } from "./useSaveWithRetry";
 
 export interface ReadingsBuffer<Key extends StepKey> {
   /** The saved readings, overlaid with the unsaved ones. */
@@ -18,7 +18,6 @@ export interface ReadingsBuffer<Key extends StepKey> {
 /** Collects a tool's readings, and saves them when its screen is left or the app goes to the background. */
 export function useReadingsBuffer<Key extends StepKey>(session: Session, stepKey: Key): ReadingsBuffer<Key> {
   const { sessionService } = useRuntime();
-  const runAction = useActionRunner();
   const savedReadings = getStep(session, stepKey).readings;
   const unsavedReadings = useRef<ReadingsByStep[Key] | null>(null);
   const [readingsStore] = useState(() => createStore(() => savedReadings));
@@ -47,7 +46,10 @@ export function useReadingsBuffer<Key extends StepKey>(session: Session, stepKey
     }
   }
 
-  useActiveEffect(() => () => void runAction(flushReadings));
+  const saveWithRetry = useSaveWithRetry(flushReadings, () => {
+    unsavedReadings.current = null;
+  });
+  useActiveEffect(() => () => void saveWithRetry());
 
   return { readingsStore, reportReadings, flushReadings };
 }

@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,7 +24,6 @@ export function PhotoViewer({ uri, title, onClose }: PhotoViewerProps): ReactNod
 
   return (
     <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
       <View style={styles.toolbar}>
         <IconButton icon="close" label={t("common.close")} variant="overlay" onPress={onClose} />
         <AppText role="heading" variant="heading" color="onHeader" align="center" style={styles.title}>

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
+import { TOUCH_CELL_COUNT, TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../domain/touchGrid";
 import { useTheme } from "../theme";
 
-const COLUMN_COUNT = 8;
-const ROW_COUNT = 12;
 /** In view box units, where the distance between adjacent cells is 1. */
 const CELL_SIZE = 0.84;
 const CELL_RADIUS = 0.22;
@@ -21,12 +20,16 @@ export function TouchMap({ cellMap, label, width }: TouchMapProps): ReactNode {
   const mapWidth = width ?? sizes.touchMap;
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={mapWidth} height={(mapWidth * ROW_COUNT) / COLUMN_COUNT} viewBox={`0 0 ${COLUMN_COUNT} ${ROW_COUNT}`}>
-        {Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => (
+      <Svg
+        width={mapWidth}
+        height={(mapWidth * TOUCH_ROW_COUNT) / TOUCH_COLUMN_COUNT}
+        viewBox={`0 0 ${TOUCH_COLUMN_COUNT} ${TOUCH_ROW_COUNT}`}
+      >
+        {Array.from({ length: TOUCH_CELL_COUNT }, (_, index) => (
           <Rect
             key={index}
-            x={index % COLUMN_COUNT}
-            y={Math.floor(index / COLUMN_COUNT)}
+            x={index % TOUCH_COLUMN_COUNT}
+            y={Math.floor(index / TOUCH_COLUMN_COUNT)}
             width={CELL_SIZE}
             height={CELL_SIZE}
             rx={CELL_RADIUS}

@@ -1,10 +1,9 @@
 // Everything filled is inline SVG, because it is printed even where CSS backgrounds are not.
 import type { Result } from "../domain/enums";
+import { TOUCH_COLUMN_COUNT } from "../domain/touchGrid";
 import { LIGHT_COLORS, TOOL_COLORS } from "../theme/colors";
 import { LOGO_GEOMETRY } from "../theme/logoGeometry";
 import { html, type Html } from "./html";
-
-const TOUCH_COLUMN_COUNT = 8;
 
 const RESULT_ICON_PATHS: Record<Result, string> = {
   pass: "M4.8 8.3l2.2 2.2 4.2-4.6",

@@ -97,7 +97,7 @@ test("times out a camera that never starts, and mounts a new one on retry", asyn
 test.each([
   ["hangs", "hang", "The camera took too long to take the photo"],
   ["rejects", new Error("Capture failed"), "The camera couldn’t take the photo"],
-] as const)("releases the camera and says so when a capture %s", async (_outcome, fault, expectedMessage) => {
+] as const)("releases the camera and shows an error when a capture %s", async (_outcome, fault, expectedMessage) => {
   const { device } = await renderStep("camera");
   device.camera.setFault("capturePhoto", fault);
   await pressButton("Take photo: Front camera");

@@ -20,7 +20,7 @@ interface LensCaptureProps {
   onCancel(): void;
 }
 
-/** The live picture and the controls for one photo. It holds the camera while mounted. */
+/** The camera preview and the controls for one photo. It holds the camera while mounted. */
 export function LensCapture({ session, lens, switchAction, onSaved, onCancel }: LensCaptureProps): ReactNode {
   const { t } = useTranslation();
   const styles = useViewfinderStyles();

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -45,7 +44,6 @@ function LensSequence({ session, initialLens }: { session: Session; initialLens:
       onAccessibilityEscape={closeTool}
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <StatusBar hidden />
       <View style={styles.toolbar}>
         <IconButton icon="close" label={t("common.close")} variant="overlay" onPress={closeTool} />
         <AppText role="heading" variant="heading" color="onHeader" align="center" style={styles.title}>

@@ -57,7 +57,7 @@ test("keeps the earlier Bluetooth state when a check is aborted on background", 
   expect(screen.getByText("On")).toBeOnTheScreen();
 });
 
-test("says so when Settings does not open", async () => {
+test("shows an error when Settings does not open", async () => {
   const { device } = await renderStep("connectivity");
   device.systemSettings.setFault("openAppSettings", new Error("No activity"));
 

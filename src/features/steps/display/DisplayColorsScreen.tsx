@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -59,7 +58,6 @@ function ColorSequence({ session }: { session: Session }): ReactNode {
       onLongPress={closeTool}
       style={styles.fullScreenTool}
     >
-      <StatusBar hidden />
       <ColorFill colorName={colorName} />
       {colorNumber === 1 && !hasHintExpired && (
         <View style={styles.fullScreenHint}>

@@ -10,10 +10,12 @@ jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
 async function emitSamples(device: FakeDevice, ...samples: Acceleration[]) {
-  for (const sample of samples) {
-    await act(() => device.motion.emitSample(sample));
-    await advanceTimers(34);
-  }
+  await act(async () => {
+    for (const sample of samples) {
+      device.motion.emitSample(sample);
+      await jest.advanceTimersByTimeAsync(34);
+    }
+  });
 }
 
 test("waits for the first sample", async () => {
@@ -35,7 +37,7 @@ test("shows the tilt and moves the indicator towards the lowered edges", async (
   expect(translateY).toBe(-translateX / 2);
 });
 
-test("adds each shake once to the saved count, and does not take it for a tilt", async () => {
+test("adds each shake once to the saved count, and derives no tilt from it", async () => {
   const { device, expectSaved } = await renderStep("motion", { savedReadings: { shakeCount: 3, maxTiltDegrees: 40 } });
   const rest = { x: 0, y: 0, z: -1 };
   const peak = { x: 3, y: 0, z: 0 };
@@ -46,7 +48,7 @@ test("adds each shake once to the saved count, and does not take it for a tilt",
   await expectSaved("readings", { shakeCount: 5, maxTiltDegrees: 40 });
 });
 
-test("takes no tilt from zero or NaN samples", async () => {
+test("derives no tilt from zero or NaN samples", async () => {
   const { device, expectSaved } = await renderStep("motion");
 
   await emitSamples(device, { x: 0, y: 0, z: 0 }, { x: NaN, y: 0, z: -1 });

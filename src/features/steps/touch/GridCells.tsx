@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import { TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../../shared/domain/touchGrid";
 import { useTheme } from "../../../shared/theme";
-import { COLUMN_COUNT, ROW_COUNT } from "./cellMap";
 import { useTouchStyles } from "./touchStyles";
 
 interface GridCellsProps {
@@ -23,10 +23,10 @@ export const GridCells = memo(function GridCells({ cellMap }: GridCellsProps): R
   const styles = useTouchStyles();
   return (
     <View style={styles.grid}>
-      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+      {Array.from({ length: TOUCH_ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.gridRow}>
-          {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
-            <Cell key={columnIndex} cellMap={cellMap} index={rowIndex * COLUMN_COUNT + columnIndex} />
+          {Array.from({ length: TOUCH_COLUMN_COUNT }, (_, columnIndex) => (
+            <Cell key={columnIndex} cellMap={cellMap} index={rowIndex * TOUCH_COLUMN_COUNT + columnIndex} />
           ))}
         </View>
       ))}

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "../../../shared/components";
+import { TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
 import { useStepStyles } from "../stepStyles";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
-import { CELL_COUNT, countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
+import { countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
 
 interface GridCounterProps extends Pick<ReadingsBuffer<"touch">, "readingsStore"> {
   onClose(): void;
@@ -16,7 +17,7 @@ export function GridCounter({ readingsStore, onClose }: GridCounterProps): React
   const { t } = useTranslation();
   const styles = useStepStyles();
   const touchedCount = useStore(readingsStore, ({ cellMap = EMPTY_CELL_MAP }) => countTouchedCells(cellMap));
-  const counts = { touchedCount, cellCount: CELL_COUNT };
+  const counts = { touchedCount, cellCount: TOUCH_CELL_COUNT };
 
   return (
     <View

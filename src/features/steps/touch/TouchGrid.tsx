@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import {
@@ -102,7 +101,6 @@ export function TouchGrid({ session, isRestart }: { session: Session; isRestart:
         onLayout={({ nativeEvent: { layout } }) => gridSize.set({ width: layout.width, height: layout.height })}
         style={styles.fullScreenTool}
       >
-        <StatusBar hidden />
         <GridCells cellMap={cellMap} />
         <Animated.View style={counterStyle}>
           <GridCounter readingsStore={readingsStore} onClose={closeTool} />

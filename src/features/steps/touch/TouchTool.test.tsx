@@ -17,11 +17,13 @@ async function openGrid() {
 
 /** Gesture Handler's test utilities cannot send touch events, so this calls the gesture's callback. */
 async function touchCells(indexes: number[], callbackName: "onTouchesDown" | "onTouchesMove" = "onTouchesMove") {
-  for (const index of indexes) {
-    const event = { changedTouches: [{ x: (index % 8) + 0.5, y: Math.floor(index / 8) + 0.5 }] } as GestureTouchEvent;
-    await act(() => (getByGestureTestId("grid-pan") as PanGesture).config[callbackName]!(event));
-    await advanceTimers(0);
-  }
+  await act(async () => {
+    for (const index of indexes) {
+      const event = { changedTouches: [{ x: (index % 8) + 0.5, y: Math.floor(index / 8) + 0.5 }] } as GestureTouchEvent;
+      (getByGestureTestId("grid-pan") as PanGesture).config[callbackName]!(event);
+    }
+    await jest.advanceTimersByTimeAsync(0);
+  });
 }
 
 async function fireGesture(testId: string, event: object = {}) {
@@ -99,13 +101,44 @@ describe("grid", () => {
     expect(screen.queryByTestId("touch-grid")).toBeNull();
   });
 
-  test("starts a full map over after a confirmation", async () => {
+  test("resets a full map after a confirmation", async () => {
     await renderStep("touch", { savedReadings: { cellMap: "1".repeat(96) } });
 
     await pressButton("Start over");
     await pressButton("Clear map");
 
     expect(await screen.findByText("0 of 96")).toBeOnTheScreen();
+  });
+});
+
+describe("a failed save as the grid closes", () => {
+  async function closeGridWithFullStorage() {
+    const step = await renderStep("touch");
+    await openGrid();
+    await touchCells([0]);
+    step.connection.setWriteError(new Error("database or disk is full"));
+    await fireGesture("grid-long-press");
+    await screen.findByText("The step’s readings aren’t saved");
+    step.connection.setWriteError(null);
+    return step;
+  }
+
+  test("keeps the map for a retry", async () => {
+    const { expectSaved } = await closeGridWithFullStorage();
+
+    await pressButton("Try again");
+
+    await expectSaved("readings", { cellMap: "1".padEnd(96, "0") });
+  });
+
+  test("leaves Fail usable after Discard", async () => {
+    const { expectSaved } = await closeGridWithFullStorage();
+
+    await pressButton("Discard");
+    await chooseOption("Fail");
+
+    await expectSaved("result", "fail");
+    await expectSaved("readings", {});
   });
 });
 

@@ -4,9 +4,10 @@ import { Keyboard, View } from "react-native";
 import { useStore } from "zustand";
 import { useAppNavigation } from "../../../navigation/routes";
 import { AppText, Button, Card, TouchMap } from "../../../shared/components";
+import { TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
 import { useDialog } from "../../../shared/hooks/useDialog";
 import type { StepToolProps } from "../stepToolProps";
-import { CELL_COUNT, countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
+import { countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
 import { GestureCard } from "./GestureCard";
 import { useTouchStyles } from "./touchStyles";
 
@@ -17,7 +18,7 @@ export function TouchTool({ session, buffer }: StepToolProps<"touch">): ReactNod
   const { showDialog } = useDialog();
   const cellMap = useStore(buffer.readingsStore, (readings) => readings.cellMap ?? EMPTY_CELL_MAP);
   const touchedCount = countTouchedCells(cellMap);
-  const isFull = touchedCount === CELL_COUNT;
+  const isFull = touchedCount === TOUCH_CELL_COUNT;
 
   function openGrid(): void {
     Keyboard.dismiss();
@@ -46,9 +47,9 @@ export function TouchTool({ session, buffer }: StepToolProps<"touch">): ReactNod
         <TouchMap cellMap={cellMap} label={t("record.touchMap")} />
         <View style={styles.coverage}>
           <View accessible>
-            <AppText variant="figure">{`${Math.round((touchedCount / CELL_COUNT) * 100)}%`}</AppText>
+            <AppText variant="figure">{`${Math.round((touchedCount / TOUCH_CELL_COUNT) * 100)}%`}</AppText>
             <AppText color="textSecondary">
-              {t("record.readings.cellsTouched", { touchedCount, cellCount: CELL_COUNT })}
+              {t("record.readings.cellsTouched", { touchedCount, cellCount: TOUCH_CELL_COUNT })}
             </AppText>
           </View>
           {isFull ? (

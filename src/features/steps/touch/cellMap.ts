@@ -1,8 +1,7 @@
+import { TOUCH_CELL_COUNT, TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../../shared/domain/touchGrid";
+
 /** A cell map has one character for each cell, row by row: "1" if the cell was touched, otherwise "0". */
-export const COLUMN_COUNT = 8;
-export const ROW_COUNT = 12;
-export const CELL_COUNT = COLUMN_COUNT * ROW_COUNT;
-export const EMPTY_CELL_MAP = "0".repeat(CELL_COUNT);
+export const EMPTY_CELL_MAP = "0".repeat(TOUCH_CELL_COUNT);
 
 export function countTouchedCells(cellMap: string): number {
   return cellMap.replaceAll("0", "").length;
@@ -17,10 +16,10 @@ export function markTouchedCells(
   "worklet";
   const cells = cellMap.split("");
   for (const { x, y } of points) {
-    const columnIndex = Math.floor((x / gridSize.width) * COLUMN_COUNT);
-    const rowIndex = Math.floor((y / gridSize.height) * ROW_COUNT);
-    if (columnIndex >= 0 && columnIndex < COLUMN_COUNT && rowIndex >= 0 && rowIndex < ROW_COUNT) {
-      cells[rowIndex * COLUMN_COUNT + columnIndex] = "1";
+    const columnIndex = Math.floor((x / gridSize.width) * TOUCH_COLUMN_COUNT);
+    const rowIndex = Math.floor((y / gridSize.height) * TOUCH_ROW_COUNT);
+    if (columnIndex >= 0 && columnIndex < TOUCH_COLUMN_COUNT && rowIndex >= 0 && rowIndex < TOUCH_ROW_COUNT) {
+      cells[rowIndex * TOUCH_COLUMN_COUNT + columnIndex] = "1";
     }
   }
   return cells.join("");

@@ -6,6 +6,7 @@ export const steps = {
   note: "Note",
   notePlaceholder: "Add a note",
   noteNotSaved: "Your last change to the note isn’t saved",
+  readingsNotSaved: "The step’s readings aren’t saved",
   menu: {
     open: "More options",
     editDetails: "Edit device details",

@@ -104,7 +104,7 @@ export const tools = {
     toneFailed: "The tone didn’t play. End any call and try again.",
     recordingFailed: "The recording didn’t finish. End any call and try again.",
     routeHint:
-      "Disconnect headsets. The earpiece is at the top edge. If a tone comes from somewhere else, leave its row unmarked.",
+      "Turn the volume up and disconnect headsets. The earpiece is at the top edge. If a tone comes from somewhere else, leave its row unmarked.",
   },
   motion: {
     forwardTilt: "Forward tilt",

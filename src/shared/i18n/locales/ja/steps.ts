@@ -8,6 +8,7 @@ export const steps: Translations["steps"] = {
   note: "メモ",
   notePlaceholder: "メモを追加",
   noteNotSaved: "メモの最後の変更が保存されていません",
+  readingsNotSaved: "このステップの測定値が保存されていません",
   menu: {
     open: "その他の操作",
     editDetails: "端末情報を編集",

@@ -8,6 +8,7 @@ export const steps: Translations["steps"] = {
   note: "Ghi chú",
   notePlaceholder: "Thêm ghi chú",
   noteNotSaved: "Thay đổi mới nhất của ghi chú chưa được lưu",
+  readingsNotSaved: "Số liệu của bước này chưa được lưu",
   menu: {
     open: "Tùy chọn khác",
     editDetails: "Sửa thông tin thiết bị",

@@ -105,7 +105,8 @@ export const tools: Translations["tools"] = {
     levelMeter: "Mức micrô, cao nhất {{peakPercent}}%",
     toneFailed: "Không phát được âm. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
     recordingFailed: "Ghi âm không hoàn tất. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
-    routeHint: "Ngắt tai nghe. Loa thoại nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
+    routeHint:
+      "Tăng âm lượng và ngắt tai nghe. Loa thoại nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
   },
   motion: {
     forwardTilt: "Nghiêng dọc",

@@ -1,11 +1,17 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/database.ts";
+import { createRowInserter } from "../../db/rowInserter.ts";
 import { photos, sessions } from "../../db/schema/sessions.ts";
 import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
 import type { DeclaredPhoto } from "../sessions/schemas.ts";
 
 export type PhotoRow = typeof photos.$inferSelect;
+
+const upsertPhotoRows = createRowInserter(
+  photos,
+  sql`ON DUPLICATE KEY UPDATE lens = VALUES(lens), taken_at = VALUES(taken_at)`,
+);
 
 export function getPhotoState(photo: PhotoRow): "received" | "missing" | "removed" {
   if (photo.removedAt !== null) return "removed";
@@ -51,11 +57,8 @@ export async function declarePhotos(
   sessionId: string,
   declaredPhotos: DeclaredPhoto[],
 ): Promise<void> {
-  if (declaredPhotos.length === 0) return;
-  await transaction
-    .insert(photos)
-    .values(declaredPhotos.map((photo) => ({ ...photo, sessionId, takenAt: new Date(photo.takenAt) })))
-    .onDuplicateKeyUpdate({ set: { lens: sql`VALUES(${photos.lens})`, takenAt: sql`VALUES(${photos.takenAt})` } });
+  const photoRows = declaredPhotos.map((photo) => ({ ...photo, sessionId, takenAt: new Date(photo.takenAt) }));
+  await upsertPhotoRows(transaction, photoRows);
 }
 
 /** Makes `declaredPhotos` the session's only photos and returns the ids of the deleted declarations. */

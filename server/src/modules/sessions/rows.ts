@@ -8,7 +8,7 @@ import type { SessionDocument } from "./schemas.ts";
 
 export interface SessionUpload {
   document: SessionDocument;
-  pairing: AuthenticatedPairing;
+  pairing: Pick<AuthenticatedPairing, "id" | "organizationId" | "storeId" | "deviceId" | "firstPairedAt">;
   receivedAt: Date;
 }
 

@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { Database, Transaction } from "../../db/database.ts";
 import { isDuplicateKeyError } from "../../db/errors.ts";
+import { createRowInserter } from "../../db/rowInserter.ts";
 import { recordCounters, sessions, stepResults, type SessionRow } from "../../db/schema/sessions.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -15,6 +16,9 @@ interface SaveResult {
   /** Photos that this revision no longer declares. The caller deletes their files. */
   undeclaredPhotoIds: string[];
 }
+
+const insertSessionRows = createRowInserter(sessions);
+const insertStepRows = createRowInserter(stepResults);
 
 /**
  * Returns the store's next record number, or null if the session already exists, in one round trip.
@@ -33,10 +37,6 @@ async function allocateRecordNumber(
   return result.affectedRows === 0 ? null : result.insertId;
 }
 
-async function insertSteps(transaction: Transaction, sessionId: string, document: SessionDocument): Promise<void> {
-  if (document.steps.length > 0) await transaction.insert(stepResults).values(buildStepRows(sessionId, document));
-}
-
 async function insertSession(
   transaction: Transaction,
   upload: SessionUpload,
@@ -48,8 +48,8 @@ async function insertSession(
   const columns = { id, organizationId, storeId, deviceId, receivedAt, ...buildRevisionColumns(upload, receivedAt) };
   const missingPhotoIds = document.photos.map((photo) => photo.id);
 
-  await transaction.insert(sessions).values({ ...columns, recordNumber, hasMissingPhotos: missingPhotoIds.length > 0 });
-  await insertSteps(transaction, id, document);
+  await insertSessionRows(transaction, [{ ...columns, recordNumber, hasMissingPhotos: missingPhotoIds.length > 0 }]);
+  await insertStepRows(transaction, buildStepRows(id, document));
   await declarePhotos(transaction, id, document.photos);
 
   return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds: [] };
@@ -82,7 +82,7 @@ async function updateSession(transaction: Transaction, upload: SessionUpload): P
       .set({ ...buildRevisionColumns(upload, stored.receivedAt), hasMissingPhotos: missingPhotoIds.length > 0 })
       .where(eq(sessions.id, id));
     await transaction.delete(stepResults).where(eq(stepResults.sessionId, id));
-    await insertSteps(transaction, id, document);
+    await insertStepRows(transaction, buildStepRows(id, document));
   }
 
   const revision = Math.max(document.revision, stored.revision);

@@ -3,7 +3,14 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "bench/**", "server/test/**", "**/{playwright,vitest}.config.ts"];
+const TEST_FILES = [
+  "**/*.test.{ts,tsx}",
+  "test/**",
+  "e2e/**",
+  "bench/**",
+  "server/test/**",
+  "**/{playwright,vitest}.config.ts",
+];
 const PHONE_FILES = ["index.ts", "App.tsx", "src/**/*.{ts,tsx}"];
 
 function getSharedPaths(...directoryNames) {

@@ -31,7 +31,7 @@ function buildCellMap(isDeadCell: (rowIndex: number, columnIndex: number) => boo
 }
 
 export const PASSING_STEPS: Record<StepKey, StepDetails> = {
-  display: { readings: { viewedColorCount: 5, minBrightnessPercent: 0, maxBrightnessPercent: 100 } },
+  display: { readings: { viewedColorCount: 6, minBrightnessPercent: 0, maxBrightnessPercent: 100 } },
   touch: { readings: { cellMap: buildCellMap(() => false), pinchScale: 2.4, swipeCount: 4 } },
   battery: { readings: { chargingState: "charging", wasChargingObserved: true } },
   camera: {},

@@ -67,10 +67,10 @@ const SCENARIO_WEIGHTS: { weight: number; value: ScenarioName }[] = [
   { weight: 1, value: "voided" },
   { weight: 5, value: "cancelled" },
   { weight: 0.7, value: "correctedSerial" },
-  { weight: 0.7, value: "missingSerial" },
-  { weight: 0.5, value: "missingPhoto" },
-  { weight: 1, value: "noOutcome" },
-  { weight: 0.4, value: "inProgress" },
+  { weight: 1.2, value: "missingSerial" },
+  { weight: 0.8, value: "missingPhoto" },
+  { weight: 2, value: "noOutcome" },
+  { weight: 1, value: "inProgress" },
 ];
 
 /** The latest visits cover each state of the Counter and of "Needs attention", at any hour of the first start. */

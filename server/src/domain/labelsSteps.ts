@@ -6,6 +6,7 @@ interface StepProgress {
   result: (typeof STEP_RESULTS)[number] | null;
 }
 
+export const STEP_RESULT_LABELS = { pass: "Pass", fail: "Fail", na: "Not applicable" };
 const RESULT_COUNT_LABELS = { pass: "passed", fail: "failed", na: "not applicable" };
 
 const SUB_RESULT_NAMES: Partial<Record<StepKey, Record<string, string>>> = {
@@ -43,6 +44,10 @@ export function describeFailedSteps(failedStepKeys: StepKey[]): string {
   return failedStepKeys.length === 0
     ? ""
     : `${failedStepKeys.map((stepKey) => STEP_LABELS[stepKey]).join(", ")} failed`;
+}
+
+export function hasSubResults(stepKey: StepKey): boolean {
+  return stepKey in SUB_RESULT_NAMES;
 }
 
 /** Groups a step's sub-results by value, failures first, as in "Fail: Earpiece". An unknown key is its own name. */

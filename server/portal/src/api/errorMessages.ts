@@ -15,7 +15,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   link_invalid: "It was already used, has expired or was copied incompletely. Ask a manager for a new one.",
   payload_too_large: "That is too long to save. Shorten it and try again.",
   export_too_large: `An Excel export holds up to ${MAX_XLSX_ROW_COUNT.toLocaleString("en-US")} records, and this list has more. Choose CSV, or fewer dates.`,
-  export_busy: "Other Excel exports are running. Try again in a minute, or choose CSV.",
+  export_busy: "Other exports are running. Try again in a minute, or choose the other format.",
   rate_limited: "There were 20 failed attempts from this network. Wait 10 minutes, then try again.",
 };
 

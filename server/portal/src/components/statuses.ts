@@ -15,13 +15,14 @@ import {
   mdiShieldCheckOutline,
   mdiSwapHorizontal,
 } from "@mdi/js";
+import { STEP_RESULT_LABELS } from "../../../src/domain/labelsSteps.ts";
 import type { Tone } from "../theme/theme.ts";
 
 /** The one mapping from a status to its colour, icon and word. */
 export const STATUSES = {
-  pass: { tone: "success", icon: mdiCheck, label: "Pass" },
-  fail: { tone: "danger", icon: mdiClose, label: "Fail" },
-  not_applicable: { tone: "neutral", icon: mdiMinus, label: "Not applicable" },
+  pass: { tone: "success", icon: mdiCheck, label: STEP_RESULT_LABELS.pass },
+  fail: { tone: "danger", icon: mdiClose, label: STEP_RESULT_LABELS.fail },
+  not_applicable: { tone: "neutral", icon: mdiMinus, label: STEP_RESULT_LABELS.na },
   not_checked: { tone: "neutral", icon: mdiMinus, label: "Not checked" },
 
   in_progress: { tone: "info", icon: mdiProgressClock, label: "In progress" },

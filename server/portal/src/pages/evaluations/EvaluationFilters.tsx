@@ -5,13 +5,13 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ALL_STORES } from "../../../../src/domain/evaluationFilter.ts";
 import { GRADE_LABELS, SESSION_STATUS_LABELS, STEP_LABELS } from "../../../../src/domain/labels.ts";
+import { FLAG_FILTERS, OUTCOME_FILTER_LABELS } from "../../../../src/domain/labelsFilters.ts";
 import { api, getResponseData } from "../../api/client.ts";
 import { DayRangeFilter } from "../../components/DayRangeFilter.tsx";
 import { FilterSelect } from "../../components/FilterSelect.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { useSession } from "../../session/useSession.ts";
 import classes from "./Evaluations.module.css";
-import { FLAG_FILTERS, OUTCOME_FILTER_LABELS } from "./filterLabels.ts";
 import { SearchInput } from "./SearchInput.tsx";
 import { useEvaluationFilter } from "./useEvaluationFilter.ts";
 

@@ -28,7 +28,7 @@ export const outcomeInputSchema = z.discriminatedUnion("kind", [
     purchaseDate: z.iso
       .date()
       .optional()
-      .describe("Default: the date of the purchase that this one corrects, else today. Another date needs a manager."),
+      .describe("Default: the evaluation's `defaultPurchaseDate`. Another date needs a manager."),
   }),
   z.object({ kind: z.literal("declined") }),
   z.object({ kind: z.literal("voided"), reason: reasonSchema }),

@@ -12,6 +12,7 @@ import { expectProblem } from "../../../test/support/problems.ts";
 import type { TestStaff } from "../../../test/support/staff.ts";
 
 const PURCHASE = { kind: "purchased", amountPaid: 31_000 };
+const REVERSALS = [{ kind: "declined" }, { kind: "voided", reason: "Wrong record" }];
 
 /** The evaluation completes on January 31 at 6:30 PM in the store's time zone. */
 async function createOutcomeFixture(overrides = {}) {
@@ -67,6 +68,33 @@ test("keeps a January purchase date when the amount is corrected in February", a
   await postOutcome(owner, id, { ...PURCHASE, amountPaid: 0 });
 
   expect(await getEvaluation(owner, id)).toMatchObject({ amountPaid: 0, purchaseDate: "2027-01-31" });
+});
+
+test.for(REVERSALS)(
+  "keeps a January purchase date when it is $kind and restored on one February day",
+  async (reversal) => {
+    const { portal, owner, id } = await createOutcomeFixture();
+    await postOutcome(owner, id, PURCHASE);
+    portal.clock.setTime("2027-02-10T18:00:00Z");
+    await postOutcome(owner, id, reversal);
+    const { defaultPurchaseDate } = await getEvaluation(owner, id);
+
+    await postOutcome(owner, id, PURCHASE);
+
+    expect(defaultPurchaseDate).toBe("2027-01-31");
+    expect((await getEvaluation(owner, id)).purchaseDate).toBe("2027-01-31");
+  },
+);
+
+test.for(REVERSALS)("dates a purchase today when the previous one was $kind on an earlier day", async (reversal) => {
+  const { portal, owner, id } = await createOutcomeFixture();
+  await postOutcome(owner, id, PURCHASE);
+  await postOutcome(owner, id, reversal);
+  portal.clock.setTime("2027-02-02T18:00:00Z");
+
+  await postOutcome(owner, id, PURCHASE);
+
+  expect((await getEvaluation(owner, id)).purchaseDate).toBe("2027-02-02");
 });
 
 test("lets a manager change the purchase date", async () => {

@@ -2,15 +2,15 @@ import { isDeepStrictEqual } from "node:util";
 import { desc, eq } from "drizzle-orm";
 import type { Database, Executor } from "../../db/database.ts";
 import { outcomes } from "../../db/schema/annotations.ts";
-import { sessions, type SessionRow } from "../../db/schema/sessions.ts";
+import { sessions } from "../../db/schema/sessions.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import type { OutcomeInput } from "../../domain/annotationSchemas.ts";
 import { describeOutcome, joinPhrases } from "../../domain/labels.ts";
-import { hasMinimumRole } from "../../domain/roles.ts";
-import { formatDay, getStoreDay } from "../../domain/storeTime.ts";
-import { ApiError, createValidationError } from "../../http/errors.ts";
+import { formatDay } from "../../domain/storeTime.ts";
+import { ApiError } from "../../http/errors.ts";
 import { lockPermittedEvaluation, type EvaluationRequest } from "../evaluations/access.ts";
 import { insertSessionAuditEntry } from "./audit.ts";
+import { resolvePurchaseDate } from "./purchaseDate.ts";
 
 type Outcome = Pick<typeof outcomes.$inferSelect, "kind" | "amountPaid" | "purchaseDate" | "reason">;
 
@@ -20,28 +20,9 @@ export async function findCurrentOutcome(executor: Executor, sessionId: string):
     .select({ kind, amountPaid, purchaseDate, reason })
     .from(outcomes)
     .where(eq(outcomes.sessionId, sessionId))
-    .orderBy(desc(outcomes.id));
+    .orderBy(desc(outcomes.id))
+    .limit(1);
   return outcome ?? null;
-}
-
-function resolvePurchaseDate(
-  { actor, now }: EvaluationRequest,
-  session: SessionRow,
-  timeZone: string,
-  requestedDate: string | undefined,
-): string {
-  const today = getStoreDay(now, timeZone);
-  const defaultDate = session.purchaseDate ?? today;
-  if (requestedDate === undefined || requestedDate === defaultDate) return defaultDate;
-
-  if (!hasMinimumRole(actor.role, "manager")) {
-    throw new ApiError("forbidden", `purchaseDate must be ${defaultDate} for role "${actor.role}"`);
-  }
-  const evaluationDate = getStoreDay(session.reportingTime, timeZone);
-  if (requestedDate < evaluationDate || requestedDate > today) {
-    throw createValidationError([{ field: "purchaseDate", message: `must be from ${evaluationDate} to ${today}` }]);
-  }
-  return requestedDate;
 }
 
 /**
@@ -58,7 +39,13 @@ export function recordOutcome(database: Database, request: EvaluationRequest, in
     const { kind } = input;
     const amountPaid = kind === "purchased" ? input.amountPaid : null;
     const purchaseDate =
-      kind === "purchased" ? resolvePurchaseDate(request, session, store.timeZone, input.purchaseDate) : null;
+      kind === "purchased"
+        ? await resolvePurchaseDate(transaction, request, {
+            requestedDate: input.purchaseDate,
+            reportingTime: session.reportingTime,
+            timeZone: store.timeZone,
+          })
+        : null;
     const outcome: Outcome = { kind, amountPaid, purchaseDate, reason: kind === "voided" ? input.reason : null };
     if (isDeepStrictEqual(outcome, await findCurrentOutcome(transaction, session.id))) return;
 

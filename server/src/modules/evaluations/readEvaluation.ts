@@ -1,6 +1,7 @@
 import { runSnapshotRead } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { findCurrentOutcome } from "../annotations/outcomes.ts";
+import { findDefaultPurchaseDate } from "../annotations/purchaseDate.ts";
 import { getPhotoState, listPhotos } from "../photos/declarations.ts";
 import { buildStepResult, listSteps } from "../sessions/readSessions.ts";
 import { getPermittedEvaluation, type EvaluationRequest } from "./access.ts";
@@ -21,6 +22,7 @@ export function readEvaluation({ config, database }: AppDependencies, request: E
       recordedSerials: { serial, secondarySerial },
       cancelReason: session.cancelReason,
       voidReason: (await findCurrentOutcome(transaction, id))?.reason ?? null,
+      defaultPurchaseDate: await findDefaultPurchaseDate(transaction, request, store.timeZone),
       conditionChecks: session.conditionChecks,
       // A device clock that was set back during the evaluation gives no duration.
       durationMs: completedAt && completedAt >= startedAt ? completedAt.getTime() - startedAt.getTime() : null,

@@ -68,6 +68,7 @@ export const evaluationSchema = staffSummarySchema
     url: z.url().openapi({ description: "The record's page in the portal." }),
     recordedSerials: serialsSchema.openapi({ description: "As the device sent them, before any correction." }),
     voidReason: z.string().nullable(),
+    defaultPurchaseDate: z.iso.date().openapi({ description: "Dates a purchase recorded now without `purchaseDate`." }),
     durationMs: z.int().nullable(),
     hasClockSkew: z.boolean(),
     photos: z.array(evaluationPhotoSchema),

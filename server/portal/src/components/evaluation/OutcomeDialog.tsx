@@ -1,4 +1,4 @@
-import { SegmentedControl, Text, TextInput } from "@mantine/core";
+import { Alert, SegmentedControl, Text, TextInput } from "@mantine/core";
 import { useForm, type FormErrors } from "@mantine/form";
 import { useState, type ReactNode } from "react";
 import {
@@ -29,6 +29,16 @@ export function getOutcomeActionLabel({ status, outcome }: Pick<Schemas["Evaluat
   return status === "completed" ? "Record outcome" : "Void evaluation";
 }
 
+function PurchaseReversalWarning({ evaluation }: Pick<OutcomeDialogProps, "evaluation">): ReactNode {
+  const { amountPaid, purchaseDate, store } = evaluation;
+  if (amountPaid === null || purchaseDate === null) return null;
+  return (
+    <Alert color="warning" p="sm">
+      This takes {formatMoney(amountPaid, store)} off the amount paid out on {formatDay(purchaseDate)}.
+    </Alert>
+  );
+}
+
 export function OutcomeDialog({ evaluation, onClose }: OutcomeDialogProps): ReactNode {
   const { store, offerAmount } = evaluation;
   const { user } = useSession();
@@ -40,7 +50,7 @@ export function OutcomeDialog({ evaluation, onClose }: OutcomeDialogProps): Reac
     initialValues: {
       kind: isCompleted ? "purchased" : "voided",
       amountText: formatDecimal(evaluation.amountPaid ?? offerAmount ?? 0, store.currencyExponent),
-      purchaseDate: evaluation.purchaseDate ?? today,
+      purchaseDate: evaluation.defaultPurchaseDate,
       reason: evaluation.voidReason ?? "",
     },
   });
@@ -114,6 +124,7 @@ export function OutcomeDialog({ evaluation, onClose }: OutcomeDialogProps): Reac
         <Text>The customer keeps the device. If you agree on a price later, change the outcome to Purchased.</Text>
       )}
       {kind === "voided" && <ReasonInput data-autofocus {...form.getInputProps("reason")} />}
+      {kind !== "purchased" && <PurchaseReversalWarning evaluation={evaluation} />}
     </FormDialog>
   );
 }

@@ -21,6 +21,7 @@ export const auditEntries = mysqlTable(
   },
   (table) => [
     index("audit_entries_organization").on(table.organizationId, table.createdAt),
+    index("audit_entries_store").on(table.organizationId, table.storeId, table.createdAt),
     index("audit_entries_action").on(table.organizationId, table.action, table.createdAt),
     index("audit_entries_actor").on(table.actorUserId, table.createdAt),
   ],

@@ -1,0 +1,1 @@
+CREATE INDEX `audit_entries_store` ON `audit_entries` (`organization_id`,`store_id`,`created_at`);

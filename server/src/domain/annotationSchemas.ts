@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_AMOUNT } from "./money.ts";
-import { normalizeSerial, SERIAL_PATTERN } from "./serial.ts";
+import { normalizeSerialInput, SERIAL_PATTERN } from "./serial.ts";
+import { createTrimmedTextSchema } from "./textSchema.ts";
 
 // An annotation is what staff append to a read-only record.
 // The API and the portal's forms share these schemas, so their messages are user-facing text.
@@ -9,15 +10,6 @@ export const OUTCOME_KINDS = ["purchased", "declined", "voided"] as const;
 export const SERIAL_FIELDS = ["serial", "secondarySerial"] as const;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 2000;
-
-function createTrimmedTextSchema(maxLength: number, blankMessage: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, blankMessage)
-    .refine((text) => [...text].length <= maxLength, `Use ${maxLength.toLocaleString("en-US")} characters or fewer.`)
-    .meta({ maxLength });
-}
 
 export const reasonSchema = createTrimmedTextSchema(MAX_REASON_LENGTH, "Enter a reason.");
 
@@ -38,7 +30,7 @@ export const commentInputSchema = z.object({ text: createTrimmedTextSchema(MAX_C
 
 export const serialCorrectionInputSchema = z.object({
   field: z.enum(SERIAL_FIELDS),
-  serial: z.string().overwrite(normalizeSerial).regex(SERIAL_PATTERN, "Enter 8 to 20 letters and digits."),
+  serial: z.string().overwrite(normalizeSerialInput).regex(SERIAL_PATTERN, "Enter 8 to 20 letters and digits."),
   reason: reasonSchema,
 });
 

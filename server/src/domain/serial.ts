@@ -3,11 +3,19 @@ import { normalizeDigits } from "./digits.ts";
 /** A normalized serial: 8 to 20 letters and digits, which includes a 15-digit IMEI. */
 export const SERIAL_PATTERN = /^[A-Z0-9]{8,20}$/;
 
-/** Converts a typed or pasted serial to its stored form. */
+/** A caption that is pasted with a serial, such as "IMEI 2: " or "S/N ". */
+const CAPTION_PATTERN = /^\s*(?:imei(?:\s?[12](?=\s?:)|[12](?=\s))?|serial(?:\snumber)?|s\/n)[\s:]+/i;
+
+/** Converts a serial to its stored form. */
 export function normalizeSerial(text: string): string {
   return normalizeDigits(text)
     .toUpperCase()
     .replace(/[\s\p{Pd}−/]/gu, "");
+}
+
+/** Normalizes a serial that staff type or paste in the portal, where it can include a caption or dots. */
+export function normalizeSerialInput(text: string): string {
+  return normalizeSerial(normalizeDigits(text).replace(CAPTION_PATTERN, "")).replaceAll(".", "");
 }
 
 function hasValidLuhnDigit(digits: string): boolean {

@@ -3,12 +3,10 @@ import type { Executor } from "../../db/database.ts";
 import { serialCorrections } from "../../db/schema/annotations.ts";
 import { sessions } from "../../db/schema/sessions.ts";
 import { normalizeDigits } from "../../domain/digits.ts";
-import { normalizeSerial } from "../../domain/serial.ts";
+import { normalizeSerialInput } from "../../domain/serial.ts";
 import { getPermittedStoreIds, type Actor } from "../auth/actor.ts";
 
 const SERIAL_SUFFIX_PATTERN = /^[A-Z0-9]{4,20}$/;
-/** A caption that is pasted with a serial, such as "IMEI 2: " or "S/N ". */
-const SERIAL_CAPTION_PATTERN = /^(?:imei(?: ?[12](?= ?:)|[12](?= ))?|serial(?: number)?|s\/n)[ :]+/i;
 const RECORD_NUMBER_PATTERN = /^(?:no\.?|#)? ?([1-9]\d{0,8})$/i;
 const MAX_CANDIDATE_COUNT = 1000;
 
@@ -110,7 +108,7 @@ export async function buildSearchCondition(
 ): Promise<IndexedCondition> {
   const text = normalizeDigits(search).replace(/\s+/g, " ").trim();
   if (text === "") return { condition: undefined };
-  const serial = normalizeSerial(text.replace(SERIAL_CAPTION_PATTERN, "")).replaceAll(".", "");
+  const serial = normalizeSerialInput(text);
   const recordNumber = RECORD_NUMBER_PATTERN.exec(text)?.[1];
 
   const alternatives: IndexedCondition[] = [];

@@ -8,7 +8,7 @@ import {
   type SerialField,
 } from "../../../../src/domain/annotationSchemas.ts";
 import { getSerialLabel } from "../../../../src/domain/labels.ts";
-import { isSuspectImei, normalizeSerial } from "../../../../src/domain/serial.ts";
+import { isSuspectImei, normalizeSerialInput } from "../../../../src/domain/serial.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { ReasonInput } from "../../components/evaluation/ReasonInput.tsx";
 import { FormDialog } from "../../components/FormDialog.tsx";
@@ -59,7 +59,7 @@ export function SerialCorrectionDialog({ evaluation, field, onClose }: SerialCor
         data-autofocus
         {...form.getInputProps("serial")}
       />
-      {isSuspectImei(normalizeSerial(form.values.serial)) && (
+      {isSuspectImei(normalizeSerialInput(form.values.serial)) && (
         <Alert color="warning" p="sm">
           This doesn’t look like a valid IMEI. Check the digits; you can still save it.
         </Alert>

@@ -1,12 +1,13 @@
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { expect, inject, onTestFinished, test } from "vitest";
 import { expectProblem } from "../../test/support/problems.ts";
 import { createUnmigratedDatabase } from "../../test/support/processes.ts";
 import { createTestStore } from "../../test/support/stores.ts";
 import { createTestApp } from "../../test/support/testApp.ts";
 import { connectDatabase } from "./database.ts";
+import { isConnectionError } from "./errors.ts";
 import { assertDatabaseMigrated, migrateDatabase } from "./migrate.ts";
 import { stores } from "./schema/organizations.ts";
 import { runTransaction } from "./transaction.ts";
@@ -51,6 +52,15 @@ test("answers 503, not revoked, while the database is unreachable", async () => 
   const response = await sendRequest("POST", "/auth/refresh", { json: { refreshToken: "token" } });
 
   await expectProblem(response, 503, "database_unavailable");
+});
+
+test("reports a transaction that loses its connection as a connection error", async () => {
+  const result = runTransaction(createTestApp().database, async (transaction) => {
+    await Promise.allSettled([transaction.execute(sql`KILL CONNECTION_ID()`)]);
+    await transaction.execute(sql`SELECT 1`);
+  });
+
+  await expect(result).rejects.toSatisfy(isConnectionError);
 });
 
 test("applies each migration once when run concurrently", async () => {

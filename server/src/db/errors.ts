@@ -21,6 +21,12 @@ export function isDuplicateKeyError(error: unknown): boolean {
   return getDatabaseErrorCode(error) === "ER_DUP_ENTRY";
 }
 
+/** mysql2 marks a statement on a closed connection, such as the ROLLBACK after an outage, with `fatal` but no code. */
+function isFatalError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return ("fatal" in error && error.fatal === true) || isFatalError(error.cause);
+}
+
 export function isConnectionError(error: unknown): boolean {
-  return CONNECTION_ERROR_CODES.has(getDatabaseErrorCode(error) ?? "");
+  return isFatalError(error) || CONNECTION_ERROR_CODES.has(getDatabaseErrorCode(error) ?? "");
 }

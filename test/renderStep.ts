@@ -1,6 +1,7 @@
 import { act, screen, userEvent, within } from "@testing-library/react-native";
 import type { FakeDevice } from "./fakes/device/fakeDevice";
 import { pressButton, renderApp } from "./renderApp";
+import { renderStepStack } from "./renderStepStack";
 import { createOpenSession } from "./sessionBuilders";
 import { createTestServices, type TestServices } from "./testPhone";
 import { STEP_KEYS, type EvaluationTarget, type StepKey } from "../src/shared/domain/enums";
@@ -11,6 +12,8 @@ interface StepOptions {
   evaluationTarget?: EvaluationTarget;
   hasPhotos?: boolean;
   savedReadings?: StepResult["readings"];
+  /** Launches the whole app and resumes from Home. A test needs it to reach a screen outside the steps. */
+  isFullApp?: boolean;
   /** Runs before the app launches. */
   prepare?(services: TestServices, sessionId: string): unknown;
 }
@@ -21,10 +24,10 @@ interface RenderedStep extends TestServices {
   expectSaved(field: keyof StepResult, expectedValue: unknown): Promise<void>;
 }
 
-/** Launches the app and resumes a session whose steps before `stepKey` have passed. It needs fake timers. */
+/** Renders the step `stepKey` of a session whose earlier steps have passed. It needs fake timers. */
 export async function renderStep(
   stepKey: StepKey,
-  { savedReadings = {}, prepare, ...sessionOptions }: StepOptions = {},
+  { savedReadings = {}, isFullApp = false, prepare, ...sessionOptions }: StepOptions = {},
 ): Promise<RenderedStep> {
   const services = await createTestServices();
   const sessionId = await createOpenSession(services, {
@@ -33,8 +36,12 @@ export async function renderStep(
   });
   await services.sessionService.saveReadings(sessionId, stepKey, savedReadings);
   await prepare?.(services, sessionId);
-  await renderApp(services);
-  await pressButton("Resume");
+  if (isFullApp) {
+    await renderApp(services);
+    await pressButton("Resume");
+  } else {
+    await renderStepStack(services, { sessionId, stepKey });
+  }
   await screen.findByLabelText("Note");
 
   return {

@@ -44,7 +44,7 @@ describe("navigation", () => {
 
   test("opens the previous step on Android's back button", async () => {
     const addEventListener = jest.spyOn(BackHandler, "addEventListener");
-    await renderStep("battery");
+    await renderStep("battery", { isFullApp: true });
 
     await act(() => void addEventListener.mock.lastCall![1]({ type: "hardwareBackPress", timeStamp: 0 }));
 
@@ -52,7 +52,7 @@ describe("navigation", () => {
   });
 
   test("saves the readings and returns to Home on close", async () => {
-    const { expectSaved } = await renderStep("battery");
+    const { expectSaved } = await renderStep("battery", { isFullApp: true });
 
     await pressButton("Save and exit");
 
@@ -61,7 +61,7 @@ describe("navigation", () => {
   });
 
   test("returns to Summary with the changed result after a review", async () => {
-    await renderStep("connectivity");
+    await renderStep("connectivity", { isFullApp: true });
     await passStep();
     await pressButton(/Battery/);
     await findHeading("Battery");
@@ -74,7 +74,7 @@ describe("navigation", () => {
   });
 
   test("resumes at the step that was on screen when the app was terminated", async () => {
-    const services = await renderStep("camera");
+    const services = await renderStep("camera", { isFullApp: true });
     await chooseOption("Fail");
     await services.expectSaved("result", "fail");
     // A terminated app writes nothing on unmount.
@@ -91,7 +91,7 @@ describe("navigation", () => {
   });
 
   test("holds the wake lock until the steps are closed", async () => {
-    const { device } = await renderStep("display");
+    const { device } = await renderStep("display", { isFullApp: true });
     expect(device.keepAwake.getLockCount()).toBe(1);
 
     await pressButton("Save and exit");
@@ -105,7 +105,7 @@ describe("menu", () => {
     ["Edit device details", "Device details"],
     ["Cancel session", "Cancel session"],
   ])("opens the screen for %s", async (action, expectedHeading) => {
-    await renderStep("display");
+    await renderStep("display", { isFullApp: true });
 
     await pressButton("More options");
     await pressButton(action);
@@ -114,7 +114,7 @@ describe("menu", () => {
   });
 
   test("moves the controls above the tool", async () => {
-    await renderStep("display");
+    await renderStep("display", { isFullApp: true });
 
     await pressButton("More options");
     await pressButton("Move controls to top");

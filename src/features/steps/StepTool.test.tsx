@@ -22,7 +22,7 @@ describe.each([
   });
 
   test("unsubscribes on blur", async () => {
-    const { device } = await renderStep(stepKey);
+    const { device } = await renderStep(stepKey, { isFullApp: true });
 
     await pressButton("More options");
     await pressButton("Edit device details");

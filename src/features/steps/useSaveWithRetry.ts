@@ -12,7 +12,7 @@ export function useSaveWithRetry(saveReadings: () => Promise<void>, onDiscard: (
   const { showDialog } = useDialog();
   const isDialogOpen = useRef(false);
 
-  return async function saveWithRetry() {
+  return async function saveWithRetry(): Promise<void> {
     try {
       await saveReadings();
     } catch (error) {

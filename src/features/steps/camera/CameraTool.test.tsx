@@ -35,7 +35,7 @@ test("replaces one photo on a retake and closes", async () => {
 });
 
 test("opens a thumbnail in the photo viewer", async () => {
-  await renderStep("camera", { hasPhotos: true });
+  await renderStep("camera", { hasPhotos: true, isFullApp: true });
 
   await pressButton("Open photo: Rear camera");
 

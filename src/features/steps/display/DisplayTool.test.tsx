@@ -73,7 +73,7 @@ describe("brightness", () => {
   });
 
   test("is restored when the step is left", async () => {
-    const { device } = await renderStep("display");
+    const { device } = await renderStep("display", { isFullApp: true });
     await dragSlider(20);
 
     await pressButton("Save and exit");

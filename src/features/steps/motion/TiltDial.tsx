@@ -36,14 +36,18 @@ export function TiltDial({ gravity, isIndicatorVisible }: TiltDialProps): ReactN
           <Path d={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} />
         </G>
       </Svg>
-      {isIndicatorVisible && (
-        <Animated.View
-          testID="tilt-indicator"
-          style={[styles.indicator, { width: indicatorSize, height: indicatorSize }, positionStyle]}
-        >
-          <View style={[styles.indicator, styles.indicatorOutline]} />
-        </Animated.View>
-      )}
+      {/* Mounted before the first sample, because a view that mounts later starts from the initial position. */}
+      <Animated.View
+        testID="tilt-indicator"
+        style={[
+          styles.indicator,
+          { width: indicatorSize, height: indicatorSize },
+          !isIndicatorVisible && styles.hidden,
+          positionStyle,
+        ]}
+      >
+        <View style={[styles.indicator, styles.indicatorOutline]} />
+      </Animated.View>
     </View>
   );
 }

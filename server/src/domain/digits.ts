@@ -1,3 +1,5 @@
+import { normalizeText } from "./text.ts";
+
 const DECIMAL_DIGIT = /\p{Nd}/u;
 
 /** Unicode encodes decimal digits in contiguous runs of 0 to 9, and some runs are adjacent. */
@@ -8,10 +10,7 @@ function getDigitValue(digit: string): number {
   return offset % 10;
 }
 
-/** Applies NFKC, removes invisible format characters and converts digits of any script to ASCII. */
+/** Applies `normalizeText` and converts digits of any script to ASCII. */
 export function normalizeDigits(text: string): string {
-  return text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+  return normalizeText(text).replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
 }

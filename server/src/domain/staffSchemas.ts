@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { ROLES } from "./roles.ts";
+import { normalizeText } from "./text.ts";
+import { createTrimmedTextSchema } from "./textSchema.ts";
 
 // The API and the portal's forms share these schemas, so their messages are user-facing text.
 
@@ -8,12 +10,13 @@ const MAX_PASSWORD_LENGTH = 128;
 
 const emailSchema = z
   .string()
+  .overwrite(normalizeText)
   .trim()
   .toLowerCase()
   .max(254, "Use 254 characters or fewer.")
   .regex(z.regexes.email, "Enter an email address, such as name@example.com.");
 
-const nameSchema = z.string().trim().min(1, "Enter a name.").max(60, "Use 60 characters or fewer.");
+const nameSchema = createTrimmedTextSchema(60, "Enter a name.");
 
 const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
 

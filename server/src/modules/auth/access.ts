@@ -1,10 +1,10 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
 import type { MiddlewareHandler } from "hono";
 import type { Database } from "../../db/database.ts";
-import { hasMinimumRole, type Role } from "../../domain/roles.ts";
+import type { Role } from "../../domain/roles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { describeProblems } from "../../http/problem.ts";
-import { findActor, type Actor } from "./actor.ts";
+import { assertMinimumRole, findActor, type Actor } from "./actor.ts";
 import type { Auth } from "./auth.ts";
 
 export interface PortalEnv {
@@ -41,10 +41,7 @@ export function requireRole(minimumRole: Role): RouteAccess {
     description: `Minimum role: ${minimumRole}.`,
     security: [{ portalCookie: [] }],
     middleware: async (context, next) => {
-      const { role } = context.var.actor;
-      if (!hasMinimumRole(role, minimumRole)) {
-        throw new ApiError("forbidden", `role is "${role}", expected at least "${minimumRole}"`);
-      }
+      assertMinimumRole(context.var.actor, minimumRole);
       await next();
     },
   };

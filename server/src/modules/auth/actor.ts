@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { organizations, stores } from "../../db/schema/organizations.ts";
 import { storeAssignments, users } from "../../db/schema/staff.ts";
-import type { Role } from "../../domain/roles.ts";
+import { hasMinimumRole, type Role } from "../../domain/roles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { getCurrencyExponent } from "../organizations/currency.ts";
 
@@ -56,6 +56,12 @@ export async function findActor(executor: Executor, userId: string): Promise<Act
     ...user,
     stores: storeRows.map((store) => ({ ...store, currencyExponent: getCurrencyExponent(store.currency) })),
   };
+}
+
+export function assertMinimumRole({ role }: Actor, minimumRole: Role): void {
+  if (!hasMinimumRole(role, minimumRole)) {
+    throw new ApiError("forbidden", `role is "${role}", expected at least "${minimumRole}"`);
+  }
 }
 
 /** Throws not_found unless `actor` has access to `storeId`, so a response never confirms that a foreign id exists. */

@@ -6,6 +6,7 @@ import { authAccounts, authSessions, authVerifications } from "../../db/schema/a
 import { users } from "../../db/schema/staff.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/errors.ts";
+import { findPasswordHash } from "./passwords.ts";
 
 /** The better-auth operations in use. Its HTTP handler is not mounted, so no other endpoint of it is reachable. */
 export interface Auth {
@@ -46,12 +47,15 @@ export function createAuth({ config, database, logger }: AppDependencies): Auth 
 
   return {
     async signIn(context, body) {
-      try {
-        const { headers } = await api.signInEmail({ body, headers: context.req.raw.headers, returnHeaders: true });
-        forwardCookies(context, headers);
-      } catch (error) {
-        throw isAPIError(error) && error.statusCode < 500 ? new ApiError("credentials_invalid") : error;
-      }
+      const passwordHash = await findPasswordHash(database, body.email);
+      const { headers } = await api
+        .signInEmail({ body, headers: context.req.raw.headers, returnHeaders: true })
+        .catch((error: unknown) => {
+          throw isAPIError(error) && error.statusCode < 500 ? new ApiError("credentials_invalid") : error;
+        });
+      // A password change during the verification has not deleted the new session, so its cookie is withheld.
+      if ((await findPasswordHash(database, body.email)) !== passwordHash) throw new ApiError("credentials_invalid");
+      forwardCookies(context, headers);
     },
     async signOut(context) {
       const { headers } = await api.signOut({ headers: context.req.raw.headers, returnHeaders: true });

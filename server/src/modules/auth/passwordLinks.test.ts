@@ -81,6 +81,19 @@ test("ends the previous password and sign-ins on a reset", async () => {
   await expectProblem(await signIn(portal, technician), 400, "credentials_invalid");
 });
 
+test("leaves no sign-in that used the previous password during a reset", async () => {
+  const { portal, technician, link } = await createResetLink();
+  let latestClient: ReturnType<typeof createPortalClient> = technician;
+
+  const redemption = redeemLink(portal, link.url);
+  for (let response = await signIn(portal, technician); response.ok; response = await signIn(portal, technician)) {
+    latestClient = createPortalClient(portal, response);
+  }
+  await redemption;
+
+  await expectProblem(await latestClient.sendRequest("GET", "/me"), 401, "unauthorized");
+});
+
 test("expires a reset link after one day", async () => {
   const { portal, link } = await createResetLink();
 

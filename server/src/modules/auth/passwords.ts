@@ -1,12 +1,23 @@
 import { hashPassword, verifyPassword } from "better-auth/crypto";
 import { and, eq, ne } from "drizzle-orm";
-import type { Database, Transaction } from "../../db/database.ts";
+import type { Database, Executor, Transaction } from "../../db/database.ts";
 import { authAccounts, authSessions } from "../../db/schema/auth.ts";
-import { passwordLinks } from "../../db/schema/staff.ts";
+import { passwordLinks, users } from "../../db/schema/staff.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import { ApiError } from "../../http/errors.ts";
 import { insertAuditEntry } from "../audit/auditLog.ts";
 import type { Actor } from "./actor.ts";
+
+/** The shared lock waits for a concurrent change of the password to commit. */
+export async function findPasswordHash(executor: Executor, email: string): Promise<string | null> {
+  const [account] = await executor
+    .select({ passwordHash: authAccounts.password })
+    .from(users)
+    .innerJoin(authAccounts, eq(authAccounts.userId, users.id))
+    .where(eq(users.email, email))
+    .for("share");
+  return account?.passwordHash ?? null;
+}
 
 /** Deletes the user's password, pending link and every sign-in except `keptSessionId`. */
 export async function deleteCredentials(transaction: Transaction, userId: string, keptSessionId = ""): Promise<void> {
@@ -46,11 +57,13 @@ export async function changePassword(
   now: Date,
 ): Promise<void> {
   const { currentPassword, newPassword, keptSessionId } = change;
-  const [account] = await database.select().from(authAccounts).where(eq(authAccounts.userId, actor.id));
-  if (!account?.password || !(await verifyPassword({ hash: account.password, password: currentPassword }))) {
-    throw new ApiError("credentials_invalid", "currentPassword does not match");
-  }
   await runTransaction(database, async (transaction) => {
+    // A reset and a deactivation lock the same row, so this change cannot overwrite either.
+    await transaction.select().from(users).where(eq(users.id, actor.id)).for("update");
+    const hash = await findPasswordHash(transaction, actor.email);
+    if (!hash || !(await verifyPassword({ hash, password: currentPassword }))) {
+      throw new ApiError("credentials_invalid", "currentPassword does not match");
+    }
     await setPassword(transaction, { userId: actor.id, password: newPassword, keptSessionId }, now);
     await insertAuditEntry(
       transaction,

@@ -32,6 +32,13 @@ test("accepts an email address with other case and surrounding spaces", async ()
   expect((await signIn(portal, { ...manager, email: ` ${manager.email.toUpperCase()} ` })).status).toBe(204);
 });
 
+test("accepts an email address with a full-width @ and invisible characters", async () => {
+  const { portal, manager } = await createSignedInManager();
+  const email = `\u202a${manager.email.replace("@", "＠")}\u202c`;
+
+  expect((await signIn(portal, { ...manager, email })).status).toBe(204);
+});
+
 test("answers a wrong password and an unknown address alike", async () => {
   const { portal, manager } = await createSignedInManager();
 

@@ -1,5 +1,6 @@
 import { z } from "@hono/zod-openapi";
 import currencyCodes from "currency-codes";
+import { MAX_STORE_NAME_LENGTH } from "../../domain/storeSchemas.ts";
 import { createRequiredTextSchema } from "../../http/schemas.ts";
 
 function isTimeZoneName(timeZone: string): boolean {
@@ -11,7 +12,7 @@ function isTimeZoneName(timeZone: string): boolean {
   }
 }
 
-export const nameSchema = createRequiredTextSchema(100).trim();
+export const nameSchema = createRequiredTextSchema(MAX_STORE_NAME_LENGTH).trim();
 
 export const currencySchema = z
   .string()

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { eq } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { organizations, stores } from "../../db/schema/organizations.ts";
 
@@ -29,4 +30,9 @@ export async function createOrganization(
   const organizationId = randomUUID();
   await transaction.insert(organizations).values({ id: organizationId, name, createdAt: now });
   return { organizationId, storeId: await createStore(transaction, organizationId, store, now) };
+}
+
+/** Serializes the changes to an organization's staff and stores. The lock is held until `transaction` ends. */
+export async function lockOrganization(transaction: Transaction, organizationId: string): Promise<void> {
+  await transaction.select().from(organizations).where(eq(organizations.id, organizationId)).for("update");
 }

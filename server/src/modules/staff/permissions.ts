@@ -1,10 +1,10 @@
 import { eq } from "drizzle-orm";
 import type { Transaction } from "../../db/database.ts";
-import { organizations } from "../../db/schema/organizations.ts";
 import { users } from "../../db/schema/staff.ts";
 import type { StaffProfile } from "../../domain/staffSchemas.ts";
 import { ApiError } from "../../http/errors.ts";
-import { getPermittedStore, getPermittedStoreIds, type Actor } from "../auth/actor.ts";
+import { assertMinimumRole, findActor, getPermittedStore, getPermittedStoreIds, type Actor } from "../auth/actor.ts";
+import { lockOrganization } from "../organizations/service.ts";
 import { listStaffMembers, type StaffMember } from "./queries.ts";
 
 export function canViewMember(actor: Actor, member: StaffMember): boolean {
@@ -19,18 +19,27 @@ export function canManageProfile(actor: Actor, { role, storeIds }: StaffProfile)
 
 export function assertCanAssignProfile(actor: Actor, profile: StaffProfile): void {
   for (const storeId of profile.storeIds) getPermittedStore(actor, storeId);
-  if (!canManageProfile(actor, profile))
+  if (!canManageProfile(actor, profile)) {
     throw new ApiError("forbidden", `Only an owner assigns role "${profile.role}"`);
+  }
 }
 
-/** Returns the member that `actor` is about to change. Locks the organization, so staff changes run one at a time. */
-export async function lockManagedMember(
+/** Locks the organization and reloads `actor`, who may have lost access since the request was authorized. */
+export async function lockManagingActor(transaction: Transaction, actor: Actor): Promise<Actor> {
+  await lockOrganization(transaction, actor.organizationId);
+  const currentActor = await findActor(transaction, actor.id);
+  if (!currentActor) throw new ApiError("unauthorized");
+  assertMinimumRole(currentActor, "manager");
+  return currentActor;
+}
+
+/** Throws not_found unless `actor` may view the member, and forbidden unless `actor` may change the member. */
+export async function getManagedMember(
   transaction: Transaction,
   actor: Actor,
   userId: string,
   now: Date,
 ): Promise<StaffMember> {
-  await transaction.select().from(organizations).where(eq(organizations.id, actor.organizationId)).for("update");
   const [member] = await listStaffMembers(transaction, actor.organizationId, now, eq(users.id, userId));
   if (!member || !canViewMember(actor, member)) throw new ApiError("not_found");
   if (!canManageProfile(actor, member)) {

@@ -53,7 +53,7 @@ test.for(["manager", "owner"] as const)("does not let a manager grant the %s rol
   await expectProblem(await assignAccess(manager, technician.id, role, [portal.storeId]), 403, "forbidden");
 });
 
-test("does not let a manager take over a technician of another store", async () => {
+test("does not let a manager reassign a technician of another store", async () => {
   const { portal, manager } = await createStaff();
   const { id } = await portal.signInAs("technician", [portal.otherStoreId]);
 
@@ -159,12 +159,23 @@ test("keeps the last owner, also while another owner is only invited", async () 
   await expectProblem(await assignAccess(owner, owner.id, "manager", [portal.storeId]), 409, "last_owner");
 });
 
-test("keeps one of two owners who deactivate each other concurrently", async () => {
+test("keeps one of two owners who deactivate themselves concurrently", async () => {
   const { portal, owner } = await createStaff();
   const otherOwner = await portal.signInAs("owner");
 
-  await Promise.all([deactivateUser(owner, otherOwner.id), deactivateUser(otherOwner, owner.id)]);
+  const responses = await Promise.all([deactivateUser(owner, owner.id), deactivateUser(otherOwner, otherOwner.id)]);
 
-  const responses = await Promise.all([owner.sendRequest("GET", "/me"), otherOwner.sendRequest("GET", "/me")]);
-  expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+  expect(responses.map(({ status }) => status).sort()).toEqual([204, 409]);
+});
+
+test("refuses the running request of an owner whom a concurrent request deactivates", async () => {
+  const { portal } = await createStaff();
+  const [firstOwner, secondOwner] = await Promise.all([portal.signInAs("owner"), portal.signInAs("owner")]);
+
+  const responses = await Promise.all([
+    deactivateUser(firstOwner, secondOwner.id),
+    deactivateUser(secondOwner, firstOwner.id),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([204, 401]);
 });

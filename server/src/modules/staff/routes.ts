@@ -11,7 +11,13 @@ import { idSchema } from "../../http/schemas.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import type { Actor } from "../auth/actor.ts";
 import { buildPasswordLinkUrl, type PasswordLink } from "../auth/passwordLinks.ts";
-import { assertCanAssignProfile, canManageProfile, canViewMember, lockManagedMember } from "./permissions.ts";
+import {
+  assertCanAssignProfile,
+  canManageProfile,
+  canViewMember,
+  getManagedMember,
+  lockManagingActor,
+} from "./permissions.ts";
 import { listStaffMembers, STAFF_STATUSES, type StaffMember } from "./queries.ts";
 import { deactivateMember, inviteMember, issueMemberLink, reactivateMember, updateMember } from "./service.ts";
 
@@ -105,14 +111,15 @@ export function createStaffRouter({ config, database, clock }: AppDependencies):
   }
 
   function changeMember<Result>(
-    actor: Actor,
+    requestActor: Actor,
     userId: string,
     operation: (transaction: Transaction, actor: Actor, member: StaffMember, now: Date) => Promise<Result>,
   ): Promise<Result> {
     const now = clock.getCurrentTime();
-    return runTransaction(database, async (transaction) =>
-      operation(transaction, actor, await lockManagedMember(transaction, actor, userId, now), now),
-    );
+    return runTransaction(database, async (transaction) => {
+      const actor = await lockManagingActor(transaction, requestActor);
+      return operation(transaction, actor, await getManagedMember(transaction, actor, userId, now), now);
+    });
   }
 
   router.openapi(listStaffRoute, async (context) => {
@@ -125,12 +132,12 @@ export function createStaffRouter({ config, database, clock }: AppDependencies):
   });
 
   router.openapi(inviteRoute, async (context) => {
-    const { actor } = context.var;
     const invitation = context.req.valid("json");
-    assertCanAssignProfile(actor, invitation);
-    const link = await runTransaction(database, (transaction) =>
-      inviteMember(transaction, actor, invitation, clock.getCurrentTime()),
-    );
+    const link = await runTransaction(database, async (transaction) => {
+      const actor = await lockManagingActor(transaction, context.var.actor);
+      assertCanAssignProfile(actor, invitation);
+      return inviteMember(transaction, actor, invitation, clock.getCurrentTime());
+    });
     return context.json(serializeLink(link), 201);
   });
 

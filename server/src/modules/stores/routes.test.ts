@@ -63,6 +63,16 @@ test("refuses the name of another store", async () => {
   await expectProblem(await updateStore({ ...MANAMA_STORE, name: " uptown store " }), 409, "store_name_taken");
 });
 
+test("adds one store for concurrent requests with the same name", async () => {
+  const { owner } = await createOwner();
+
+  const responses = await Promise.all(
+    Array.from({ length: 3 }, () => owner.sendRequest("POST", "/stores", { json: MANAMA_STORE })),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+});
+
 test.for([
   ["name", "  "],
   ["currency", "DOLLAR"],

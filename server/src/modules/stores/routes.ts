@@ -1,15 +1,16 @@
 import { createRoute, z } from "@hono/zod-openapi";
 import { runTransaction } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
+import { storeNameSchema } from "../../domain/storeSchemas.ts";
 import { describeProblems } from "../../http/problem.ts";
 import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { getPermittedStore } from "../auth/actor.ts";
-import { currencySchema, nameSchema, timeZoneSchema } from "../organizations/schemas.ts";
+import { currencySchema, timeZoneSchema } from "../organizations/schemas.ts";
 import { addStore, isCurrencyLocked, updateStore } from "./service.ts";
 
-const storeSettingsSchema = z.object({ name: nameSchema, currency: currencySchema, timeZone: timeZoneSchema });
+const storeSettingsSchema = z.object({ name: storeNameSchema, currency: currencySchema, timeZone: timeZoneSchema });
 
 const storeDetailsSchema = storeSettingsSchema
   .extend({ id: idSchema, currencyExponent: z.int(), isCurrencyLocked: z.boolean() })

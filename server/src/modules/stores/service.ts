@@ -5,7 +5,7 @@ import { pairings } from "../../db/schema/pairings.ts";
 import { ApiError } from "../../http/errors.ts";
 import { describeChanges, insertAuditEntry } from "../audit/auditLog.ts";
 import type { Actor } from "../auth/actor.ts";
-import { createStore } from "../organizations/service.ts";
+import { createStore, lockOrganization } from "../organizations/service.ts";
 
 type StoreSettings = Pick<typeof stores.$inferSelect, "name" | "currency" | "timeZone">;
 
@@ -31,6 +31,7 @@ export async function addStore(
   settings: StoreSettings,
   now: Date,
 ): Promise<string> {
+  await lockOrganization(transaction, actor.organizationId);
   await assertNameAvailable(transaction, actor, settings.name);
   const storeId = await createStore(transaction, actor.organizationId, settings, now);
   const description = `${settings.currency}, ${settings.timeZone}`;
@@ -50,6 +51,7 @@ export async function updateStore(
   settings: StoreSettings,
   now: Date,
 ): Promise<void> {
+  await lockOrganization(transaction, actor.organizationId);
   // Redeeming a code locks the same row, so no device pairs between the check and the update.
   const [store] = await transaction.select().from(stores).where(eq(stores.id, storeId)).for("update");
   if (!store) throw new ApiError("not_found");

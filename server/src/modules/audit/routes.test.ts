@@ -33,6 +33,16 @@ test("shows a manager the assigned stores only", async () => {
   expect((await manager.getJson(CODE_ENTRIES_PATH)).items).toMatchObject([{ createdAt: FIRST_TIME }]);
 });
 
+test("merges the stores of a manager, newest first", async () => {
+  const { portal } = await createEntries();
+  const manager = await portal.signInAs("manager", [portal.storeId, portal.otherStoreId]);
+
+  expect((await manager.getJson(CODE_ENTRIES_PATH)).items).toMatchObject([
+    { createdAt: SECOND_TIME },
+    { createdAt: FIRST_TIME },
+  ]);
+});
+
 test.for(["storeId", "actorUserId", "startTime"] as const)("filters by %s", async (name) => {
   const { portal, owner } = await createEntries();
   const value = { storeId: portal.otherStoreId, actorUserId: owner.id, startTime: SECOND_TIME }[name];

@@ -1,15 +1,11 @@
 import { createRoute, z } from "@hono/zod-openapi";
-import { and, desc, eq, gte, inArray, isNull, lt, or, type SQL } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
-import { auditEntries } from "../../db/schema/audit.ts";
-import { storeAssignments } from "../../db/schema/staff.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { AUDIT_ACTIONS } from "../../domain/auditActions.ts";
 import { createRouter, describeJsonResponse } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
-import { getPermittedStoreIds, type Actor } from "../auth/actor.ts";
-import { buildCursorCondition, buildPage, cursorSchema, PAGE_SIZE } from "../portal/paging.ts";
+import { cursorSchema } from "../portal/paging.ts";
+import { listAuditEntries } from "./queries.ts";
 
 const auditEntrySchema = z
   .object({
@@ -50,46 +46,12 @@ const listAuditEntriesRoute = createRoute({
   },
 });
 
-/** An entry without a store is in scope when its subject is assigned to a store in scope, or `actor` wrote it. */
-function buildScopeCondition(database: Database, actor: Actor, storeId: string | undefined): SQL | undefined {
-  if (actor.role === "owner" && !storeId) return undefined;
-  const storeIds = getPermittedStoreIds(actor, storeId);
-  const assignedUserIds = database
-    .select({ userId: storeAssignments.userId })
-    .from(storeAssignments)
-    .where(inArray(storeAssignments.storeId, storeIds));
-  const isOwnEntry = storeId ? undefined : eq(auditEntries.actorUserId, actor.id);
-  return or(
-    inArray(auditEntries.storeId, storeIds),
-    and(isNull(auditEntries.storeId), or(inArray(auditEntries.subjectId, assignedUserIds), isOwnEntry)),
-  );
-}
-
 export function createAuditRouter({ database }: AppDependencies): PortalRouter {
   const router = createRouter<PortalEnv>();
 
-  router.openapi(listAuditEntriesRoute, async (context) => {
-    const { actor } = context.var;
-    const { storeId, actorUserId, action, startTime, endTime, cursor } = context.req.valid("query");
-    const rows = await database
-      .select()
-      .from(auditEntries)
-      .where(
-        and(
-          eq(auditEntries.organizationId, actor.organizationId),
-          buildScopeCondition(database, actor, storeId),
-          actorUserId ? eq(auditEntries.actorUserId, actorUserId) : undefined,
-          action ? eq(auditEntries.action, action) : undefined,
-          startTime ? gte(auditEntries.createdAt, new Date(startTime)) : undefined,
-          endTime ? lt(auditEntries.createdAt, new Date(endTime)) : undefined,
-          buildCursorCondition(auditEntries.createdAt, auditEntries.id, cursor),
-        ),
-      )
-      .orderBy(desc(auditEntries.createdAt), desc(auditEntries.id))
-      .limit(PAGE_SIZE + 1);
-    const page = buildPage(rows, ({ createdAt, id }) => ({ time: createdAt, id }));
-    return context.json(page, 200);
-  });
+  router.openapi(listAuditEntriesRoute, async (context) =>
+    context.json(await listAuditEntries(database, context.var.actor, context.req.valid("query")), 200),
+  );
 
   return router;
 }

@@ -24,7 +24,7 @@ export function buildCursorCondition(
   return cursor && or(lt(timeColumn, cursor.time), and(eq(timeColumn, cursor.time), lt(idColumn, cursor.id)));
 }
 
-/** `rows` is the result of a query limited to PAGE_SIZE + 1; the extra row shows that another page exists. */
+/** `rows` comes from queries limited to PAGE_SIZE + 1; a row past PAGE_SIZE shows that another page exists. */
 export function buildPage<Row>(
   rows: Row[],
   getCursor: (row: Row) => Cursor,

@@ -17,13 +17,13 @@ async function createPairedStore() {
   return { portal, manager, device, pairDevice, listPairings, revokeDevice };
 }
 
-test("labels a customer's device with its evaluated model", async () => {
+test("labels a customer's device with the model and number of its evaluation", async () => {
   const { device, listPairings } = await createPairedStore();
 
   await device.putSession(buildDocument(device, { deviceLabel: "Galaxy A55" }));
 
   expect((await listPairings()).items).toMatchObject([
-    { deviceLabel: "Galaxy A55", state: "paired", issuerName: null },
+    { deviceLabel: "Galaxy A55", recordNumber: 1, state: "paired", issuerName: null },
   ]);
 });
 

@@ -1,5 +1,5 @@
 import { createRoute, z } from "@hono/zod-openapi";
-import { and, desc, eq, gt, inArray, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { pairings } from "../../db/schema/pairings.ts";
 import { sessions } from "../../db/schema/sessions.ts";
@@ -9,7 +9,7 @@ import type { AppDependencies } from "../../dependencies.ts";
 import { PAIRING_KINDS } from "../../domain/pairing.ts";
 import { ApiError } from "../../http/errors.ts";
 import { createRouter, describeJsonResponse } from "../../http/router.ts";
-import { idSchema } from "../../http/schemas.ts";
+import { idSchema, isSameId } from "../../http/schemas.ts";
 import { insertPairingAuditEntry } from "../audit/pairingAudit.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { getPermittedStore, getPermittedStoreIds } from "../auth/actor.ts";
@@ -25,6 +25,7 @@ const pairingSchema = z
       .string()
       .nullable()
       .openapi({ description: "The model in the device's latest evaluation of itself." }),
+    recordNumber: z.int().nullable().openapi({ description: "The number of that evaluation." }),
     technicianName: z.string(),
     issuerName: z.string().nullable().openapi({ description: "Null for a code from the command line." }),
     pairedAt: z.iso.datetime(),
@@ -65,30 +66,23 @@ const revokePairingRoute = createRoute({
   responses: { 204: { description: "The pairing has ended, now or earlier." }, ...ACCESS_PROBLEMS },
 });
 
+/** Returns each device's evaluations of itself, newest first. */
+function listHostSessions(database: Database, storeId: string, deviceIds: string[]) {
+  const { deviceId, deviceLabel, recordNumber, evaluationTarget } = sessions;
+  return database
+    .select({ deviceId, deviceLabel, recordNumber })
+    .from(sessions, { forceIndex: "sessions_store_device" })
+    .where(and(eq(sessions.storeId, storeId), inArray(deviceId, deviceIds), eq(evaluationTarget, "host_device")))
+    .orderBy(desc(recordNumber));
+}
+
 async function listPairings(
   database: Database,
   { storeId, scope, cursor }: z.output<typeof listQuerySchema>,
   now: Date,
 ) {
-  const latestDeviceLabel = database
-    .select({ deviceLabel: sessions.deviceLabel })
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.storeId, pairings.storeId),
-        eq(sessions.deviceId, pairings.deviceId),
-        eq(sessions.evaluationTarget, "host_device"),
-      ),
-    )
-    .orderBy(desc(sessions.recordNumber))
-    .limit(1);
   const rows = await database
-    .select({
-      pairing: pairings,
-      issuerName: users.name,
-      // A store unit has thousands of sessions, nearly all of other devices, so they are not searched.
-      deviceLabel: sql<string | null>`IF(${eq(pairings.kind, "customer_device")}, ${latestDeviceLabel}, NULL)`,
-    })
+    .select({ pairing: pairings, issuerName: users.name })
     .from(pairings)
     .leftJoin(users, eq(users.id, pairings.issuedByUserId))
     .where(
@@ -101,10 +95,25 @@ async function listPairings(
     .orderBy(desc(pairings.pairedAt), desc(pairings.id))
     .limit(PAGE_SIZE + 1);
 
-  const items = rows.map(({ pairing, issuerName, deviceLabel }) => {
+  // A store unit has thousands of sessions, nearly all of other devices, so they are not searched.
+  const customerDeviceIds = rows.flatMap(({ pairing }) => (pairing.kind === "customer_device" ? pairing.deviceId : []));
+  const hostSessions = await listHostSessions(database, storeId, customerDeviceIds);
+
+  const items = rows.map(({ pairing, issuerName }) => {
     const { id, deviceId, kind, technicianName, pairedAt, lastContactAt } = pairing;
-    const state = pairing.endReason ?? (pairing.expiresAt > now ? "paired" : "expired");
-    return { id, deviceId, kind, deviceLabel, technicianName, issuerName, pairedAt, lastContactAt, state } as const;
+    const latestSession = hostSessions.find((session) => isSameId(session.deviceId, deviceId));
+    return {
+      id,
+      deviceId,
+      kind,
+      deviceLabel: latestSession?.deviceLabel ?? null,
+      recordNumber: latestSession?.recordNumber ?? null,
+      technicianName,
+      issuerName,
+      pairedAt,
+      lastContactAt,
+      state: pairing.endReason ?? (pairing.expiresAt > now ? "paired" : "expired"),
+    } as const;
   });
   return buildPage(items, ({ pairedAt, id }) => ({ time: pairedAt, id }));
 }

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { Link } from "react-router";
 import { z } from "zod";
+import { joinPhrases } from "../../../../src/domain/labels.ts";
 import { formatDeviceName, PAIRING_KIND_LABELS } from "../../../../src/domain/pairingLabels.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
@@ -37,7 +38,10 @@ function buildColumns(timeZone: string, onRevoke: (pairing: Pairing) => void): C
           icon={pairing.kind === "store_unit" ? mdiCellphoneCog : mdiCellphone}
           tone={pairing.state === "paired" ? "success" : "neutral"}
           title={getDeviceName(pairing)}
-          caption={PAIRING_KIND_LABELS[pairing.kind]}
+          caption={joinPhrases([
+            pairing.recordNumber !== null && `No. ${pairing.recordNumber}`,
+            PAIRING_KIND_LABELS[pairing.kind],
+          ])}
         />
       ),
     },

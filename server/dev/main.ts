@@ -11,7 +11,7 @@ import { createOnDemandPagesRouter } from "./portalPages.ts";
 import { createDevRouter } from "./routes.ts";
 import { seedSampleData } from "./sampleData/seed.ts";
 import { seedSampleStore } from "./sampleStore.ts";
-import { seedTestLogins, TEST_LOGINS } from "./testLogins.ts";
+import { seedTestLogins } from "./testLogins.ts";
 
 await runEntryPoint(async () => {
   const config = loadConfig({
@@ -35,8 +35,6 @@ await runEntryPoint(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(app.fetch, config);
   console.log(`Development server listening on ${server.url}`);
-  console.log(`Portal: ${config.publicUrl}/portal/`);
-  for (const { role, email, password } of TEST_LOGINS) console.log(`  ${role}: ${email} / ${password}`);
 
   await shutdownSignal;
   await server.close();

@@ -15,7 +15,10 @@ export async function signInAs(page: Page, store: TestStore, role: Role): Promis
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
-    await expect(page.locator("html")).toHaveAttribute("data-mantine-color-scheme", colorScheme);
+    // Mantine applies the theme asynchronously. /pair has only media queries.
+    if (page.url().includes("/portal/")) {
+      await expect(page.locator("html")).toHaveAttribute("data-mantine-color-scheme", colorScheme);
+    }
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(violations, `${page.url()} in the ${colorScheme} theme`).toEqual([]);
   }

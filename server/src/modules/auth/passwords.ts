@@ -1,5 +1,5 @@
 import { hashPassword, verifyPassword } from "better-auth/crypto";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database, Executor, Transaction } from "../../db/database.ts";
 import { authAccounts, authSessions } from "../../db/schema/auth.ts";
 import { passwordLinks, users } from "../../db/schema/staff.ts";
@@ -14,8 +14,8 @@ export async function findPasswordHash(executor: Executor, email: string): Promi
     .select({ passwordHash: authAccounts.password })
     .from(users)
     .innerJoin(authAccounts, eq(authAccounts.userId, users.id))
-    .where(eq(users.email, email))
-    .for("share");
+    // MariaDB rejects the FOR SHARE that Drizzle's for("share") generates.
+    .where(sql`${eq(users.email, email)} LOCK IN SHARE MODE`);
   return account?.passwordHash ?? null;
 }
 

@@ -28,7 +28,7 @@ export const home: Translations["home"] = {
   offlineTitle: "オフラインです",
   offlineMessage: "査定は続けられます。再接続すると記録がアップロードされます。",
   openSession: {
-    progress: "進行中 · {{recordedCount}}/{{stepCount}}項目",
+    progress: "査定中 · {{recordedCount}}/{{stepCount}}項目",
     next: "次：{{nextTitle}}",
   },
   resume: {

@@ -2,7 +2,7 @@ import type { Translations } from "../en";
 
 export const menu: Translations["menu"] = {
   title: "メニュー",
-  active: "ペアリング中",
+  active: "ペアリング済み",
   revoked: "店舗が解除済み",
   pairedAs: "ペアリングの種類",
   pairedOn: "ペアリング日時",

@@ -20,7 +20,7 @@ export const pairing: Translations["pairing"] = {
     message: "記録、写真、サインイン情報は端末に残っていません。Gradebenchをアンインストールできます。",
     reminderTitle: "この端末を買い取りますか？",
     reminderMessage:
-      "初期化の前に、お客様にAppleまたはGoogleのアカウントからサインアウトしてもらってください。ロックが残ります。",
+      "初期化の前に、お客様にAppleまたはGoogleのアカウントからサインアウトしてもらってください。そのままではロックが残ります。",
     failedTitle: "店舗データが一部残っています",
     failedMessage: "記録は削除しましたが、一部のファイルを削除できませんでした。端末を渡す前にもう一度お試しください。",
   },

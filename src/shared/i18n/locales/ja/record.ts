@@ -105,7 +105,7 @@ export const record: Translations["record"] = {
     cellular: "モバイル通信 {{state}}",
     bluetooth: "Bluetooth {{state}}",
     radioState: {
-      connected: "接続中",
+      connected: "接続済み",
       not_connected: "未接続",
       on: "オン",
       off: "オフ",

@@ -37,7 +37,7 @@ export const tools: Translations["tools"] = {
     brightnessFailed: "アプリから明るさを変更できません。端末側で調整してください。",
   },
   touch: {
-    openGrid: "マスを開く",
+    openGrid: "マス目を開く",
     closeGrid: "マス目を閉じる。{{cellCount}}マス中{{touchedCount}}マスに反応",
     gridProgress: "{{touchedCount}}/{{cellCount}}",
     restart: "やり直す",
@@ -133,7 +133,7 @@ export const tools: Translations["tools"] = {
     checkBluetooth: "Bluetoothを確認",
     state: {
       waiting: "$t(tools.waiting)",
-      connected: "接続中",
+      connected: "接続済み",
       not_connected: "未接続",
       on: "オン",
       off: "オフ",

@@ -22,14 +22,14 @@ export const home: Translations["home"] = {
   unsyncedTitle_one: "{{count}} lượt đánh giá chưa tải lên",
   unsyncedTitle_other: "{{count}} lượt đánh giá chưa tải lên",
   unsyncedMessage: {
-    customer_device: "Chưa xóa hay trả lại thiết bị này.",
+    customer_device: "Đừng vội xóa máy hay trả lại cho khách.",
     store_unit: "Dữ liệu tự tải lên khi ứng dụng đang mở và có mạng.",
   },
   allSyncedTitle: "Cửa hàng đã có đủ hồ sơ",
   offlineTitle: "Bạn đang ngoại tuyến",
   offlineMessage: "Bạn vẫn đánh giá được. Hồ sơ sẽ tải lên khi có mạng lại.",
   openSession: {
-    progress: "Đang làm · {{recordedCount}}/{{stepCount}} bước",
+    progress: "Đang thực hiện · {{recordedCount}}/{{stepCount}} bước",
     next: "Tiếp theo: {{nextTitle}}",
   },
   resume: {

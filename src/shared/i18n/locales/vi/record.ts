@@ -15,7 +15,7 @@ export const record: Translations["record"] = {
   },
   resultCount: {
     pass: "Đạt",
-    fail: "Không đạt",
+    fail: "Lỗi",
     na: "Không áp dụng",
   },
   field: {
@@ -100,7 +100,7 @@ export const record: Translations["record"] = {
     shakes_one: "{{count}} lần lắc",
     shakes_other: "{{count}} lần lắc",
     volumePresses: "Nhấn âm lượng: {{volumeUpPressCount}} tăng, {{volumeDownPressCount}} giảm",
-    silentSwitchMoved: "Đã gạt nút im lặng",
+    silentSwitchMoved: "Đã gạt cần im lặng",
     wifi: "Wi-Fi {{state}}",
     cellular: "Mạng di động {{state}}",
     bluetooth: "Bluetooth {{state}}",

@@ -1,7 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import { MINUTE_MS } from "../../clock.ts";
-import { GRADE_LABELS, OUTCOME_LABELS, SESSION_STATUS_LABELS, STEP_LABELS } from "../../domain/labels.ts";
-import { CONDITION_LABELS } from "../../domain/labelsSteps.ts";
+import { GRADE_LABELS, joinPhrases, OUTCOME_LABELS, SESSION_STATUS_LABELS, STEP_LABELS } from "../../domain/labels.ts";
+import { CONDITION_LABELS, describeSubResults, hasSubResults, STEP_RESULT_LABELS } from "../../domain/labelsSteps.ts";
 import { CONDITION_CHECK_KEYS, STEP_KEYS, type StepKey } from "../../domain/session.ts";
 import { getCurrentSerials, getFinalAssessment } from "../evaluations/currentValues.ts";
 import type { ExportRow } from "./rows.ts";
@@ -20,8 +20,6 @@ interface ExportColumn {
   width: number;
   getCell: (row: ExportRow) => Cell;
 }
-
-const STEP_RESULT_LABELS = { pass: "Pass", fail: "Fail", na: "Not applicable" };
 
 function defineTextColumn(
   header: string,
@@ -51,13 +49,18 @@ function defineAmountColumn(header: string, getAmount: (row: ExportRow) => numbe
 
 function defineStepColumns(stepKey: StepKey): ExportColumn[] {
   const findStep = ({ steps }: ExportRow) => steps.find((step) => step.stepKey === stepKey);
-  return [
-    defineTextColumn(STEP_LABELS[stepKey], 15, (row) => {
-      const result = findStep(row)?.result;
-      return result && STEP_RESULT_LABELS[result];
-    }),
-    defineTextColumn(`${STEP_LABELS[stepKey]} note`, 30, (row) => findStep(row)?.note),
-  ];
+  const resultColumn = defineTextColumn(STEP_LABELS[stepKey], 15, (row) => {
+    const result = findStep(row)?.result;
+    return result && STEP_RESULT_LABELS[result];
+  });
+  const noteColumn = defineTextColumn(`${STEP_LABELS[stepKey]} note`, 30, (row) => findStep(row)?.note);
+  if (!hasSubResults(stepKey)) return [resultColumn, noteColumn];
+
+  const subResultColumn = defineTextColumn(`${STEP_LABELS[stepKey]} details`, 44, (row) => {
+    const step = findStep(row);
+    return step && joinPhrases(describeSubResults(stepKey, step.subResults).map(({ text }) => text));
+  });
+  return [resultColumn, subResultColumn, noteColumn];
 }
 
 function getEvaluationDateCell({ session: { reportingTime }, store }: ExportRow): Cell {

@@ -12,7 +12,7 @@ import { getOverview, readExport, requestExport } from "../../../test/support/re
 import { EXPORT_FORMATS } from "../../domain/exportFormats.ts";
 import { createStore } from "../organizations/service.ts";
 
-const FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)"];
+const FORMULAS = ["=1+1", "+1+1", "-1+1", "@SUM(A1)", "＝1+1", "\t=1+1", "\r=1+1", "\n=1+1", " =1+1"];
 
 /** Returns "YYYY-MM-DD hh:mm:ss" for a date cell of either format. The XLSX parser can be a millisecond off. */
 function formatDateCell(cell: unknown) {
@@ -76,19 +76,70 @@ describe.for(EXPORT_FORMATS)("%s", (format) => {
     ]);
   });
 
-  test("shows the corrected serial and the reasons, and no draft offer", async () => {
+  test("names a failed sub-result under Pass", async () => {
+    const { portal, owner } = await createPortalWithOwner();
+    const steps = buildSteps({
+      audio: { subResults: { speaker: "pass", earpiece: "fail" } },
+      buttons: { subResults: { volumeDown: "fail" } },
+    });
+    await createTestEvaluation(portal, { steps });
+
+    expect(await readExport(owner, format)).toMatchObject([
+      {
+        Audio: "Pass",
+        "Audio details": "Fail: Earpiece · Pass: Speaker · Not checked: Microphone",
+        "Buttons details": expect.stringMatching(/^Fails: Volume down · /),
+      },
+    ]);
+  });
+
+  test("gives each store's rows that store's currency and time zone", async () => {
+    const { portal, owner } = await createPortalWithOwner();
+    const store = { name: "Manama", currency: "BHD", timeZone: "Asia/Bahrain" };
+    const bahrainStoreId = await createStore(portal.database, portal.organizationId, store, new Date());
+    portal.clock.setTime("2027-02-01T00:30:00Z");
+    for (const storeId of [bahrainStoreId, portal.storeId]) {
+      const { id } = await createTestEvaluation(portal, {}, { storeId });
+      await postOutcome(owner, id, { kind: "purchased", amountPaid: 45_125 });
+    }
+
+    const rows = await readExport(owner, format);
+
+    expect(
+      rows.map((row) => [row.Currency, Number(row["Amount paid"]), formatDateCell(row["Evaluation date"])]),
+    ).toEqual([
+      ["USD", 451.25, "2027-01-31 18:30:00"],
+      ["BHD", 45.125, "2027-02-01 03:30:00"],
+    ]);
+  });
+
+  test("lists a corrected purchase once and omits a voided one by purchase date", async () => {
+    const { portal, owner } = await createPortalWithOwner();
+    const [corrected, voided] = [await createTestEvaluation(portal), await createTestEvaluation(portal)];
+    for (const { id } of [corrected, voided]) await postOutcome(owner, id, { kind: "purchased", amountPaid: 1000 });
+    await postOutcome(owner, corrected.id, { kind: "purchased", amountPaid: 1250 });
+    await postOutcome(owner, voided.id, { kind: "voided", reason: "Duplicate" });
+
+    const rows = await readExport(owner, format, { dateBasis: "purchase" });
+
+    expect(rows.map((row) => [row["Record ID"], Number(row["Amount paid"])])).toEqual([[corrected.id, 12.5]]);
+  });
+
+  test("shows the corrected serial", async () => {
+    const { portal, owner } = await createPortalWithOwner();
+    await postSerialCorrection(owner, (await createTestEvaluation(portal)).id, "004400001234572");
+
+    expect(await readExport(owner, format)).toMatchObject([{ "IMEI or serial": "004400001234572" }]);
+  });
+
+  test("shows the reasons of a cancelled and voided session instead of its draft offer", async () => {
     const { portal, owner } = await createPortalWithOwner();
     const { id } = await createTestEvaluation(portal, CANCELLED);
-    await postSerialCorrection(owner, id, "004400001234572");
     await postOutcome(owner, id, { kind: "voided", reason: "Duplicate" });
 
     const [row] = await readExport(owner, format);
 
-    expect(row).toMatchObject({
-      "IMEI or serial": "004400001234572",
-      "Cancel reason": "Customer left",
-      "Void reason": "Duplicate",
-    });
+    expect(row).toMatchObject({ "Cancel reason": "Customer left", "Void reason": "Duplicate" });
     expect(row?.Offer).toBeFalsy();
   });
 
@@ -128,11 +179,12 @@ test("XLSX has numbers for amounts and dates for dates", async () => {
   ]);
 });
 
-test("XLSX keeps characters that XML forbids, and text that resembles their escape", async () => {
+test("XLSX keeps characters that XML forbids or normalizes, and text that resembles their escape", async () => {
   const { portal, owner } = await createPortalWithOwner();
-  await createTestEvaluation(portal, { customerRef: "a\u001Db\uFFFF_x0041_" });
+  const note = "a\0\u001Db\uFFFF\r\n_x0041_ _x0041\u001D";
+  await createTestEvaluation(portal, { steps: buildSteps({ display: { note } }) });
 
-  expect(await readExport(owner, "xlsx")).toMatchObject([{ Reference: "a\u001Db\uFFFF_x0041_" }]);
+  expect(await readExport(owner, "xlsx")).toMatchObject([{ "Display note": note }]);
 });
 
 test("CSV starts with a UTF-8 byte order mark", async () => {

@@ -1,9 +1,20 @@
-import { Readable } from "node:stream";
+import type { Writable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { stringify, type Options } from "csv-stringify/sync";
-import type { Database } from "../../db/database.ts";
+import { MINUTE_MS } from "../../clock.ts";
+import type { Database, Executor } from "../../db/database.ts";
+import { runSnapshotRead } from "../../db/transaction.ts";
 import { formatDecimal } from "../../domain/money.ts";
 import { EXPORT_COLUMNS, type Cell } from "./columns.ts";
+import { createExporter, type Exporter } from "./exporter.ts";
 import { readExportBatches, type ExportRequest } from "./rows.ts";
+
+/** Each export holds one connection of the pool that device requests also use. */
+const MAX_RUNNING_COUNT = 4;
+const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** `escape_formulas` tests only the first character, but a spreadsheet's import can trim whitespace first. */
+const INDENTED_FORMULA_PATTERN = /^\s+[=+\-@]/;
 
 const CSV_OPTIONS: Options = {
   escape_formulas: true,
@@ -16,7 +27,7 @@ function formatCell(cell: Cell): string {
   if (cell === null) return "";
   switch (cell.kind) {
     case "text":
-      return cell.value;
+      return INDENTED_FORMULA_PATTERN.test(cell.value) ? `'${cell.value}` : cell.value;
     case "amount":
       return formatDecimal(cell.minorUnits, cell.currencyExponent);
     case "day":
@@ -26,16 +37,33 @@ function formatCell(cell: Cell): string {
   }
 }
 
-async function* generateCsv(database: Database, request: ExportRequest): AsyncGenerator<string> {
+async function* generateCsv(executor: Executor, request: ExportRequest, onBatch: () => void): AsyncGenerator<string> {
   // Excel reads a file as UTF-8 only if it starts with a byte order mark.
   yield stringify([EXPORT_COLUMNS.map(({ header }) => header)], { ...CSV_OPTIONS, bom: true });
-  for await (const rows of readExportBatches(database, request)) {
+  for await (const rows of readExportBatches(executor, request)) {
+    onBatch();
     const records = rows.map((row) => EXPORT_COLUMNS.map(({ getCell }) => formatCell(getCell(row))));
     yield stringify(records, CSV_OPTIONS);
   }
 }
 
-/** Reads the next batch only when the consumer has drained the stream's buffer. */
-export function createCsvStream(database: Database, request: ExportRequest): Readable {
-  return Readable.from(generateCsv(database, request), { objectMode: false });
+/**
+ * Reads the next batch only when the consumer has drained the stream's buffer. An export that reads no batch for
+ * `idleTimeoutMs` fails, so that a stalled download releases its connection and snapshot.
+ */
+export function createCsvExporter(database: Database, idleTimeoutMs = IDLE_TIMEOUT_MS): Exporter {
+  async function writeFile(request: ExportRequest, output: Writable): Promise<void> {
+    const abortExport = () => output.destroy(new Error(`CSV export was idle for ${idleTimeoutMs} ms`));
+    const idleTimer = setTimeout(abortExport, idleTimeoutMs);
+    const resetIdleTimer = () => idleTimer.refresh();
+    try {
+      await runSnapshotRead(database, (transaction) =>
+        pipeline(generateCsv(transaction, request, resetIdleTimer), output),
+      );
+    } finally {
+      clearTimeout(idleTimer);
+    }
+  }
+
+  return createExporter({ format: "csv", maxRunningCount: MAX_RUNNING_COUNT, writeFile });
 }

@@ -8,7 +8,10 @@ export function createResponseBody(stream: Readable): ReadableStream<Uint8Array>
   const chunks = stream.iterator();
   return new ReadableStream({
     async pull(controller) {
-      const { done, value } = await chunks.next();
+      const { done, value } = await chunks.next().catch(() => {
+        // The HTTP server prints this error, and a database error would contain the query's parameters.
+        throw new Error("Response body aborted: its source stream failed");
+      });
       if (done) controller.close();
       else controller.enqueue(value);
     },

@@ -1,15 +1,14 @@
 import { createRoute, z } from "@hono/zod-openapi";
-import { runTransaction } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { evaluationFilterSchema } from "../../domain/evaluationFilter.ts";
 import { EXPORT_FORMATS, MAX_XLSX_ROW_COUNT, type ExportFormat } from "../../domain/exportFormats.ts";
 import { describeProblems } from "../../http/problem.ts";
 import { createRouter, describeJsonBody } from "../../http/router.ts";
-import { insertAuditEntry } from "../audit/auditLog.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { buildEvaluationQuery } from "../evaluations/query.ts";
-import { createCsvStream } from "./csv.ts";
-import { buildFileName, describeExport } from "./naming.ts";
+import { auditExport } from "./audit.ts";
+import { createCsvExporter } from "./csv.ts";
+import { buildFileName } from "./fileName.ts";
 import { createResponseBody } from "./responseBody.ts";
 import { assertXlsxRowCount, createXlsxExporter } from "./xlsx.ts";
 
@@ -40,7 +39,7 @@ const createExportRoute = createRoute({
 
 export function createExportRouter({ config, database, logger, clock }: AppDependencies): PortalRouter {
   const router = createRouter<PortalEnv>();
-  const xlsxExporter = createXlsxExporter(config.databaseUrl);
+  const exporters = { xlsx: createXlsxExporter(config.databaseUrl), csv: createCsvExporter(database) };
 
   router.openapi(createExportRoute, async (context) => {
     const { actor } = context.var;
@@ -50,13 +49,10 @@ export function createExportRouter({ config, database, logger, clock }: AppDepen
     if (format === "xlsx") await assertXlsxRowCount(database, query);
 
     const request = { actor, filter, now };
-    const stream = format === "xlsx" ? xlsxExporter.createStream(request) : createCsvStream(database, request);
+    const stream = exporters[format].createStream(request);
     stream.on("error", (error) => logger.error({ err: error, requestId: context.get("requestId") }, "export failed"));
     try {
-      const event = { action: "export.created", ...describeExport(format, filter) } as const;
-      await runTransaction(database, async (transaction) => {
-        for (const { id } of query.stores) await insertAuditEntry(transaction, actor, { ...event, storeId: id }, now);
-      });
+      await auditExport(database, request, format, query.stores);
     } catch (error) {
       stream.destroy();
       throw error;

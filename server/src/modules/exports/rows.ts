@@ -16,7 +16,7 @@ export interface ExportRequest {
 export interface ExportRow {
   session: SessionRow;
   store: PermittedStore;
-  steps: Pick<typeof stepResults.$inferSelect, "stepKey" | "result" | "note">[];
+  steps: Pick<typeof stepResults.$inferSelect, "stepKey" | "result" | "note" | "subResults">[];
   voidReason: string | null;
 }
 
@@ -25,10 +25,10 @@ const BATCH_SIZE = 100;
 const LARGE_EXPORT_ROW_COUNT = 10_000;
 
 async function loadExportRows(executor: Executor, actor: Actor, sessionRows: SessionRow[]): Promise<ExportRow[]> {
-  const { sessionId, stepKey, result, note } = stepResults;
+  const { sessionId, stepKey, result, note, subResults } = stepResults;
   const sessionIds = sessionRows.map(({ id }) => id);
   const stepRows = await executor
-    .select({ sessionId, stepKey, result, note })
+    .select({ sessionId, stepKey, result, note, subResults })
     .from(stepResults)
     .where(inArray(sessionId, sessionIds));
   const stepsBySessionId = Map.groupBy(stepRows, (step) => step.sessionId);
@@ -49,7 +49,10 @@ async function loadExportRows(executor: Executor, actor: Actor, sessionRows: Ses
   }));
 }
 
-/** Yields the filtered list in batches, newest first. A slow consumer holds no connection between batches. */
+/**
+ * Yields the filtered list in batches, newest first. `executor` must read one snapshot: completing a session changes
+ * its `reportingTime`, which would move it across the cursor.
+ */
 export async function* readExportBatches(
   executor: Executor,
   { actor, filter, now }: ExportRequest,

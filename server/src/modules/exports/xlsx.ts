@@ -1,10 +1,12 @@
-import { PassThrough, type Readable } from "node:stream";
+import { once } from "node:events";
+import type { Writable } from "node:stream";
 import { Worker } from "node:worker_threads";
 import type { Executor } from "../../db/database.ts";
 import { sessions } from "../../db/schema/sessions.ts";
 import { MAX_XLSX_ROW_COUNT } from "../../domain/exportFormats.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { EvaluationQuery } from "../evaluations/query.ts";
+import { createExporter, type Exporter } from "./exporter.ts";
 import type { ExportRequest } from "./rows.ts";
 
 export interface XlsxWorkerData {
@@ -12,15 +14,9 @@ export interface XlsxWorkerData {
   request: ExportRequest;
 }
 
-interface XlsxExporter {
-  /** Throws export_busy while MAX_WORKER_COUNT exports run. Destroying the stream stops its worker. */
-  createStream(request: ExportRequest): Readable;
-}
-
 const MAX_WORKER_COUNT = 2;
 /** A workbook that exceeds the heap limit fails alone, instead of exhausting the memory of the host. */
 const WORKER_LIMITS = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 32 };
-const RETRY_AFTER_SECONDS = 30;
 
 /** Throws export_too_large if `query` matches more than `maxRowCount` rows. */
 export async function assertXlsxRowCount(
@@ -43,31 +39,21 @@ export async function assertXlsxRowCount(
 }
 
 /** Writes each workbook in a worker thread, so that device requests never wait for one. */
-export function createXlsxExporter(databaseUrl: string): XlsxExporter {
-  let workerCount = 0;
-  return {
-    createStream(request) {
-      if (workerCount >= MAX_WORKER_COUNT) {
-        const detail = `An instance runs at most ${MAX_WORKER_COUNT} XLSX exports at once`;
-        throw new ApiError("export_busy", detail, { retryAfterSeconds: RETRY_AFTER_SECONDS });
-      }
-      const workerData: XlsxWorkerData = { databaseUrl, request };
-      const worker = new Worker(new URL("./xlsxWorker.ts", import.meta.url), {
-        workerData,
-        resourceLimits: WORKER_LIMITS,
-      });
-      workerCount++;
+export function createXlsxExporter(databaseUrl: string): Exporter {
+  async function writeFile(request: ExportRequest, output: Writable): Promise<void> {
+    const workerData: XlsxWorkerData = { databaseUrl, request };
+    const worker = new Worker(new URL("./xlsxWorker.ts", import.meta.url), {
+      workerData,
+      resourceLimits: WORKER_LIMITS,
+    });
+    output.on("close", () => void worker.terminate());
+    // The compressed output is buffered without backpressure, so a slow download does not keep a worker.
+    worker.on("message", (chunk: Uint8Array) => output.write(chunk));
 
-      // The compressed output is buffered, so a slow download does not keep a worker.
-      const stream = new PassThrough().on("close", () => void worker.terminate());
-      worker.on("message", (chunk: Uint8Array) => stream.write(chunk));
-      worker.on("error", (error: Error) => stream.destroy(error));
-      worker.on("exit", (exitCode) => {
-        workerCount--;
-        if (exitCode === 0) stream.end();
-        else stream.destroy(new Error(`XLSX worker exited with code ${exitCode}, expected 0`));
-      });
-      return stream;
-    },
-  };
+    const [exitCode] = await once(worker, "exit");
+    if (exitCode !== 0) throw new Error(`XLSX worker exited with code ${exitCode}, expected 0`);
+    output.end();
+  }
+
+  return createExporter({ format: "xlsx", maxRunningCount: MAX_WORKER_COUNT, writeFile });
 }

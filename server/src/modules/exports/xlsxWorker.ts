@@ -5,6 +5,7 @@ import { closeDatabase, createDatabase } from "../../db/database.ts";
 import { runSnapshotRead } from "../../db/transaction.ts";
 import { formatDecimal } from "../../domain/money.ts";
 import { EXPORT_COLUMNS, type Cell } from "./columns.ts";
+import { getExportTitle } from "./fileName.ts";
 import { readExportBatches, type ExportRow } from "./rows.ts";
 import type { XlsxWorkerData } from "./xlsx.ts";
 
@@ -13,10 +14,10 @@ import type { XlsxWorkerData } from "./xlsx.ts";
 /** The writer caches styles by object identity, and serializes any other style again for each cell. */
 const stylesByNumberFormat: Record<string, Partial<ExcelJS.Style>> = {};
 
-/** Applies the `_xHHHH_` escape of ECMA-376 to characters that XML forbids, and to text that resembles that escape. */
+/** Applies ECMA-376's `_xHHHH_` escape to characters that XML forbids or normalizes, and to text that resembles it. */
 function escapeText(text: string): string {
   return text.replace(
-    /_(?=x[\da-fA-F]{4}_)|(?![\t\n\r])[\p{Cc}\uFFFE\uFFFF]/gu,
+    /_(?=x[\da-fA-F]{4})|(?![\t\n])[\p{Cc}\uFFFE\uFFFF]/gu,
     (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`,
   );
 }
@@ -37,8 +38,8 @@ function convertCell(cell: NonNullable<Cell>): { value: ExcelJS.CellValue; numbe
   }
 }
 
-function addWorksheet(workbook: ExcelJS.Workbook): ExcelJS.Worksheet {
-  const worksheet = workbook.addWorksheet("Evaluations", { views: [{ state: "frozen", xSplit: 1, ySplit: 1 }] });
+function addWorksheet(workbook: ExcelJS.Workbook, name: string): ExcelJS.Worksheet {
+  const worksheet = workbook.addWorksheet(name, { views: [{ state: "frozen", xSplit: 1, ySplit: 1 }] });
   worksheet.columns = EXPORT_COLUMNS.map(({ header, width }) => ({ header, width }));
   worksheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: EXPORT_COLUMNS.length } };
   worksheet.getRow(1).eachCell((cell) => {
@@ -65,7 +66,7 @@ const { databaseUrl, request }: XlsxWorkerData = workerData;
 const stream = new PassThrough().on("data", (chunk: Buffer) => parentPort?.postMessage(chunk));
 const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
 workbook.creator = workbook.lastModifiedBy = "Gradebench";
-const worksheet = addWorksheet(workbook);
+const worksheet = addWorksheet(workbook, getExportTitle(request.filter));
 
 const database = createDatabase(databaseUrl);
 await runSnapshotRead(database, async (transaction) => {

@@ -63,7 +63,11 @@ export function ExportDialog({ filter, onClose }: ExportDialogProps): ReactNode 
             label="Excel (XLSX)"
             description={`Best for spreadsheets. Up to ${MAX_XLSX_ROW_COUNT.toLocaleString("en-US")} records.`}
           />
-          <Radio value="csv" label="CSV" description="For other software. Any number of records." />
+          <Radio
+            value="csv"
+            label="CSV"
+            description="For other software, with any number of records. Opened in Excel, its IMEIs lose digits."
+          />
         </Stack>
       </Radio.Group>
       {mutation.isPending && (

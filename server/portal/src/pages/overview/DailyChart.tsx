@@ -71,6 +71,7 @@ export function DailyChart({ days }: { days: Days }): ReactNode {
       barChartProps={{
         accessibilityLayer: false,
         barCategoryGap: "13%",
+        margin: { top: 10 },
         style: { cursor: "pointer" },
         onClick: ({ activeLabel }) => {
           const entry = findEntry(activeLabel);

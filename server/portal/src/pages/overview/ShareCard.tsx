@@ -30,7 +30,7 @@ export function ShareCard({ title, rows, totalCount, barColor, emptyText }: Shar
             <FigureLink key={label} figure={figure} className={classes.shareRow}>
               <div>{label}</div>
               <div className={classes.barTrack}>
-                <Box bg={barColor} w={`${(figure.count / maxCount) * 100}%`} />
+                <Box bg={barColor} w={`${(figure.count / maxCount) * 100}%`} miw={figure.count > 0 ? 10 : 0} />
               </div>
               <Box fw={600} ta="end">
                 {formatCount(figure.count)}

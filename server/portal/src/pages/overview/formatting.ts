@@ -2,9 +2,9 @@ export function formatCount(count: number): string {
   return count.toLocaleString("en-US", { maximumFractionDigits: count < 10 ? 1 : 0 });
 }
 
-/** Returns "0%" when `total` is 0. */
-export function formatShare(count: number, total: number): string {
-  const percentage = total === 0 ? 0 : (count / total) * 100;
+/** Returns "0%" when `totalCount` is 0. */
+export function formatShare(count: number, totalCount: number): string {
+  const percentage = totalCount === 0 ? 0 : (count / totalCount) * 100;
   return percentage > 0 && percentage < 1 ? "<1%" : `${Math.round(percentage)}%`;
 }
 

@@ -23,7 +23,7 @@ export function ReportFrame({ evaluation, children }: ReportFrameProps): ReactNo
         <div>
           <Text fw={600}>Device evaluation report</Text>
           <Text size="sm" c="dimmed">
-            {store.name} · Time zone {store.timeZone}
+            {store.name} · Time zone {store.timeZone.replaceAll("_", " ")}
           </Text>
         </div>
       </div>

@@ -1,18 +1,11 @@
-import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { extractText } from "unpdf";
 import { LANGUAGES } from "../src/shared/i18n";
 import { buildSampleReport, buildSampleSession, CANCELLED_VALUES } from "../test/recordFixtures";
 import { expect, test } from "./support/fixtures";
+import { printPageTexts } from "./support/pdf";
 import { STEP_TITLES } from "./support/phonePage";
 
 const PAPER_FORMATS = ["A4", "Letter"] as const;
-
-/** Prints `page` to a PDF, and returns the text of each PDF page on one line. */
-async function printPageTexts(page: Page, format: (typeof PAPER_FORMATS)[number] = "Letter") {
-  const { text: pageTexts } = await extractText(new Uint8Array(await page.pdf({ format })));
-  return pageTexts.map((pageText) => pageText.replace(/\s+/g, " "));
-}
 
 async function createPhotoDataUri(width: number, height: number) {
   const image = sharp({ create: { width, height, channels: 3, background: "gray" } });

@@ -53,7 +53,7 @@ export async function findMedianDurationMs(executor: Executor, query: Evaluation
   const durations = executor
     .select({
       durationMs: durationMs.as("duration_ms"),
-      position: sql`ROW_NUMBER() OVER (ORDER BY ${durationMs})`.as("position"),
+      rank: sql`ROW_NUMBER() OVER (ORDER BY ${durationMs})`.as("duration_rank"),
       rowCount: sql`COUNT(*) OVER ()`.as("row_count"),
     })
     .from(sessions, { forceIndex: query.indexNames })
@@ -62,7 +62,7 @@ export async function findMedianDurationMs(executor: Executor, query: Evaluation
   const [row] = await executor
     .select({ medianMs: sql`AVG(${durations.durationMs})`.mapWith(Number) })
     .from(durations)
-    .where(sql`${durations.position} * 2 BETWEEN ${durations.rowCount} AND ${durations.rowCount} + 2`);
+    .where(sql`${durations.rank} * 2 BETWEEN ${durations.rowCount} AND ${durations.rowCount} + 2`);
   return row?.medianMs ?? null;
 }
 

@@ -3,6 +3,7 @@ import { buildPhoto } from "../../../test/support/documents.ts";
 import {
   buildSteps,
   CANCELLED,
+  copyEvaluation,
   createPortalWithOwner,
   createTestEvaluation,
   IN_PROGRESS,
@@ -124,6 +125,18 @@ test("keeps a January purchase in January when its amount is corrected in Februa
 
   expect((await getOverview(owner, { storeId, ...JANUARY })).amountPaid).toBe(12_500);
   expect((await getOverview(owner, { storeId, ...FEBRUARY })).amountPaid).toBe(0);
+});
+
+test("keeps the name of a deactivated technician on 12 records", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const { id: userId, name } = await portal.signInAs("technician");
+  const { id } = await createTestEvaluation(portal, { technicianName: name }, { time: "2027-01-20T18:00:00Z" });
+  await copyEvaluation(portal, id, 11);
+
+  expect((await owner.sendRequest("POST", `/staff/${userId}/deactivate`)).ok).toBe(true);
+
+  const { technicians } = await getOverview(owner, { storeId: portal.storeId, ...JANUARY });
+  expect(technicians).toMatchObject([{ name, evaluations: { count: 12 } }]);
 });
 
 test.for([

@@ -1,6 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { App } from "../../App";
-import { pressButton, renderApp } from "../../test/renderApp";
+import { enterText, pressButton, renderApp } from "../../test/renderApp";
 import { createTestPhone } from "../../test/testPhone";
 
 test("says that a build without an HTTPS address sends nothing", async () => {
@@ -38,4 +38,18 @@ test("starts in the first supported system language", async () => {
   await renderApp(phone);
 
   expect(await screen.findByRole("heading", { name: "Ghép nối với cửa hàng" })).toBeOnTheScreen();
+});
+
+test("shows later writes after the runtime restarts, as on Fast Refresh", async () => {
+  const phone = createTestPhone();
+  const { connection, device, server, store, syncApi } = phone;
+  await renderApp(phone);
+  await screen.findByLabelText("Pairing code");
+  await screen.rerender(<App dependencies={{ device, syncApi, openDatabase: async () => connection }} />);
+
+  await enterText("Pairing code", server.issueCode(store));
+  await enterText("Technician name", "Technician 07");
+  await pressButton("Pair device");
+
+  expect(await screen.findByText("No evaluations yet")).toBeOnTheScreen();
 });

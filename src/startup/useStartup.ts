@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { getErrorCode, type ErrorCode } from "../shared/domain/appError";
 import type { AppRuntime } from "../shared/hooks/useRuntime";
 import type { AppDependencies } from "../shared/services/appDependencies";
@@ -33,10 +33,12 @@ async function stopApp(startup: Promise<StartupState>): Promise<void> {
 export function useStartup(dependencies: AppDependencies): { state: StartupState; retryStartup(): void } {
   const [state, setState] = useState<StartupState>({ status: "loading" });
   const [attemptCount, setAttemptCount] = useState(1);
+  const previousShutdown = useRef(Promise.resolve());
 
+  // Fast Refresh repeats this effect. Mounted queries would keep the previous QueryClient, so the cleanup unmounts them.
   useEffect(() => {
     let isCurrent = true;
-    const startup = startApp(dependencies);
+    const startup = previousShutdown.current.then(() => startApp(dependencies));
     void startup.then((startedState) => {
       if (isCurrent) {
         setState(startedState);
@@ -44,7 +46,8 @@ export function useStartup(dependencies: AppDependencies): { state: StartupState
     });
     return () => {
       isCurrent = false;
-      void stopApp(startup);
+      setState({ status: "loading" });
+      previousShutdown.current = stopApp(startup);
     };
   }, [dependencies, attemptCount]);
 

@@ -17,3 +17,12 @@ test.each([
 ])("counts the store's calendar days %s", (_title, timestamp, currentTimestamp, expected) => {
   expect(countElapsedDays(timestamp, currentTimestamp, "America/Chicago")).toBe(expected);
 });
+
+test("uses the device's zone when the system does not know the store's", () => {
+  const timestamp = "2027-02-01T00:30:00Z";
+  const deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  expect(formatStoreTime(timestamp, "dateTime", "Europe/Unknown", "en")).toBe(
+    formatStoreTime(timestamp, "dateTime", deviceTimeZone, "en"),
+  );
+});

@@ -13,11 +13,20 @@ type TimeFormat = keyof typeof FORMAT_OPTIONS;
 // Constructing a formatter costs far more than using one, and each list row formats a time.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
+function createFormatter(format: TimeFormat, timeZone: string, language: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(language, { ...FORMAT_OPTIONS[format], timeZone });
+  } catch {
+    // Hermes throws for a name that is newer than the system's time zone database, such as "Europe/Kyiv". The device is
+    // in the store, so its own zone is the closest substitute.
+    return new Intl.DateTimeFormat(language, FORMAT_OPTIONS[format]);
+  }
+}
+
 /** Uses `Intl` for the zone conversion, because the dayjs timezone plugin parses a date string that Hermes rejects. */
 export function formatStoreTime(timestamp: string, format: TimeFormat, timeZone: string, language: string): string {
   const cacheKey = `${format} ${timeZone} ${language}`;
-  const formatter =
-    formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(language, { ...FORMAT_OPTIONS[format], timeZone });
+  const formatter = formatterCache.get(cacheKey) ?? createFormatter(format, timeZone, language);
   formatterCache.set(cacheKey, formatter);
   return formatter.format(new Date(timestamp));
 }

@@ -20,7 +20,7 @@ export async function runSequentially(simulation: Simulation, actions: Action[],
   return eventCount;
 }
 
-/** Rejects with the smallest schedule that fast-check finds to break an invariant. */
+/** Rejects with the smallest schedule that fast-check finds to violate an invariant. */
 export function checkSchedules() {
   const property = fc.property(scheduleArbitrary, async ({ steps, networkFaults, selectionOrder }) => {
     const simulation = createSimulation(selectionOrder);

@@ -15,7 +15,7 @@ export interface DeviceSnapshot {
 
 export const EMPTY_SNAPSHOT: DeviceSnapshot = { pairing: null, records: [] };
 
-// Plain SQL, so that a fault in the repositories or in `buildSessionDocument` cannot hide itself.
+// Plain SQL, so that a fault in the repositories or in `buildSessionDocument` cannot affect the snapshot.
 const SNAPSHOT_QUERY = `
   select json_object(
     'pairing', (select json_object('storeId', store_id, 'deviceId', device_id, 'isRevoked', is_revoked) from pairings),

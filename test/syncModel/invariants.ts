@@ -4,7 +4,7 @@ import { isInScope, listOpenRecords, sortDocument, type DeviceRecord, type Devic
 
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
-/** What the simulation has done or observed, against which the device's state is judged. */
+/** The past actions and observations that the invariants compare the device's state with. */
 export function createHistory() {
   return {
     /** The number of unsynced records whose loss the technician has confirmed, for each running unpairing. */
@@ -47,8 +47,9 @@ export function checkServerState(storedSessions: StoredSession[], history: Histo
   for (const { document, missingPhotoIds } of storedSessions.map(splitStoredSession)) {
     assertValidSuccessor(history.serverDocuments.get(document.id) ?? document, document);
     history.serverDocuments.set(document.id, document);
-    const isWhole = document.status !== "in_progress" && missingPhotoIds.length === 0;
-    if (isWhole && !history.receiptTimesMs.has(document.id)) history.receiptTimesMs.set(document.id, Date.now());
+    const isFullyReceived = document.status !== "in_progress" && missingPhotoIds.length === 0;
+    if (isFullyReceived && !history.receiptTimesMs.has(document.id))
+      history.receiptTimesMs.set(document.id, Date.now());
   }
 }
 

@@ -45,7 +45,7 @@ export function createSimulation(selectionOrder: number[] = []) {
 
   const listStoredSessions = () => stores.flatMap(({ storeId }) => server.listStoredSessions(storeId));
 
-  /** Returns a copy of `target` whose asynchronous methods each wait for their turn in the event queue. */
+  /** Returns a copy of `target` whose asynchronous methods run through the event queue. */
   function enqueueMethods<Target extends object>(target: Target): Target {
     const entries = Object.entries(target).map(([name, method]) => [
       name,

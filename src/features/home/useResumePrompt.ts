@@ -12,7 +12,7 @@ export function useResumePrompt(openSession: Session | null | undefined): void {
   const { showDialog } = useDialog();
   const navigation = useAppNavigation();
 
-  const offerResume = useEffectEvent(async () => {
+  const showResumePrompt = useEffectEvent(async () => {
     if (!openSession) {
       return;
     }
@@ -34,7 +34,7 @@ export function useResumePrompt(openSession: Session | null | undefined): void {
   const isLoaded = openSession !== undefined;
   useEffect(() => {
     if (isLoaded) {
-      void offerResume();
+      void showResumePrompt();
     }
   }, [isLoaded]);
 }

@@ -56,11 +56,11 @@ export function useDetailsForm<SaveResult>({
     }
   });
 
-  async function saveAndLeave(input: DeviceDetailsInput): Promise<void> {
+  async function submitDetails(input: DeviceDetailsInput): Promise<void> {
     const result = await saveDetails(input);
     isSaved.current = true;
     onSaved(result);
   }
 
-  return { form, submitForm: () => form.handleSubmit((input) => runAction(() => saveAndLeave(input)))() };
+  return { form, submitForm: () => form.handleSubmit((input) => runAction(() => submitDetails(input)))() };
 }

@@ -4,7 +4,7 @@ import type { Photo } from "../domain/session";
 import type { Database } from "./database";
 import { photos, sessions } from "./schema";
 
-/** Where each photo's file is. Adding and removing photos are session edits. */
+/** Reads and updates the photos' file paths. Adding and removing photos are session edits. */
 export interface PhotoRepository {
   updatePaths(photo: Photo, paths: Partial<Pick<Photo, "localPath" | "remotePath">>): Promise<void>;
   listLocalPhotos(): Promise<Photo[]>;

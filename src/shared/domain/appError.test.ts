@@ -13,7 +13,7 @@ test.each([
   expect(getErrorCode(new Error("Failed query", { cause: new Error(message) }))).toBe("storage_full");
 });
 
-test("does not take a note in a query's parameters for a full disk", () => {
+test("does not classify a note in a query's parameters as a full disk", () => {
   const error = new Error("Failed query, params: Phone is out of space", { cause: new Error("disk I/O error") });
   expect(getErrorCode(error)).toBe("unknown");
 });

@@ -57,7 +57,7 @@ export const deviceDetailsSchema = object({
   customerRef: createTextSchema(MAX_LENGTHS.customerRef),
 });
 
-/** Form values. An optional field that is left out is the empty string. */
+/** Form values. An omitted optional field is the empty string. */
 export type DeviceDetailsInput = InferType<typeof deviceDetailsSchema>;
 
 export const cancellationSchema = object({

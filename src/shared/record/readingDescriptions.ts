@@ -93,7 +93,7 @@ const READING_DESCRIBERS: Record<StepKey, ReadingDescriber> = {
   },
 };
 
-/** Puts a step's readings into words, without judging them. */
+/** Returns a localized phrase for each of the step's readings. No phrase implies a result. */
 export function describeReadings(session: Session, stepKey: StepKey, t: TFunction): string[] {
   return READING_DESCRIBERS[stepKey](session, t).filter((phrase) => typeof phrase === "string");
 }

@@ -40,7 +40,7 @@ interface RecordField {
   value: string;
 }
 
-/** A session in the user's words. Summary, Session detail and the PDF all render it. */
+/** A session's localized texts. Summary, Session detail and the PDF all render it. */
 export interface RecordViewModel {
   session: Session;
   serials: string[];

@@ -34,7 +34,7 @@ export function renderBrandRule(): Html {
   `;
 }
 
-/** Only a failure is filled, so that it stands out without color. A null `result` is an empty dashed circle. */
+/** Only a failure is filled, so that it is distinguishable without color. A null `result` is an empty dashed circle. */
 export function renderResultIcon(result: Result | null): Html {
   const isFilled = result === "fail";
   const shapes =

@@ -5,7 +5,7 @@ export const PHOTO_TIMEOUT_MS = 4_000;
 
 export type PhotoDataUris = Partial<Record<Lens, string>>;
 
-/** Omits each photo that fails or exceeds `PHOTO_TIMEOUT_MS`, so that a stalled download cannot block the report. */
+/** Omits each photo that fails or exceeds `PHOTO_TIMEOUT_MS`, so that a pending download cannot block the report. */
 export async function loadPhotoDataUris(
   photos: Photo[],
   getDataUri: (photo: Photo) => Promise<string>,

@@ -69,7 +69,7 @@ test("uses a refreshed token that cannot be stored", async () => {
   expect(await syncSession()).toMatchObject({ syncState: "synced" });
 });
 
-test("does not take unreadable tokens for a revocation", async () => {
+test("does not treat unreadable tokens as a revocation", async () => {
   services.device.secureStorage.setFault("getItem", new Error("Keychain is locked"));
 
   expect(await syncSession()).toMatchObject({ syncState: "failed", syncErrorCode: "tokens_unreadable" });

@@ -4,7 +4,7 @@ import type { PhotoService } from "./photoService";
 import type { ServiceContext } from "./serviceContext";
 import type { SyncEngine } from "./syncEngine";
 
-/** What the app does by itself on launch, on foreground and on reconnection. */
+/** The tasks that run on launch, on foreground and on reconnection. */
 export interface BackgroundTasks {
   /** Resolves once the pairing is reconciled. The first sync continues after that. */
   startTasks(): Promise<void>;

@@ -36,7 +36,7 @@ test("does not count a session that was open before a reinstall as open", async 
   expect(await services.sessionService.findOpenSession()).toBeNull();
 });
 
-test("does not call a remote record synced while the server lacks its photos", async () => {
+test("does not report a remote record as synced while the server lacks its photos", async () => {
   await createCompletedSession(services, { hasPhotos: true });
   services.syncApi.setFault({ status: 500 }, "uploadPhoto");
   await syncAndReinstall();

@@ -47,7 +47,7 @@ export function createPairingService(
     try {
       await authorizer.sendAuthorized((request) => syncApi.unpairDevice(request));
     } catch (error) {
-      // Tokens can stay unreadable for good. Deleting them makes the pairing unusable, and the server lets it expire.
+      // Tokens can stay unreadable permanently. Deleting them makes the pairing unusable, and the server lets it expire.
       const errorCode = getErrorCode(error);
       if (errorCode !== "revoked" && errorCode !== "tokens_unreadable") {
         throw error;

@@ -10,7 +10,7 @@ const RETENTION_MS = 7 * 24 * 60 * 60_000;
 export interface PhotoService {
   /** Stores `image` as the session's photo for `lens`, replacing an earlier one. */
   savePhoto(sessionId: string, lens: Lens, image: CapturedImage): Promise<void>;
-  /** Removes photos whose file has disappeared from an open session, and notes their lenses for a retake. */
+  /** Removes photos whose file has disappeared from an open session, and stores their lenses for a retake. */
   dropPhotos(sessionId: string, photoIds: string[]): Promise<void>;
   /** Returns the photo's localPath when that file exists. */
   findLocalFile(photo: Photo): Promise<string | null>;
@@ -25,7 +25,7 @@ export interface PhotoService {
 export function createPhotoService(context: ServiceContext): PhotoService {
   const { authorizer, clock, pairingRepository, photoRepository, requestScope, sessionRepository, syncApi } = context;
   const { photoStorage, systemInfo } = context.device;
-  // A new file has no row until its edit commits, and must not be taken for an orphan meanwhile.
+  // A new file has no row until its edit commits, and must not be deleted as an orphan meanwhile.
   const { runExclusive } = createMutex();
 
   async function findLocalFile({ localPath }: Photo): Promise<string | null> {

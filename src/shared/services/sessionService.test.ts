@@ -35,7 +35,7 @@ describe("creating", () => {
     });
   });
 
-  test("takes a lone second IMEI as the serial", async () => {
+  test("stores secondarySerial as serial when serial is empty", async () => {
     const id = await createOpenSession(services, { secondarySerial: "004400001234572" });
     expect(await getSession(services, id)).toMatchObject({ serial: "004400001234572", secondarySerial: null });
   });
@@ -48,7 +48,7 @@ describe("creating", () => {
     expect(await sessionService.createSession({ deviceLabel: "Pixel 8" })).toMatchObject({ evaluationTarget });
   });
 
-  test("carries a changed technician name over to the next session", async () => {
+  test("uses a changed technician name for the next session", async () => {
     await createCompletedSession(services, { technicianName: "Dana" });
     expect(await getSession(services, await createOpenSession(services))).toMatchObject({ technicianName: "Dana" });
   });

@@ -61,7 +61,7 @@ test("stays unsynced when the rear photo gets 500, and retries only that photo",
   expect(await getSession(services, id)).toMatchObject({ syncState: "synced" });
 });
 
-test("learns from the next receipt that a photo with a lost response has arrived", async () => {
+test("sets remotePath from the next receipt after a photo's response was lost", async () => {
   const id = await createOpenSession(services, { hasPhotos: true });
   services.syncApi.setFault("lost_response", "uploadPhoto");
   await services.syncEngine.syncNow();
@@ -96,7 +96,7 @@ test("uploads a retake that replaces a photo in the middle of an upload", async 
   expect(await getSession(services, id)).toMatchObject({ syncState: "synced", droppedPhotoLenses: [] });
 });
 
-test("drops an open session's photo whose file is missing, and notes its lens for a retake", async () => {
+test("drops an open session's photo whose file is missing, and stores its lens for a retake", async () => {
   const id = await createOpenSession(services, { hasPhotos: true });
   await deleteFrontPhotoFile(id);
 

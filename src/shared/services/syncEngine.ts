@@ -8,7 +8,7 @@ import type { SessionUploader } from "./sessionUploader";
 
 const EDIT_DEBOUNCE_MS = 1_000;
 
-/** These end the run and leave the record's state alone, because the record did not cause them. */
+/** These end the run and leave the record's state unchanged, because the record did not cause them. */
 const RUN_ENDING_ERROR_CODES: ErrorCode[] = ["cancelled", "revoked"];
 
 type Timer = ReturnType<typeof setTimeout>;

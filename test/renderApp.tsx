@@ -1,4 +1,5 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { App } from "../App";
 import type { TestPhone, TestServices } from "./testPhone";
 
@@ -14,9 +15,19 @@ export async function renderApp(phone: TestPhone | TestServices) {
   return render(<App dependencies={{ device, syncApi, openDatabase: async () => connection }} />);
 }
 
-/** Waits for an enabled button and presses it. */
+function isPointerBlocked(element: ReturnType<typeof screen.getByRole>): boolean {
+  const { pointerEvents } = StyleSheet.flatten(element.props.style) ?? {};
+  return pointerEvents === "none" || (element.parent !== null && isPointerBlocked(element.parent));
+}
+
+/** Waits until a button is enabled and no `DoubleTapGuard` blocks it, and presses it. */
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
+  const button = await waitFor(() => {
+    const candidate = screen.getByRole("button", { name, disabled: false });
+    expect(isPointerBlocked(candidate)).toBe(false);
+    return candidate;
+  });
+  await userEvent.press(button);
 }
 
 export async function chooseOption(name: string) {

@@ -19,7 +19,8 @@ export type RouteParameters = {
   Viewfinder: { sessionId: string; lens: Lens };
   Summary: { sessionId: string };
   CancelSession: { sessionId: string };
-  SessionDetail: { sessionId: string };
+  /** `isNewlyFinished` is set when the screen replaces the summary or the cancellation form. */
+  SessionDetail: { sessionId: string; isNewlyFinished?: boolean };
   Photo: { photo: Photo; title: string };
 };
 

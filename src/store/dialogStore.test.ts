@@ -30,3 +30,11 @@ test("closing a request twice leaves the next request queued", () => {
 
   expect(getQueuedTitles(store)).toEqual(["Second"]);
 });
+
+test("dismisses a duplicate of a queued request", async () => {
+  const store = createDialogStore();
+  showDialog(store, "Not saved");
+
+  expect(await showDialog(store, "Not saved")).toBeNull();
+  expect(getQueuedTitles(store)).toEqual(["Not saved"]);
+});

@@ -25,7 +25,10 @@ export type DialogRequest = DialogContent & {
   close: (value: string | null) => void;
 };
 
-/** Both functions resolve to the chosen action's `value`, or to null on dismissal. */
+/**
+ * Both functions resolve to the chosen action's `value`, or to null on dismissal. A duplicate of a queued request, as
+ * from a double tap or a repeated failure, resolves to null at once.
+ */
 export interface DialogActions {
   showDialog: <Value extends string>(options: DialogOptions<Value>) => Promise<Value | null>;
   showActionSheet: <Value extends string>(options: ActionSheetOptions<Value>) => Promise<Value | null>;
@@ -42,8 +45,11 @@ export type DialogStore = StoreApi<DialogState>;
 export function createDialogStore(): DialogStore {
   let nextRequestId = 1;
 
-  return createStore<DialogState>((set) => {
+  return createStore<DialogState>((set, get) => {
     function enqueueRequest<Value extends string>(content: DialogContent<Value>): Promise<Value | null> {
+      if (get().queue.some(({ options }) => JSON.stringify(options) === JSON.stringify(content.options))) {
+        return Promise.resolve(null);
+      }
       const id = nextRequestId++;
       return new Promise((resolve) => {
         function close(value: string | null): void {

@@ -5,14 +5,12 @@ import { useAppNavigation } from "../../navigation/routes";
 import { AppText, Card, Icon, IconTile, ScreenHeader, type IconName } from "../../shared/components";
 import type { SessionCounts } from "../../shared/domain/session";
 import { countSessionsOfDay } from "../../shared/domain/sessionProgress";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useCurrentTimestamp } from "../../shared/hooks/useCurrentTimestamp";
 import { usePairing } from "../../shared/hooks/usePairing";
 import { useRemoteSessions } from "../../shared/hooks/useRemoteSessions";
 import { useTheme, type Tone } from "../../shared/theme";
 import { useHomeStyles } from "./homeStyles";
-
-// The header does not scroll, so larger text would leave no room for the list.
-const MAX_FONT_MULTIPLIER = 1.3;
 
 interface CounterProps {
   icon: IconName;
@@ -23,14 +21,15 @@ interface CounterProps {
 
 function Counter({ icon, tone, count, label }: CounterProps): ReactNode {
   const styles = useHomeStyles();
+  const { isNarrow } = useCompactLayout();
   return (
     <Card accessible role="group" aria-label={`${count} ${label}`} style={styles.counter}>
-      <IconTile icon={icon} tone={tone} />
+      {isNarrow ? <Icon name={icon} color={tone} /> : <IconTile icon={icon} tone={tone} />}
       <View style={styles.fill}>
-        <AppText isTabular variant="title" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+        <AppText isTabular variant="title">
           {count}
         </AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+        <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
       </View>
@@ -43,7 +42,7 @@ function Counters({ counts: { todayCount, unsyncedCount } }: { counts: SessionCo
   const styles = useHomeStyles();
   const { timeZone } = usePairing();
   const remoteTodayCount = countSessionsOfDay(useRemoteSessions().sessions, useCurrentTimestamp(), timeZone);
-  const isFullySynced = unsyncedCount === 0;
+  const isQueueEmpty = unsyncedCount === 0;
   return (
     <View style={styles.counters}>
       <Counter
@@ -53,8 +52,8 @@ function Counters({ counts: { todayCount, unsyncedCount } }: { counts: SessionCo
         label={t("home.today")}
       />
       <Counter
-        icon={isFullySynced ? "cloud-done" : "cloud-upload"}
-        tone={isFullySynced ? "success" : "warning"}
+        icon={isQueueEmpty ? "cloud-done" : "cloud-upload"}
+        tone={isQueueEmpty ? "success" : "warning"}
         count={unsyncedCount}
         label={t("home.unsynced")}
       />
@@ -62,23 +61,23 @@ function Counters({ counts: { todayCount, unsyncedCount } }: { counts: SessionCo
   );
 }
 
-/** The counters are left out when `counts` is undefined. */
+/** The counters are omitted when `counts` is undefined. */
 export function HomeHeader({ counts }: { counts: SessionCounts | undefined }): ReactNode {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const { sizes } = useTheme();
+  const { isNarrow } = useCompactLayout();
   const navigation = useAppNavigation();
   const { storeName, technicianName } = usePairing();
-  const textProps = { color: "onHeader", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_MULTIPLIER } as const;
 
   const identity = (
     <View style={styles.identity}>
-      <AppText {...textProps} role="heading" variant="title">
+      <AppText color="onHeader" numberOfLines={1} role="heading" variant={isNarrow ? "heading" : "title"}>
         {storeName}
       </AppText>
       <View style={styles.technician}>
         <Icon name="person-outline" size={sizes.iconMedium} color="onHeader" />
-        <AppText {...textProps} style={styles.fill}>
+        <AppText color="onHeader" numberOfLines={1} style={styles.fill}>
           {technicianName}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { enterText, pressButton, renderApp } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
-import { createTestServices } from "../../../test/testPhone";
+import { createTestServices, revokePairing } from "../../../test/testPhone";
 
 const REVOKED_TEXT = "Device unpaired by store – re-pair to sync";
 const SERVER_ERROR = { status: 500, problemCode: "internal_error" };
@@ -119,11 +119,27 @@ describe("after a revocation", () => {
     expect(await screen.findByText("1 evaluation from an earlier pairing isn’t uploaded")).toBeOnTheScreen();
   });
 
+  test("Remove store data is not offered while a record is unsynced", async () => {
+    await launchRevoked();
+
+    expect(screen.queryByRole("button", { name: "Remove store data" })).toBeNull();
+  });
+
+  test("Remove store data unpairs a customer's device with nothing unsynced", async () => {
+    const services = await createTestServices();
+    await revokePairing(services);
+    await renderApp(services);
+
+    await pressButton("Remove store data");
+    await pressButton("Remove");
+
+    expect(await screen.findByText("Store data removed")).toBeOnTheScreen();
+  });
+
   test("an open session can still be resumed", async () => {
     const services = await createTestServices();
     await createOpenSession(services);
-    services.server.revokePairings(services.store.storeId);
-    await services.syncEngine.syncNow();
+    await revokePairing(services);
     await renderApp(services);
 
     await pressButton("Resume");

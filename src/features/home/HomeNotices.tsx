@@ -7,26 +7,28 @@ import type { Session } from "../../shared/domain/session";
 import { useIsConnected } from "../../shared/hooks/useIsConnected";
 import { useManualSync } from "../../shared/hooks/useManualSync";
 import { usePairing } from "../../shared/hooks/usePairing";
-import type { SessionCountsState } from "../../shared/hooks/useSessionCounts";
 import { useUnpairing } from "../../shared/hooks/useUnpairing";
 import { useHomeStyles } from "./homeStyles";
 import { OpenSessionCard } from "./OpenSessionCard";
+import type { SessionCountsState } from "./useSessionCounts";
 
 interface HomeNoticesProps {
   counts: SessionCountsState;
   openSession: Session | null;
 }
 
-/** The one sync notice that matters most, if any. */
+/** Renders the sync notice with the highest priority, if any. */
 function SyncBanner({ counts, openSession }: HomeNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { isRevoked, pairingKind } = usePairing();
   const isConnected = useIsConnected();
   const syncNow = useManualSync();
   const unpairDevice = useUnpairing();
+  const canUnpair = pairingKind === "customer_device" && counts.isFullySynced && openSession === null;
+  const unpairAction = { label: t("sync.removeStoreData"), onPress: unpairDevice };
 
   if (isRevoked) {
-    return <RevocationBanner unsyncedCount={counts.unsyncedCount + counts.outOfScopeCount} />;
+    return <RevocationBanner counts={counts} secondaryAction={canUnpair ? unpairAction : undefined} />;
   }
   if (counts.unsyncedCount > 0) {
     return (
@@ -42,14 +44,14 @@ function SyncBanner({ counts, openSession }: HomeNoticesProps): ReactNode {
   if (!isConnected) {
     return <Banner tone="neutral" icon="cloud-off" title={t("home.offlineTitle")} message={t("home.offlineMessage")} />;
   }
-  if (pairingKind === "customer_device" && counts.isFullySynced && counts.hasLocalSessions && openSession === null) {
+  if (canUnpair && counts.hasLocalSessions) {
     return (
       <Banner
         tone="success"
         icon="verified-user"
         title={t("home.allSyncedTitle")}
         message={t("sync.removeStoreDataHint")}
-        action={{ label: t("sync.removeStoreData"), onPress: unpairDevice }}
+        action={unpairAction}
       />
     );
   }
@@ -59,6 +61,7 @@ function SyncBanner({ counts, openSession }: HomeNoticesProps): ReactNode {
 export function HomeNotices({ counts, openSession }: HomeNoticesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useHomeStyles();
+  const { isRevoked } = usePairing();
   return (
     <View style={styles.notices}>
       <SyncBanner counts={counts} openSession={openSession} />
@@ -67,7 +70,7 @@ export function HomeNotices({ counts, openSession }: HomeNoticesProps): ReactNod
           tone="warning"
           icon="store"
           title={t("sync.outOfScopeTitle", { count: counts.outOfScopeCount })}
-          message={t("sync.outOfScopeMessage")}
+          message={t(isRevoked ? "sync.revoked.outOfScopeMessage" : "sync.outOfScopeMessage")}
         />
       )}
       {openSession !== null && <OpenSessionCard session={openSession} />}

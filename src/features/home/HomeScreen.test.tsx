@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import { enterText, pressButton, renderApp } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
 import { createTestServices } from "../../../test/testPhone";
@@ -57,6 +58,17 @@ describe("search", () => {
 
     expect(await screen.findByText(/Only this device’s evaluations are searched/)).toBeOnTheScreen();
   });
+
+  if (Platform.OS === "android") {
+    test("closes on the back button", async () => {
+      const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+      await searchSessions("Nokia");
+
+      await act(() => void addEventListener.mock.lastCall![1]({ type: "hardwareBackPress", timeStamp: 0 }));
+
+      expect(await screen.findByRole("button", { name: "New evaluation" })).toBeOnTheScreen();
+    });
+  }
 });
 
 describe("with an open session at launch", () => {

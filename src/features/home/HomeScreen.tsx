@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, IconButton, Screen, TextField } from "../../shared/components";
-import { useSessionCounts } from "../../shared/hooks/useSessionCounts";
 import { HomeFooter } from "./HomeFooter";
 import { HomeHeader } from "./HomeHeader";
 import { HomeNotices } from "./HomeNotices";
@@ -10,13 +9,15 @@ import { useHomeStyles } from "./homeStyles";
 import { SessionHistory } from "./SessionHistory";
 import { useOpenSession } from "./useOpenSession";
 import { useResumePrompt } from "./useResumePrompt";
+import { useSearchQuery } from "./useSearchQuery";
+import { useSessionCounts } from "./useSessionCounts";
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const counts = useSessionCounts();
   const openSession = useOpenSession();
-  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const [searchQuery, setSearchQuery] = useSearchQuery();
   const isSearching = searchQuery !== null;
   useResumePrompt(openSession);
 

@@ -14,7 +14,7 @@ import { useSessionList, type SessionList } from "./useSessionList";
 
 interface SessionHistoryProps {
   searchQuery: string;
-  /** Left out of the list, because it has its own card. */
+  /** Excluded from the list, because it has its own card. */
   openSessionId: string | undefined;
   notices: ReactNode;
   /** Shown above the rows when there are any. */

@@ -1,10 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { SessionListItem } from "../../shared/domain/session";
 import { matchesSearchTerms, parseSearchTerms } from "../../shared/domain/sessionSearch";
 import { QUERY_KEYS } from "../../shared/hooks/queryKeys";
 import { useRemoteSessions, type RemoteSessions } from "../../shared/hooks/useRemoteSessions";
 import { useRuntime } from "../../shared/hooks/useRuntime";
+import { useIsEditingSession } from "./useIsEditingSession";
 
 export interface SessionList {
   status: "pending" | "error" | "success";
@@ -26,8 +26,7 @@ export function useSessionList(searchQuery: string): SessionList {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    // Home stays mounted under the steps, where every keystroke would otherwise reload it.
-    enabled: useIsFocused(),
+    enabled: !useIsEditingSession(),
   });
   const localSessions = data?.pages.flatMap((page) => page.items) ?? [];
   const remoteSessions = hasNextPage

@@ -1,7 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, BackHeader, Button, ChoiceGroup, FieldLabel, Footer, Screen } from "../../shared/components";
+import {
+  AppText,
+  BackHeader,
+  Button,
+  ChoiceGroup,
+  DoubleTapGuard,
+  FieldLabel,
+  Footer,
+  Screen,
+} from "../../shared/components";
 import { DetailsCard } from "./DetailsCard";
 import { useNewSessionStyles } from "./newSessionStyles";
 import { useNewSessionForm } from "./useNewSessionForm";
@@ -13,7 +22,9 @@ export function NewSessionScreen(): ReactNode {
 
   const footer = (
     <Footer>
-      <Button label={t("newSession.start")} icon="arrow-forward" iconPosition="end" onPress={submitForm} />
+      <DoubleTapGuard>
+        <Button label={t("newSession.start")} icon="arrow-forward" iconPosition="end" onPress={submitForm} />
+      </DoubleTapGuard>
     </Footer>
   );
   return (

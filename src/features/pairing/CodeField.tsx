@@ -2,7 +2,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { AppText, FieldLabel, FieldMessage, IDENTIFIER_INPUT_PROPS } from "../../shared/components";
-import { normalizePairingCode, PAIRING_CODE_LENGTH } from "../../shared/domain/pairing";
+import { applyCodeInput, PAIRING_CODE_LENGTH } from "../../shared/domain/pairing";
 import { usePairingStyles } from "./pairingStyles";
 
 const CELL_INDEXES = Array.from({ length: PAIRING_CODE_LENGTH }, (_, index) => index);
@@ -53,7 +53,7 @@ export function CodeField({ code, errorMessage, onChangeCode, onSubmit, ref }: C
           value={code}
           returnKeyType="next"
           submitBehavior="submit"
-          onChangeText={(text) => onChangeCode(normalizePairingCode(text).slice(0, PAIRING_CODE_LENGTH))}
+          onChangeText={(text) => onChangeCode(applyCodeInput(code, text, errorMessage !== undefined))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmit}

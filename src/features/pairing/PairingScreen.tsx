@@ -4,7 +4,9 @@ import { View } from "react-native";
 import type { ScreenProps } from "../../navigation/routes";
 import { AppText, IconButton, LanguageSwitch, Logo, Screen } from "../../shared/components";
 import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
+import { useGoBack } from "../../shared/hooks/useGoBack";
 import { usePreferences } from "../../shared/hooks/usePreferences";
+import { useTheme } from "../../shared/theme";
 import { PairingCard } from "./PairingCard";
 import { usePairingStyles } from "./pairingStyles";
 
@@ -12,6 +14,8 @@ import { usePairingStyles } from "./pairingStyles";
 export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "PairingRenewal">): ReactNode {
   const { t } = useTranslation();
   const styles = usePairingStyles();
+  const { sizes, spacing } = useTheme();
+  const goBack = useGoBack();
   const { isShort } = useCompactLayout();
   const { language, updatePreferences } = usePreferences();
   const isRenewal = route.name === "PairingRenewal";
@@ -24,15 +28,11 @@ export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "Pa
   }
 
   return (
-    <Screen background="gradient">
+    // The margin keeps the submit button, which follows the last field, above the keyboard.
+    <Screen background="gradient" extraKeyboardMargin={sizes.control + spacing.lg}>
       {isRenewal && (
         <View style={styles.backButton}>
-          <IconButton
-            variant="header"
-            icon="chevron-left"
-            label={t("common.back")}
-            onPress={() => navigation.popTo("Home")}
-          />
+          <IconButton variant="header" icon="chevron-left" label={t("common.back")} onPress={goBack} />
         </View>
       )}
       <View style={styles.brand}>

@@ -20,5 +20,14 @@ export const usePairingStyles = createThemedStyles(({ borderWidths, colors, radi
   activeCodeCell: { borderWidth: borderWidths.thick, borderColor: colors.primary },
   invalidCodeCell: { borderColor: tones.danger.foreground },
   // Covers the cells and receives their taps. iOS sends no touch to a view whose opacity is below 0.01.
-  codeInput: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent", outlineWidth: 0 },
+  // The minimal font size makes a tap on any cell put the hidden caret after the last character.
+  codeInput: {
+    position: "absolute",
+    inset: 0,
+    padding: 0,
+    fontSize: 1,
+    opacity: 0.02,
+    color: "transparent",
+    outlineWidth: 0,
+  },
 }));

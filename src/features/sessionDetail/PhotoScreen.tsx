@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import type { ScreenProps } from "../../navigation/routes";
 import { BackHeader, ErrorState, LoadingState, PhotoViewer, Screen } from "../../shared/components";
+import { useGoBack } from "../../shared/hooks/useGoBack";
 import { usePhotoUri } from "../../shared/hooks/usePhotoUri";
 
-export function PhotoScreen({ navigation, route }: ScreenProps<"Photo">): ReactNode {
+export function PhotoScreen({ route }: ScreenProps<"Photo">): ReactNode {
   const { photo, title } = route.params;
+  const goBack = useGoBack();
   const { data: uri, isPending, refetch } = usePhotoUri(photo);
   if (uri === undefined) {
     return (
@@ -13,5 +15,5 @@ export function PhotoScreen({ navigation, route }: ScreenProps<"Photo">): ReactN
       </Screen>
     );
   }
-  return <PhotoViewer uri={uri} title={title} onClose={() => navigation.goBack()} />;
+  return <PhotoViewer uri={uri} title={title} onClose={goBack} />;
 }

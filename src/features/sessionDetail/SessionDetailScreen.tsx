@@ -1,7 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../navigation/routes";
-import { BackHeader, Banner, Button, ButtonRow, Footer, KeyValueCard, Screen } from "../../shared/components";
+import {
+  BackHeader,
+  Banner,
+  Button,
+  ButtonRow,
+  DoubleTapGuard,
+  Footer,
+  KeyValueCard,
+  Screen,
+} from "../../shared/components";
 import { RecordMedia } from "../../shared/components/record/RecordMedia";
 import { SessionLoader } from "../../shared/components/record/SessionLoader";
 import { StepResultList } from "../../shared/components/record/StepResultList";
@@ -11,22 +20,29 @@ import { usePairing } from "../../shared/hooks/usePairing";
 import { useRecordViewModel } from "../../shared/hooks/useRecordViewModel";
 import { useRemoteSessions } from "../../shared/hooks/useRemoteSessions";
 import { useScreenWakeLock } from "../../shared/hooks/useScreenWakeLock";
-import { useSessionCounts } from "../../shared/hooks/useSessionCounts";
 import { useUnpairing } from "../../shared/hooks/useUnpairing";
 import { ConditionSummaryCard } from "./ConditionSummaryCard";
 import { RecordOverviewCard } from "./RecordOverviewCard";
 import { SyncBanner } from "./SyncBanner";
 import { useReportSharing } from "./useReportSharing";
+import { useUnsyncedCounts } from "./useUnsyncedCounts";
 
-function SessionDetail({ session, isRemote }: { session: Session; isRemote: boolean }): ReactNode {
+interface SessionDetailProps {
+  session: Session;
+  /** Only the server has the session. */
+  isRemote: boolean;
+  isNewlyFinished: boolean;
+}
+
+function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
   const { isRevoked, pairingKind } = usePairing();
   const record = useRecordViewModel(session);
-  const counts = useSessionCounts();
+  const counts = useUnsyncedCounts(session);
   const syncNow = useManualSync();
   const unpairDevice = useUnpairing();
   const shareReport = useReportSharing(record);
-  const isFullySynced = session.syncState === "synced" && counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
+  const isFullySynced = counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
   const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
   const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
   const isSharingOnlyAction = counts !== undefined && !canSync && !canRemoveStoreData;
@@ -35,17 +51,19 @@ function SessionDetail({ session, isRemote }: { session: Session; isRemote: bool
 
   const footer = (
     <Footer>
-      <ButtonRow>
-        <Button
-          grow={1}
-          variant={isSharingOnlyAction ? "primary" : "secondary"}
-          icon="ios-share"
-          label={t("sessionDetail.sharePdf")}
-          onPress={shareReport}
-        />
-        {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
-        {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}
-      </ButtonRow>
+      <DoubleTapGuard isEnabled={isNewlyFinished}>
+        <ButtonRow>
+          <Button
+            grow={1}
+            variant={isSharingOnlyAction ? "primary" : "secondary"}
+            icon="ios-share"
+            label={t("sessionDetail.sharePdf")}
+            onPress={shareReport}
+          />
+          {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
+          {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}
+        </ButtonRow>
+      </DoubleTapGuard>
     </Footer>
   );
   return (
@@ -60,7 +78,7 @@ function SessionDetail({ session, isRemote }: { session: Session; isRemote: bool
       ) : (
         counts && <SyncBanner session={session} counts={counts} isFullySynced={isFullySynced} />
       )}
-      <RecordOverviewCard record={record} />
+      <RecordOverviewCard record={record} isAnimated={isNewlyFinished} />
       <StepResultList record={record} />
       <RecordMedia record={record} />
       <ConditionSummaryCard record={record} />
@@ -71,11 +89,13 @@ function SessionDetail({ session, isRemote }: { session: Session; isRemote: bool
 
 export function SessionDetailScreen({ route }: ScreenProps<"SessionDetail">): ReactNode {
   const { t } = useTranslation();
-  const { sessionId } = route.params;
+  const { sessionId, isNewlyFinished = false } = route.params;
   const remoteSession = useRemoteSessions().sessions.find(({ id }) => id === sessionId);
   return (
     <SessionLoader sessionId={sessionId} title={t("sessionDetail.title")} remoteSession={remoteSession}>
-      {(session) => <SessionDetail session={session} isRemote={session === remoteSession} />}
+      {(session) => (
+        <SessionDetail session={session} isRemote={session === remoteSession} isNewlyFinished={isNewlyFinished} />
+      )}
     </SessionLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { pressButton } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
 import {
@@ -150,9 +151,21 @@ describe("once the server has every record", () => {
     await connectPhone(phone);
 
     expect(await screen.findByText(SAVED_TITLE)).toBeOnTheScreen();
-    expect(screen.getByText(/The store has the record and both photos/)).toBeOnTheScreen();
+    expect(screen.getByText(/nothing is left to upload/)).toBeOnTheScreen();
     expect(screen.getByText("Synced")).toBeOnTheScreen();
     expect(screen.queryByText(WARNING_TITLE)).not.toBeOnTheScreen();
+  });
+
+  test("announces the record number, and no stale or covered notice", async () => {
+    const phone = await createPhoneWithPendingSession();
+    await openSessionDetail(phone);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await connectPhone(phone);
+
+    await waitFor(() => expect(announce).toHaveBeenLastCalledWith(expect.stringContaining(SAVED_TITLE)));
+    await screen.findByText("The store has every record", { includeHiddenElements: true });
+    expect(announce).not.toHaveBeenCalledWith(expect.stringMatching(/another one|every record/));
   });
 
   test("removes the store's data and ends on the reminder to sign out", async () => {

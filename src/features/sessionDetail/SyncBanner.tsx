@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "../../shared/components";
+import { Banner, FadeInView } from "../../shared/components";
 import { RevocationBanner } from "../../shared/components/record/RevocationBanner";
-import type { Session, SessionCounts } from "../../shared/domain/session";
+import type { Session, UnsyncedCounts } from "../../shared/domain/session";
 import { useIsConnected } from "../../shared/hooks/useIsConnected";
 import { usePairing } from "../../shared/hooks/usePairing";
 
-const SAVED_MESSAGE_KEYS_BY_PHOTO_COUNT = ["noPhoto", "onePhoto", "bothPhotos"] as const;
+const BANNER_INITIAL_SCALE = 0.94;
 
 interface SyncBannerProps {
   session: Session;
-  counts: SessionCounts;
+  counts: UnsyncedCounts;
   /** The server has every record on this device, with every photo. */
   isFullySynced: boolean;
 }
 
-/** Tells the technician whether a customer's device may leave the counter. */
+/** Shows a revocation and, on a customer's device, whether every record is synced. */
 export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps): ReactNode {
   const { t } = useTranslation();
   const { isRevoked, pairingKind } = usePairing();
@@ -39,7 +39,7 @@ export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps):
   }
 
   if (isRevoked && !isFullySynced) {
-    return <RevocationBanner unsyncedCount={counts.unsyncedCount + counts.outOfScopeCount} />;
+    return <RevocationBanner counts={counts} />;
   }
   if (pairingKind === "store_unit") {
     return null;
@@ -48,13 +48,15 @@ export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps):
     const icon = isConnected ? "cloud-upload" : "cloud-off";
     return <Banner tone="warning" icon={icon} title={t("sessionDetail.wait.title")} message={getWaitMessage()} />;
   }
-  const messageKey = SAVED_MESSAGE_KEYS_BY_PHOTO_COUNT[session.photos.length] ?? "bothPhotos";
+  // The message names no photo, because a receipt does not distinguish a stored photo from one that a manager removed.
   return (
-    <Banner
-      tone="success"
-      icon="verified-user"
-      title={t("sessionDetail.saved.title", { recordNumber: session.recordNumber })}
-      message={`${t(`sessionDetail.saved.${messageKey}`)} ${t("sync.removeStoreDataHint")}`}
-    />
+    <FadeInView initialScale={BANNER_INITIAL_SCALE}>
+      <Banner
+        tone="success"
+        icon="verified-user"
+        title={t("sessionDetail.saved.title", { recordNumber: session.recordNumber })}
+        message={`${t("sessionDetail.saved.message")} ${t("sync.removeStoreDataHint")}`}
+      />
+    </FadeInView>
   );
 }

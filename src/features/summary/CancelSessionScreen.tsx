@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import type { ScreenProps } from "../../navigation/routes";
 import {
   AppText,
   BackHeader,
@@ -17,13 +17,14 @@ import {
 import { SessionLoader } from "../../shared/components/record/SessionLoader";
 import { MAX_LENGTHS } from "../../shared/domain/inputSchemas";
 import type { Session } from "../../shared/domain/session";
+import { useGoBack } from "../../shared/hooks/useGoBack";
 import { useSummaryStyles } from "./summaryStyles";
 import { useCancellationForm } from "./useCancellationForm";
 
 function CancellationForm({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const styles = useSummaryStyles();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { control, saveDraft, setReason, submitForm } = useCancellationForm(session);
   const reason = useWatch({ control, name: "cancelReason" });
   const suggestions = Object.values(t("summary.cancel.suggestions", { returnObjects: true }));
@@ -31,7 +32,7 @@ function CancellationForm({ session }: { session: Session }): ReactNode {
   const footer = (
     <Footer hint={t("summary.cancel.hint")}>
       <ButtonRow>
-        <Button variant="secondary" grow={1} label={t("summary.cancel.keep")} onPress={() => navigation.goBack()} />
+        <Button variant="secondary" grow={1} label={t("summary.cancel.keep")} onPress={goBack} />
         <Button variant="danger" grow={1} label={t("summary.cancel.title")} onPress={submitForm} />
       </ButtonRow>
     </Footer>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, DoubleTapGuard, Footer } from "../../shared/components";
@@ -13,6 +14,7 @@ interface SummaryFooterProps {
 
 export function SummaryFooter({ session, offer, onComplete }: SummaryFooterProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const isFocused = useIsFocused();
   const [unrecordedStepKey] = listUnrecordedStepKeys(session);
   const canComplete = unrecordedStepKey === undefined && session.grade !== null && offer.error === null;
 
@@ -34,7 +36,8 @@ export function SummaryFooter({ session, offer, onComplete }: SummaryFooterProps
 
   return (
     <Footer hint={getHint()}>
-      <DoubleTapGuard isEnabled={canComplete}>
+      {/* The key restarts the guard on return from a screen whose main button has the same position. */}
+      <DoubleTapGuard key={String(isFocused)} isEnabled={canComplete}>
         <Button label={t("summary.complete")} isDisabled={!canComplete} onPress={onComplete} />
       </DoubleTapGuard>
     </Footer>

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { chooseOption, enterText, pressButton, renderApp } from "../../../test/renderApp";
 import { createOpenSession } from "../../../test/sessionBuilders";
 import { createTestServices, type TestPhoneOptions, type TestServices } from "../../../test/testPhone";
@@ -23,6 +24,8 @@ async function completeWithOffer(offerText: string) {
   await pressButton("Complete");
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("preselects no grade or condition", async () => {
   await openSummary(await createRecordedSession());
 
@@ -45,6 +48,37 @@ test("completes with grade B and 120.00", async () => {
 
   await screen.findByRole("heading", { name: "Completed" });
   expect(await readSession()).toMatchObject({ status: "completed", grade: "B", offerAmount: 12_000 });
+});
+
+test("does not announce a completed record as saved because its previous revision was synced", async () => {
+  const services = await createRecordedSession();
+  await services.sessionService.saveGrade(services.sessionId, "B");
+  services.device.networkMonitor.setConnected(true);
+  await services.syncEngine.syncNow();
+  await openSummary(services);
+  services.syncApi.setFault({ status: 500 }, "putSession");
+  await enterText("Offer", "120");
+
+  await pressButton("Complete");
+
+  await screen.findByText("Don’t erase or hand back this device yet");
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringContaining("Record saved"));
+});
+
+test("ignores the second tap of a double tap on the previous screen's Save", async () => {
+  const services = await createRecordedSession();
+  await services.sessionService.saveGrade(services.sessionId, "B");
+  await services.sessionService.saveDraft(services.sessionId, { offerText: "120" });
+  jest.useFakeTimers();
+  await openSummary(services);
+  await pressButton("Edit device details");
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  await fireEvent.press(screen.getByRole("button", { name: "Save" }));
+  await fireEvent.press(await screen.findByRole("button", { name: "Complete" }));
+
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  expect((await services.readSession()).status).toBe("in_progress");
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createThemedStyles, useTheme, type Tone } from "../theme";
 import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 import { Icon, type IconName } from "./Icon";
 
 interface BannerProps {
@@ -12,9 +13,11 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: ButtonAction;
+  /** Rendered only together with `action`. */
+  secondaryAction?: ButtonAction;
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({ tone, icon, title, message, action, secondaryAction }: BannerProps): ReactNode {
   const styles = useStyles();
   const { tones } = useTheme();
   useAnnouncement(message ? `${title}\n${message}` : title);
@@ -34,7 +37,10 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
           ) : null}
         </View>
         {action && (
-          <Button {...action} isCompact variant={tone === "danger" ? "danger" : "primary"} style={styles.action} />
+          <ButtonRow>
+            <Button {...action} isCompact variant={tone === "danger" ? "danger" : "primary"} />
+            {secondaryAction && <Button {...secondaryAction} isCompact variant="surface" />}
+          </ButtonRow>
         )}
       </View>
     </View>
@@ -51,5 +57,4 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
   },
   body: { flex: 1, gap: spacing.sm, paddingVertical: spacing.xxs },
   text: { gap: spacing.xxs },
-  action: { alignSelf: "flex-start" },
 }));

@@ -5,6 +5,7 @@ import { createThemedStyles, useTheme } from "../theme";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { CenteredMessage } from "./CenteredMessage";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { FadeInView } from "./FadeInView";
 import { IconTile } from "./IconTile";
 
@@ -22,11 +23,13 @@ export function Dialog({ tone, icon, title, message, actions, onClose }: DialogP
         <CenteredMessage title={title} message={message} />
       </ScrollView>
       <View style={styles.actions}>
-        <ButtonRow>
-          {actions.map(({ value, label, variant }) => (
-            <Button key={value} label={label} variant={variant} grow={1} onPress={() => onClose(value)} />
-          ))}
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            {actions.map(({ value, label, variant }) => (
+              <Button key={value} label={label} variant={variant} grow={1} onPress={() => onClose(value)} />
+            ))}
+          </ButtonRow>
+        </DoubleTapGuard>
       </View>
     </FadeInView>
   );

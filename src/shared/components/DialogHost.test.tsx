@@ -9,6 +9,8 @@ const OPTIONS = {
   actions: [{ value: "resume", label: "Resume", icon: "history" }],
 } as const;
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openRequest(method: "showDialog" | "showActionSheet") {
   const { dialog } = await renderComponent(<DialogHost />);
   const onResolve = jest.fn();
@@ -21,6 +23,7 @@ async function openRequest(method: "showDialog" | "showActionSheet") {
 describe.each(["showDialog", "showActionSheet"] as const)("%s", (method) => {
   test("resolves to the pressed action's value", async () => {
     const { onResolve } = await openRequest(method);
+    await act(() => jest.advanceTimersByTime(300));
 
     await fireEvent.press(screen.getByRole("button", { name: "Resume" }));
 
@@ -35,6 +38,14 @@ describe.each(["showDialog", "showActionSheet"] as const)("%s", (method) => {
 
     expect(onResolve).toHaveBeenCalledWith(null);
   });
+});
+
+test("a dialog ignores the second tap of the double tap that opened it", async () => {
+  const { onResolve } = await openRequest("showDialog");
+
+  await fireEvent.press(screen.getByRole("button", { name: "Resume" }));
+
+  expect(onResolve).not.toHaveBeenCalled();
 });
 
 test("a press on the backdrop dismisses an action sheet", async () => {

@@ -7,7 +7,13 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  * Ignores taps just after mounting, so that the second tap of a double tap on the previous screen does not reach the
  * control that replaced its target. `isEnabled` is read on mount only.
  */
-export function DoubleTapGuard({ isEnabled, children }: { isEnabled: boolean; children: ReactNode }): ReactNode {
+export function DoubleTapGuard({
+  isEnabled = true,
+  children,
+}: {
+  isEnabled?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const [isBlocking, setIsBlocking] = useState(isEnabled);
 
   useEffect(() => {

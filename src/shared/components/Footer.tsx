@@ -1,12 +1,13 @@
 import { createContext, use, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles } from "../theme";
 import { AppText } from "./AppText";
 import { ContentColumn } from "./ContentColumn";
 
-/** With large text the controls scroll within this share of the window, so that the content stays reachable. */
+/** The controls scroll within this share of the height above the keyboard, so that the content stays reachable. */
 const MAX_HEIGHT_RATIO = 0.5;
 
 type FooterPlacement = "bottom" | "top";
@@ -25,6 +26,7 @@ export function Footer({ hint, children }: FooterProps): ReactNode {
   const placement = use(FooterPlacementContext);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { isShort } = useCompactLayout();
 
   return (
@@ -32,7 +34,7 @@ export function Footer({ hint, children }: FooterProps): ReactNode {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
-        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+        style={{ maxHeight: (height - keyboardHeight) * MAX_HEIGHT_RATIO }}
       >
         <ContentColumn
           style={[

@@ -1,6 +1,7 @@
 import { use, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
+  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
@@ -17,6 +18,8 @@ interface ScreenProps {
   /** Set to false when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
   background?: "page" | "gradient";
+  /** Additional height below the focused field that stays above the keyboard. */
+  extraKeyboardMargin?: number;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
@@ -26,6 +29,7 @@ export function Screen({
   footer,
   isScrollable = true,
   background = "page",
+  extraKeyboardMargin = 0,
   scrollRef,
   children,
 }: ScreenProps): ReactNode {
@@ -56,7 +60,7 @@ export function Screen({
           <KeyboardAwareScrollView
             ref={scrollRef}
             // The margin below the caret keeps the focused field's error message visible.
-            bottomOffset={footerHeightAboveKeyboard + sizes.touchTarget}
+            bottomOffset={footerHeightAboveKeyboard + sizes.touchTarget + extraKeyboardMargin}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,
@@ -67,7 +71,9 @@ export function Screen({
           </KeyboardAwareScrollView>
         </View>
       ) : (
-        <ContentColumn style={[styles.fill, { paddingBottom: bottomInset }]}>{children}</ContentColumn>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+          <ContentColumn style={[styles.fill, { paddingBottom: bottomInset }]}>{children}</ContentColumn>
+        </KeyboardAvoidingView>
       )}
       {hasBottomFooter && (
         <KeyboardStickyView

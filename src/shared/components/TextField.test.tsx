@@ -28,3 +28,9 @@ test("counts past counterLimit", async () => {
 
   expect(screen.getByText("7/5")).toBeOnTheScreen();
 });
+
+test("counts an emoji as one character", async () => {
+  await renderComponent(<TextField label="Note" value="📱" counterLimit={5} />);
+
+  expect(screen.getByText("1/5")).toBeOnTheScreen();
+});

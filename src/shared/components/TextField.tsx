@@ -48,6 +48,8 @@ export function TextField({
   const { colors, sizes } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const message = error || warning;
+  // In code points, as the input schemas count.
+  const characterCount = [...value].length;
 
   return (
     <View style={styles.field}>
@@ -80,8 +82,8 @@ export function TextField({
         />
         {suffix ? <AppText color="textSecondary">{suffix}</AppText> : null}
         {counterLimit !== undefined && (
-          <AppText isTabular variant="caption" color={value.length > counterLimit ? "danger" : "textSecondary"}>
-            {`${value.length}/${counterLimit}`}
+          <AppText isTabular variant="caption" color={characterCount > counterLimit ? "danger" : "textSecondary"}>
+            {`${characterCount}/${counterLimit}`}
           </AppText>
         )}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -1,4 +1,4 @@
-import { parsePairingLink } from "./pairing";
+import { applyCodeInput, parsePairingLink } from "./pairing";
 
 test.each([
   ["gradebench://pair?code=K7M4QX", ""],
@@ -19,4 +19,15 @@ test.each([
   "https://other.example/?next=gradebench://pair?code=K7M4QX",
 ])("ignores %j", (url) => {
   expect(parsePairingLink(url)).toBeNull();
+});
+
+test.each([
+  ["appends a character", "K7M", "K7M4", false, "K7M4"],
+  ["appends to an incomplete code that has an error", "K7M", "K7M4", true, "K7M4"],
+  ["ignores a seventh character", "K7M4QX", "K7M4QXA", false, "K7M4QX"],
+  ["replaces a partial code with a pasted one", "K7", "K7abc-def", false, "ABCDEF"],
+  ["starts a new code after a rejected one", "K7M4QX", "K7M4QXa", true, "A"],
+  ["deletes one character of a rejected code", "K7M4QX", "K7M4Q", true, "K7M4Q"],
+])("applyCodeInput %s", (_title, previousCode, text, hasError, expectedCode) => {
+  expect(applyCodeInput(previousCode, text, hasError)).toBe(expectedCode);
 });

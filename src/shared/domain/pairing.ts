@@ -31,6 +31,18 @@ export function normalizePairingCode(text: string): string {
   return normalizeKeyboardInput(text).replace(/[\s-]/g, "").toUpperCase();
 }
 
+/**
+ * Returns the code after the field's text changed from `previousCode` to `text`. Appended characters replace the
+ * previous code when they are a whole code, or when a complete previous code has an error.
+ */
+export function applyCodeInput(previousCode: string, text: string, hasError: boolean): string {
+  const characters = normalizePairingCode(text);
+  const appendedCharacters = characters.startsWith(previousCode) ? characters.slice(previousCode.length) : "";
+  const isPreviousRejected = hasError && previousCode.length === PAIRING_CODE_LENGTH;
+  const isReplacement = appendedCharacters.length >= (isPreviousRejected ? 1 : PAIRING_CODE_LENGTH);
+  return (isReplacement ? appendedCharacters : characters).slice(0, PAIRING_CODE_LENGTH);
+}
+
 /** Reads the form values from a `gradebench://pair?code=…&name=…` link. Every other parameter is ignored. */
 export function parsePairingLink(url: string): PairingInput | null {
   const query = /^gradebench:\/\/pair\/?\?([^#]*)/i.exec(url)?.[1];

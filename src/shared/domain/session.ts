@@ -56,7 +56,7 @@ export interface DeviceDetails {
   customerRef: string | null;
 }
 
-/** What the technician records. Each change raises the revision and is uploaded. */
+/** The editable fields. Each change raises the revision and is uploaded. */
 export interface SessionContent extends DeviceDetails {
   status: SessionStatus;
   cancelReason: string | null;
@@ -101,11 +101,14 @@ export interface Session extends RecordScope, CurrencyUnit, SessionContent, Sess
 
 export type SessionListItem = Omit<Session, "steps" | "photos">;
 
-export interface SessionCounts {
+export interface UnsyncedCounts {
   /** Records of the current scope that the server lacks in whole or in part. */
   unsyncedCount: number;
   /** Unsynced records of another store or device identifier. */
   outOfScopeCount: number;
+}
+
+export interface SessionCounts extends UnsyncedCounts {
   todayCount: number;
   hasLocalSessions: boolean;
 }

@@ -1,11 +1,15 @@
-import { useEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Sends `text` to the screen reader on mount and on each change. iOS has no live regions. */
+/** Sends `text` to the screen reader on mount and on each change, unless its screen is covered. iOS has no live regions. */
 export function useAnnouncement(text: string | undefined): void {
+  // Undefined outside the navigator.
+  const navigation = use(NavigationContext);
+
   useEffect(() => {
-    if (text) {
+    if (text && (navigation?.isFocused() ?? true)) {
       AccessibilityInfo.announceForAccessibility(text);
     }
-  }, [text]);
+  }, [navigation, text]);
 }

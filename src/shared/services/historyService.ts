@@ -1,6 +1,6 @@
 import { parseStoredSession } from "../api/sessionDocument";
 import type { LocalSessionPage } from "../database/sessionQueries";
-import type { Session, SessionCounts } from "../domain/session";
+import type { Session, SessionCounts, UnsyncedCounts } from "../domain/session";
 import { countSessionsOfDay } from "../domain/sessionProgress";
 import { requireActivePairing, requireConnection, type ServiceContext } from "./serviceContext";
 
@@ -15,10 +15,11 @@ interface RemoteSessionPage {
 /** Lists and counts the records of the paired store and this device. */
 export interface HistoryService {
   listLocalSessions(searchTerms?: string[], cursor?: number | null): Promise<LocalSessionPage>;
-  /** Fetches one page from the server and leaves out the records that are also local, so a page can be empty. */
+  /** Fetches one page from the server and omits the records that are also local, so a page can be empty. */
   listRemoteOnlySessions(cursor?: string): Promise<RemoteSessionPage>;
   /** Counts local records only. */
   getSessionCounts(): Promise<SessionCounts>;
+  countOtherUnsyncedSessions(excludedSessionId: string): Promise<UnsyncedCounts>;
 }
 
 export function createHistoryService(context: ServiceContext): HistoryService {
@@ -60,6 +61,14 @@ export function createHistoryService(context: ServiceContext): HistoryService {
         outOfScopeCount: await sessionRepository.countBySyncState("local"),
         todayCount: await countTodaySessions(),
         hasLocalSessions: await sessionRepository.hasAnySession(),
+      };
+    },
+
+    async countOtherUnsyncedSessions(excludedSessionId) {
+      const uploadQueue = await sessionRepository.listUploadQueue();
+      return {
+        unsyncedCount: uploadQueue.filter(({ id }) => id !== excludedSessionId).length,
+        outOfScopeCount: await sessionRepository.countBySyncState("local"),
       };
     },
   };

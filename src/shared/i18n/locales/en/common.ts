@@ -25,6 +25,6 @@ export const common = {
   },
   photoViewer: {
     hint: "Pinch or double-tap to zoom",
-    unavailable: "This photo can’t be opened here. Synced photos are in the store portal.",
+    unavailable: "This photo can’t be opened here. Look for it in the store portal.",
   },
 };

@@ -4,7 +4,7 @@ export const sessionDetail = {
   shareFailed: "Couldn’t share the PDF",
   wait: {
     title: "Don’t erase or hand back this device yet",
-    offline: "The store doesn’t have this record. Connect to Wi-Fi and it uploads by itself.",
+    offline: "The store hasn’t confirmed this record. Connect to Wi-Fi and it uploads by itself.",
     uploading: "The store doesn’t have all of this record yet. Keep the app open while it uploads.",
     failed: "The store doesn’t have all of this record. The reason is below.",
     photoMissing:
@@ -13,9 +13,7 @@ export const sessionDetail = {
   },
   saved: {
     title: "Record saved as No. {{recordNumber}}",
-    noPhoto: "The store has the record.",
-    onePhoto: "The store has the record and its photo.",
-    bothPhotos: "The store has the record and both photos.",
+    message: "The store has the record, and nothing is left to upload.",
   },
   remote: {
     title: "From the store’s records",

@@ -15,7 +15,8 @@ export const sync = {
   revoked: {
     unsynced_one: "{{count}} evaluation isn’t uploaded. Don’t erase this device.",
     unsynced_other: "{{count}} evaluations aren’t uploaded. Don’t erase this device.",
-    allSynced: "Nothing is waiting to upload. To remove store data instead, choose Unpair in the menu.",
+    allSynced: "Nothing is waiting to upload.",
+    outOfScopeMessage: "To upload, re-pair with the earlier store.",
     pairAgain: "Re-pair",
   },
   unpair: {

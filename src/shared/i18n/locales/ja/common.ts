@@ -27,6 +27,6 @@ export const common: Translations["common"] = {
   },
   photoViewer: {
     hint: "ピンチまたはダブルタップで拡大",
-    unavailable: "この写真はここでは開けません。同期済みの写真は店舗ポータルで確認できます。",
+    unavailable: "この写真はここでは開けません。店舗ポータルで確認してください。",
   },
 };

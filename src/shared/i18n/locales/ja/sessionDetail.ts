@@ -6,7 +6,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   shareFailed: "PDFを共有できませんでした",
   wait: {
     title: "まだ端末を初期化・返却しないでください",
-    offline: "この記録は店舗に届いていません。Wi-Fiに接続すると自動でアップロードされます。",
+    offline: "この記録は店舗での受信が未確認です。Wi-Fiに接続すると自動でアップロードされます。",
     uploading: "この記録はまだ店舗に届ききっていません。アップロード中はアプリを開いたままにしてください。",
     failed: "この記録は店舗に届ききっていません。理由は下に表示されています。",
     photoMissing: "記録は届いていますが写真が足りません。店長にポータルでその写真を削除してもらい、同期してください。",
@@ -14,9 +14,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   },
   saved: {
     title: "No. {{recordNumber}}として保存しました",
-    noPhoto: "記録は店舗に届いています。",
-    onePhoto: "記録と写真は店舗に届いています。",
-    bothPhotos: "記録と2枚の写真は店舗に届いています。",
+    message: "記録は店舗に届いており、アップロード待ちはありません。",
   },
   remote: {
     title: "店舗の記録から表示",

@@ -18,7 +18,8 @@ export const sync: Translations["sync"] = {
   revoked: {
     unsynced_one: "{{count}}件の査定が未アップロードです。端末を初期化しないでください。",
     unsynced_other: "{{count}}件の査定が未アップロードです。端末を初期化しないでください。",
-    allSynced: "アップロード待ちはありません。店舗データを削除するには、メニューでペアリングを解除してください。",
+    allSynced: "アップロード待ちはありません。",
+    outOfScopeMessage: "アップロードするには、以前の店舗と再ペアリングしてください。",
     pairAgain: "再ペアリング",
   },
   unpair: {

@@ -27,6 +27,6 @@ export const common: Translations["common"] = {
   },
   photoViewer: {
     hint: "Chụm hoặc chạm hai lần để thu phóng",
-    unavailable: "Không mở được ảnh này tại đây. Ảnh đã đồng bộ có trong cổng quản lý của cửa hàng.",
+    unavailable: "Không mở được ảnh này tại đây. Hãy tìm ảnh trong cổng quản lý của cửa hàng.",
   },
 };

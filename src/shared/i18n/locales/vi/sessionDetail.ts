@@ -6,7 +6,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   shareFailed: "Không chia sẻ được PDF",
   wait: {
     title: "Chưa xóa hay trả lại thiết bị này",
-    offline: "Cửa hàng chưa có hồ sơ này. Hãy kết nối Wi-Fi, hồ sơ sẽ tự tải lên.",
+    offline: "Cửa hàng chưa xác nhận hồ sơ này. Hãy kết nối Wi-Fi, hồ sơ sẽ tự tải lên.",
     uploading: "Cửa hàng chưa có đủ hồ sơ này. Hãy để ứng dụng mở trong khi tải lên.",
     failed: "Cửa hàng chưa có đủ hồ sơ này. Lý do ở bên dưới.",
     photoMissing: "Cửa hàng đã có hồ sơ nhưng thiếu ảnh. Hãy nhờ quản lý xóa ảnh đó trên cổng quản lý rồi đồng bộ.",
@@ -14,9 +14,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   },
   saved: {
     title: "Đã lưu hồ sơ số {{recordNumber}}",
-    noPhoto: "Cửa hàng đã có hồ sơ.",
-    onePhoto: "Cửa hàng đã có hồ sơ và ảnh.",
-    bothPhotos: "Cửa hàng đã có hồ sơ và cả hai ảnh.",
+    message: "Cửa hàng đã có hồ sơ, không còn gì cần tải lên.",
   },
   remote: {
     title: "Từ hồ sơ của cửa hàng",

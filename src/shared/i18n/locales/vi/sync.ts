@@ -18,7 +18,8 @@ export const sync: Translations["sync"] = {
   revoked: {
     unsynced_one: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
     unsynced_other: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
-    allSynced: "Không còn gì chờ tải lên. Nếu muốn xóa dữ liệu cửa hàng, hãy chọn Hủy ghép nối trong menu.",
+    allSynced: "Không còn gì chờ tải lên.",
+    outOfScopeMessage: "Để tải lên, hãy ghép nối lại với cửa hàng trước.",
     pairAgain: "Ghép nối lại",
   },
   unpair: {

@@ -38,6 +38,15 @@ const defineReadingsColumn = customType<{ data: Readings; driverData: string }>(
   fromDriver: (text) => JSON.parse(text),
 });
 
+/** Returns the bit of `stepKey` in `sessions.failedStepMask`. */
+export function getStepBit(stepKey: StepKey): number {
+  return 1 << STEP_KEYS.indexOf(stepKey);
+}
+
+const FAILED_STEP_MASK_SQL = sql.raw(
+  STEP_KEYS.map((stepKey) => `${getStepBit(stepKey)} * json_contains(failed_step_keys, '"${stepKey}"')`).join(" + "),
+);
+
 /** One row for each evaluation, holding everything that a list shows or filters by. */
 export const sessions = mysqlTable(
   "sessions",
@@ -81,6 +90,8 @@ export const sessions = mysqlTable(
     /** The number of steps with a result. Derived from step_results, as is `failedStepKeys`. */
     recordedStepCount: tinyint("recorded_step_count").notNull(),
     failedStepKeys: json("failed_step_keys").$type<StepKey[]>().notNull(),
+    /** `failedStepKeys` in a form that an index can hold, so that the filter reads no rows. */
+    failedStepMask: tinyint("failed_step_mask", { unsigned: true }).generatedAlwaysAs(FAILED_STEP_MASK_SQL),
     // The next three times come from the device's clock.
     startedAt: defineTimeColumn("started_at").notNull(),
     completedAt: defineTimeColumn("completed_at"),
@@ -108,10 +119,17 @@ export const sessions = mysqlTable(
   (table) => [
     unique("sessions_store_record_number").on(table.storeId, table.recordNumber),
     index("sessions_store_device").on(table.storeId, table.deviceId, table.recordNumber),
-    // Filters. Each index continues in list order; the grade filter also tests `status`.
-    index("sessions_store_time").on(table.storeId, table.reportingTime),
+    // Filters. Each index continues in list order; the columns after `id` are only tested.
+    index("sessions_store_time").on(table.storeId, table.reportingTime, table.id, table.failedStepMask),
     index("sessions_store_state").on(table.storeId, table.status, table.outcome, table.reportingTime),
-    index("sessions_store_grade").on(table.storeId, table.grade, table.reportingTime, table.id, table.status),
+    index("sessions_store_grade").on(
+      table.storeId,
+      table.grade,
+      table.reportingTime,
+      table.id,
+      table.status,
+      table.failedStepMask,
+    ),
     index("sessions_store_technician").on(table.storeId, table.technicianName, table.reportingTime),
     index("sessions_store_missing_serial").on(
       table.storeId,

@@ -1,6 +1,6 @@
 import { and, eq, gte, isNotNull, isNull, lt, lte, sql, type SQL } from "drizzle-orm";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
-import { sessions } from "../../db/schema/sessions.ts";
+import { getStepBit, sessions } from "../../db/schema/sessions.ts";
 import { OUTCOME_FILTER_VALUES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { SESSION_STATUSES } from "../../domain/session.ts";
 import { addDays, getDayStart } from "../../domain/storeTime.ts";
@@ -17,7 +17,7 @@ export function buildFieldConditions(filter: EvaluationFilter, now: Date): Index
       indexName: "sessions_store_grade",
     },
     technician && { condition: eq(sessions.technicianName, technician), indexName: "sessions_store_technician" },
-    failedStep && { condition: sql`JSON_CONTAINS(${sessions.failedStepKeys}, ${JSON.stringify(failedStep)})` },
+    failedStep && { condition: sql`(${sessions.failedStepMask} & ${getStepBit(failedStep)}) <> 0` },
     filter.missingSerial && {
       condition: eq(sessions.isSerialMissing, true),
       indexName: "sessions_store_missing_serial",

@@ -1,0 +1,5 @@
+DROP INDEX `sessions_store_time` ON `sessions`;--> statement-breakpoint
+DROP INDEX `sessions_store_grade` ON `sessions`;--> statement-breakpoint
+ALTER TABLE `sessions` ADD `failed_step_mask` tinyint unsigned GENERATED ALWAYS AS (1 * json_contains(failed_step_keys, '"display"') + 2 * json_contains(failed_step_keys, '"touch"') + 4 * json_contains(failed_step_keys, '"battery"') + 8 * json_contains(failed_step_keys, '"camera"') + 16 * json_contains(failed_step_keys, '"audio"') + 32 * json_contains(failed_step_keys, '"motion"') + 64 * json_contains(failed_step_keys, '"buttons"') + 128 * json_contains(failed_step_keys, '"connectivity"')) VIRTUAL;--> statement-breakpoint
+CREATE INDEX `sessions_store_time` ON `sessions` (`store_id`,`reporting_time`,`id`,`failed_step_mask`);--> statement-breakpoint
+CREATE INDEX `sessions_store_grade` ON `sessions` (`store_id`,`grade`,`reporting_time`,`id`,`status`,`failed_step_mask`);

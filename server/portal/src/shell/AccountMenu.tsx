@@ -25,6 +25,7 @@ const COLOR_SCHEMES: { value: MantineColorScheme; label: string; icon: string }[
 
 async function signOut(): Promise<void> {
   await getResponseData(api.POST("/portal/api/auth/sign-out"));
+  sessionStorage.clear();
   // A document load discards every cached response of this user.
   window.location.replace(`${import.meta.env.BASE_URL}sign-in`);
 }

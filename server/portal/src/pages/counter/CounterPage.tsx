@@ -35,7 +35,7 @@ function StoreCounter({ storeId }: { storeId: string }): ReactNode {
         title="Counter"
         description="Pair a device and follow it through to the offer."
         actions={
-          <Button leftSection={<Icon path={mdiPlus} />} loading={pairing.isIssuing} onClick={pairing.issueCode}>
+          <Button leftSection={<Icon path={mdiPlus} />} onClick={pairing.issueCode}>
             Pair a device
           </Button>
         }

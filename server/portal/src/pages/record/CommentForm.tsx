@@ -1,5 +1,4 @@
 import { Button, Stack, Textarea } from "@mantine/core";
-import { schemaResolver, useForm } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useBlocker } from "react-router";
@@ -7,22 +6,31 @@ import { commentInputSchema } from "../../../../src/domain/annotationSchemas.ts"
 import { api, getResponseData } from "../../api/client.ts";
 import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
 import { ErrorAlert } from "../../components/ErrorAlert.tsx";
+import { useStoredState } from "../../hooks/useStoredState.ts";
 
 export function CommentForm({ sessionId }: { sessionId: string }): ReactNode {
-  const form = useForm({ initialValues: { text: "" }, validate: schemaResolver(commentInputSchema, { sync: true }) });
-  const hasText = form.values.text.trim() !== "";
-  const navigationBlocker = useBlocker(hasText);
+  const [text, setText] = useStoredState(`comment-${sessionId}`, "");
+  const hasText = text.trim() !== "";
+  const validation = commentInputSchema.safeParse({ text });
+  const navigationBlocker = useBlocker(
+    ({ currentLocation, nextLocation }) => hasText && nextLocation.pathname !== currentLocation.pathname,
+  );
   const addComment = useMutation({
     mutationFn: (body: { text: string }) =>
       getResponseData(
         api.POST("/portal/api/evaluations/{sessionId}/comments", { params: { path: { sessionId } }, body }),
       ),
-    onSuccess: () => form.reset(),
+    onSuccess: () => setText(""),
   });
 
   return (
     <div>
-      <form onSubmit={form.onSubmit((values) => addComment.mutate(values))}>
+      <form
+        onSubmit={(event) => {
+          event.preventDefault();
+          if (validation.success) addComment.mutate(validation.data);
+        }}
+      >
         <Stack gap="xs">
           <Textarea
             aria-label="Add a comment"
@@ -31,7 +39,9 @@ export function CommentForm({ sessionId }: { sessionId: string }): ReactNode {
             maxRows={10}
             styles={{ input: { paddingBlock: 10 } }}
             readOnly={addComment.isPending}
-            {...form.getInputProps("text")}
+            value={text}
+            error={hasText && validation.error?.issues[0]?.message}
+            onChange={(event) => setText(event.currentTarget.value)}
           />
           <ErrorAlert error={addComment.error} />
           {hasText && (
@@ -46,7 +56,10 @@ export function CommentForm({ sessionId }: { sessionId: string }): ReactNode {
           title="Discard your comment?"
           submitLabel="Discard"
           mutation={addComment}
-          onSubmit={() => navigationBlocker.proceed()}
+          onSubmit={() => {
+            setText("");
+            navigationBlocker.proceed();
+          }}
           onClose={() => navigationBlocker.reset()}
         >
           It isn’t saved yet, and leaving this record discards it.

@@ -39,3 +39,9 @@ export function formatTime(instant: Instant, timeZone: string): string {
 export function formatDay(day: string): string {
   return new Date(day).toLocaleString("en-US", { dateStyle: "medium", timeZone: "UTC" });
 }
+
+/** Example: "Central Time" for "America/Chicago". */
+export function getTimeZoneName(timeZone: string): string {
+  const parts = new Intl.DateTimeFormat("en-US", { timeZone, timeZoneName: "longGeneric" }).formatToParts();
+  return parts.find(({ type }) => type === "timeZoneName")?.value ?? timeZone;
+}

@@ -12,7 +12,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   staff_conflict: "Someone else just changed this person. Reload the page and try again.",
   store_name_taken: "Another store already has this name.",
   currency_locked: "The currency can’t change, because a device has paired with this store.",
-  link_invalid: "It was already used, has expired or was copied incompletely. Ask a manager for a new one.",
+  link_invalid: "The link was already used, has expired or was copied incompletely. Ask a manager for a new one.",
   payload_too_large: "That is too long to save. Shorten it and try again.",
   export_too_large: `An Excel export holds up to ${MAX_XLSX_ROW_COUNT.toLocaleString("en-US")} records, and this list has more. Choose CSV, or fewer dates.`,
   export_busy: "Other exports are running. Try again in a minute, or choose the other format.",

@@ -51,6 +51,13 @@
   }
 }
 
+/* Otherwise one long first cell takes the free width, and every other column wraps. */
+@container (width >= 40rem) {
+  .table td:first-child > * {
+    max-width: 45cqi;
+  }
+}
+
 @container (width < 40rem) {
   .table {
     display: block;

@@ -1,8 +1,8 @@
 import { Drawer, UnstyledButton, useMatches } from "@mantine/core";
-import { useDisclosure } from "@mantine/hooks";
+import { useDidUpdate, useDisclosure } from "@mantine/hooks";
 import { mdiMenu } from "@mdi/js";
-import type { ReactNode } from "react";
-import { Outlet, ScrollRestoration } from "react-router";
+import { useRef, type ReactNode } from "react";
+import { Outlet, ScrollRestoration, useLocation } from "react-router";
 import { Icon } from "../components/Icon.tsx";
 import { Logo } from "../components/Logo.tsx";
 import classes from "./Shell.module.css";
@@ -12,6 +12,11 @@ import { StoreSwitcher } from "./StoreSwitcher.tsx";
 export function Shell(): ReactNode {
   const [isDrawerOpen, drawer] = useDisclosure();
   const hasSidebar = useMatches({ base: false, md: true });
+  const { pathname } = useLocation();
+  const mainRef = useRef<HTMLElement>(null);
+  // After a navigation, Tab and a screen reader continue in the new page instead of in the sidebar.
+  useDidUpdate(() => mainRef.current?.focus({ preventScroll: true }), [pathname]);
+
   return (
     <div className={classes.shell}>
       <a href="#main" className={classes.skipLink}>
@@ -42,7 +47,7 @@ export function Shell(): ReactNode {
           />
         </Drawer.Content>
       </Drawer.Root>
-      <main id="main" tabIndex={-1} className={classes.main}>
+      <main ref={mainRef} id="main" tabIndex={-1} className={classes.main}>
         <Outlet />
       </main>
       <ScrollRestoration />

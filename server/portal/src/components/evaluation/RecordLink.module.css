@@ -9,6 +9,12 @@
     inset: 0;
   }
 
+  &:focus-visible {
+    border-radius: 0.125rem;
+    outline: 2px solid var(--color-primary);
+    outline-offset: 1px;
+  }
+
   &:hover,
   &:active {
     color: var(--color-primary);

@@ -2,7 +2,7 @@ import { Button } from "@mantine/core";
 import { mdiHistory } from "@mdi/js";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { addDays, getDayStart } from "../../../../src/domain/storeTime.ts";
+import { addDays, getDayStart, getTimeZoneName } from "../../../../src/domain/storeTime.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { DateTimeCell } from "../../components/DateTimeCell.tsx";
@@ -46,7 +46,7 @@ export function ActivityPage(): ReactNode {
     <>
       <PageHeader
         title="Activity"
-        description={`Who did what, newest first · ${timeZone}`}
+        description={`Who did what, newest first. Times are in ${getTimeZoneName(timeZone)}.`}
         actions={
           hasFilters && (
             <Button variant="default" onClick={clearFilters}>

@@ -41,7 +41,7 @@ export function SignInPage(): ReactNode {
         error={signIn.error ?? currentUserError}
         onSubmit={form.onSubmit((values) => signIn.mutate(values))}
       >
-        <TextInput label="Email" type="email" autoComplete="username" {...form.getInputProps("email")} />
+        <TextInput label="Email" type="email" autoComplete="username" autoFocus {...form.getInputProps("email")} />
         <PasswordInput label="Password" autoComplete="current-password" {...form.getInputProps("password")} />
       </AuthForm>
     </PublicLayout>

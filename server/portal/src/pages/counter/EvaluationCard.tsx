@@ -30,11 +30,11 @@ export function EvaluationCard({ evaluation }: { evaluation: Schemas["CounterEva
     <Card className={classes.evaluationCard}>
       <Stack component="article" aria-label={`No. ${recordNumber}`} gap="sm">
         <Group justify="space-between" gap="xs">
-          <Box flex="1 1 13rem" miw={0}>
+          <Box flex="1 1 15rem" miw={0}>
             <Title order={3} fz="lg">
               <RecordLink sessionId={id}>{deviceLabel}</RecordLink>
             </Title>
-            <Text size="sm" c="dimmed">
+            <Text size="sm" c="dimmed" textWrap="pretty">
               {caption}
             </Text>
           </Box>

@@ -69,7 +69,7 @@ function PairingStatus({ pairing }: { pairing: PairingControl }): ReactNode {
 export function PairingCard({ pairing }: { pairing: PairingControl }): ReactNode {
   const { user } = useSession();
   return (
-    <Card p={{ base: "md", xs: 28 }} className={classes.pairingCard}>
+    <Card p={{ base: "md", lg: 28 }} className={classes.pairingCard}>
       <Stack>
         {hasMinimumRole(user.role, "manager") && (
           <SegmentedControl

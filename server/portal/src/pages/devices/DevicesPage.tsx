@@ -39,8 +39,8 @@ function buildColumns(timeZone: string, onRevoke: (pairing: Pairing) => void): C
           tone={pairing.state === "paired" ? "success" : "neutral"}
           title={getDeviceName(pairing)}
           caption={joinPhrases([
-            pairing.recordNumber !== null && `No. ${pairing.recordNumber}`,
             PAIRING_KIND_LABELS[pairing.kind],
+            pairing.recordNumber !== null && `No.\u00a0${pairing.recordNumber}`,
           ])}
         />
       ),

@@ -40,7 +40,10 @@ function renderDevice(row: Row): ReactNode {
 
 function renderIdentifiers({ serial, secondarySerial, customerRef }: Row): ReactNode {
   const serials = [serial, secondarySerial].filter(Boolean).join("\n");
-  return renderCaptionedValue(serials ? <div className={classes.serials}>{serials}</div> : "Not recorded", customerRef);
+  return renderCaptionedValue(
+    serials ? <div className={classes.serials}>{serials}</div> : "Not recorded",
+    customerRef && `Ref. ${customerRef}`,
+  );
 }
 
 function renderOrigin({ reportingTime, technicianName, store }: Row, hasSeveralStores: boolean): ReactNode {

@@ -1,7 +1,8 @@
 import { Select, TextInput } from "@mantine/core";
-import { hasLength, useForm } from "@mantine/form";
+import { useForm } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import { useMemo, type FocusEvent, type ReactNode } from "react";
+import { storeNameSchema } from "../../../../src/domain/storeSchemas.ts";
 import { api, getResponseData, hasErrorCode, type Schemas } from "../../api/client.ts";
 import { getErrorMessage } from "../../api/errorMessages.ts";
 import { FormDialog } from "../../components/FormDialog.tsx";
@@ -27,7 +28,7 @@ export function StoreDialog({ store, onClose }: StoreDialogProps): ReactNode {
   const timeZoneOptions = useMemo(() => getTimeZoneOptions(timeZone), [timeZone]);
   const form = useForm({
     initialValues: { name: store?.name ?? "", currency, timeZone },
-    validate: { name: hasLength({ min: 1, max: 100 }, "Enter a name of up to 100 characters.") },
+    validate: { name: (name) => storeNameSchema.safeParse(name).error?.issues[0]?.message },
   });
   const saveStore = useMutation({
     mutationFn: async (body: typeof form.values) => {

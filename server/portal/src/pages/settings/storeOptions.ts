@@ -1,16 +1,16 @@
 import type { ComboboxItem } from "@mantine/core";
 import currencyCodes from "currency-codes";
+import { joinPhrases } from "../../../../src/domain/labels.ts";
+import { getTimeZoneName } from "../../../../src/domain/storeTime.ts";
 
 /** Example: "USD · US Dollar". */
 export function formatCurrencyName(currency: string): string {
-  return [currency, currencyCodes.code(currency)?.currency].filter(Boolean).join(" · ");
+  return joinPhrases([currency, currencyCodes.code(currency)?.currency]);
 }
 
 /** Example: "America/New York · Eastern Time", so a search finds the zone by city or by common name. */
 export function formatTimeZoneName(timeZone: string): string {
-  const parts = new Intl.DateTimeFormat("en-US", { timeZone, timeZoneName: "longGeneric" }).formatToParts();
-  const commonName = parts.find(({ type }) => type === "timeZoneName")?.value;
-  return [timeZone.replaceAll("_", " "), commonName].filter(Boolean).join(" · ");
+  return joinPhrases([timeZone.replaceAll("_", " "), getTimeZoneName(timeZone)]);
 }
 
 export const CURRENCY_OPTIONS = currencyCodes.codes().map((value) => ({ value, label: formatCurrencyName(value) }));

@@ -52,7 +52,7 @@ export async function listAuditEntries(
     buildScopeConditions(database, actor, storeId).map((scopeCondition) =>
       database
         .select()
-        .from(auditEntries)
+        .from(auditEntries, { ignoreIndex: scopeCondition && "audit_entries_organization" })
         .where(and(filterCondition, scopeCondition))
         .orderBy(desc(auditEntries.createdAt), desc(auditEntries.id))
         .limit(PAGE_SIZE + 1),

@@ -1,6 +1,9 @@
 import { eq, inArray } from "drizzle-orm";
 import { Hono } from "hono";
 import { revokePairings } from "../../dev/revokePairings.ts";
+import { seedSampleData } from "../../dev/sampleData/seed.ts";
+import { seedSampleStore } from "../../dev/sampleStore.ts";
+import { seedTestLogins, TEST_LOGINS } from "../../dev/testLogins.ts";
 import { addMilliseconds, MINUTE_MS } from "../../src/clock.ts";
 import { accessTokens, pairings } from "../../src/db/schema/pairings.ts";
 import { sessions } from "../../src/db/schema/sessions.ts";
@@ -30,6 +33,13 @@ export function createControlRouter(dependencies: AppDependencies) {
   router.post("/staff", async (context) =>
     context.json(await createStaffAccount(dependencies, await context.req.json())),
   );
+
+  router.post("/sample-data", async (context) => {
+    await seedSampleStore(database, clock.getCurrentTime());
+    await seedTestLogins(database, clock.getCurrentTime());
+    await seedSampleData(dependencies);
+    return context.json({ logins: TEST_LOGINS });
+  });
 
   router.post("/pairing-codes", async (context) => {
     const { storeId, kind, isExpired } = await context.req.json<CodeRequest>();

@@ -1,0 +1,129 @@
+import { expect, type Page } from "@playwright/test";
+import { getButton } from "../support/portalLocators";
+import { signInAs } from "../support/portalPage";
+import { test } from "./fixtures";
+
+const LIST_PATHS = ["overview", "counter", "evaluations", "devices", "activity"];
+
+async function waitUntilLoaded(page: Page): Promise<void> {
+  await page.getByRole("heading").first().waitFor();
+  await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
+}
+
+async function openPath(page: Page, path: string): Promise<void> {
+  // Charts and photos load after the page's data.
+  await page.goto(`/portal/${path}`, { waitUntil: "networkidle" });
+  await waitUntilLoaded(page);
+}
+
+/** Clicks the first button named `buttonName` and waits for the dialog or menu that it opens. */
+async function openOverlay(page: Page, buttonName: string | RegExp): Promise<void> {
+  await getButton(page, buttonName).first().click();
+  await page.getByRole("dialog").or(page.getByRole("menu")).waitFor();
+}
+
+test("pages and dialogs with the sample data", async ({ page, captureState }) => {
+  async function captureOverlay(name: string, buttonName: string | RegExp) {
+    await openOverlay(page, buttonName);
+    await captureState(name);
+    await page.keyboard.press("Escape");
+  }
+
+  // The data exists already, so this request only returns the logins. The owner's is first.
+  const { logins } = await (await page.request.post("/test/sample-data")).json();
+  const { email, password } = logins[0];
+  await page.request.post("/portal/api/auth/sign-in", { data: { email, password }, failOnStatusCode: true });
+
+  await openPath(page, "overview");
+  await captureState("overview", { isScrolled: true });
+  await captureOverlay("overview-range-menu", "Last 30 days");
+  await captureOverlay("export-dialog", "Export");
+  await captureOverlay("navigation-menu", /^(Open menu|Account: )/);
+
+  await openPath(page, "counter");
+  await captureState("counter");
+  await getButton(page, "Pair a device").click();
+  await page.getByRole("img", { name: "Pairing QR code" }).waitFor();
+  await captureState("counter-pairing-code");
+
+  await openPath(page, "evaluations");
+  await captureState("evaluations");
+  await openPath(page, "evaluations?outcome=purchased&failedStep=touch");
+  await captureState("evaluations-filtered");
+  await page.getByRole("table").getByRole("link").first().click();
+  await page.getByRole("list", { name: "Results" }).waitFor();
+  await captureState("record", { isScrolled: true });
+  await captureOverlay("record-outcome-dialog", "Change outcome");
+  await captureOverlay("record-label-dialog", "Print label");
+  await captureOverlay("record-serial-dialog", /^Correct /);
+  await captureOverlay("record-photo-viewer", /^Open photo: /);
+
+  await openPath(page, "devices");
+  await captureState("devices");
+  await captureOverlay("devices-revoke-dialog", /^Revoke /);
+
+  await openPath(page, "staff");
+  await captureState("staff");
+  await captureOverlay("staff-menu", /^Actions for /);
+  await captureOverlay("staff-invitation-dialog", "Invite someone");
+
+  await openPath(page, "activity");
+  await captureState("activity");
+
+  await openPath(page, "settings");
+  await captureState("settings");
+  await captureOverlay("settings-store-dialog", "Add a store");
+});
+
+test("public pages, an empty store and failures", async ({ page, store, consoleMonitor, captureState }) => {
+  consoleMonitor.allowFailedRequests(/\/portal\/api\//);
+
+  await page.goto("/pair#code=K7M4QX&name=Maya%20Chen");
+  await captureState("pair");
+  await openPath(page, "reset-password");
+  await captureState("password-link-invalid");
+  await openPath(page, "sign-in");
+  await captureState("sign-in");
+  await page.getByLabel("Email").fill("nobody@example.com");
+  await page.getByLabel("Password", { exact: true }).fill("incorrect password");
+  await getButton(page, "Sign in").click();
+  await page.getByRole("alert").waitFor();
+  await captureState("sign-in-refused");
+
+  await signInAs(page, store, "owner");
+  for (const path of LIST_PATHS) {
+    await openPath(page, path);
+    await captureState(`empty-${path}`);
+  }
+  await openPath(page, "change-password");
+  await captureState("change-password");
+  await openPath(page, "unknown");
+  await captureState("not-found");
+  await openPath(page, "evaluations?search=Nokia");
+  await captureState("evaluations-no-match");
+
+  await openPath(page, "staff");
+  await openOverlay(page, "Invite someone");
+  await page.getByRole("textbox", { name: "Name" }).fill("Ana Ruiz");
+  await page.getByRole("textbox", { name: "Email" }).fill(`ana-${store.storeId}@example.com`);
+  await getButton(page, "Create invitation").click();
+  const invitationUrl = await page.getByLabel("Invitation link").inputValue();
+  await captureState("staff-link-dialog");
+
+  // The request stays pending, because the handler never answers it.
+  await page.route("**/portal/api/overview*", () => {});
+  await page.goto("/portal/overview");
+  await page.getByRole("heading", { name: "Overview" }).waitFor();
+  await captureState("loading");
+  await page.route("**/portal/api/overview*", (route) => route.abort());
+  await openPath(page, "overview");
+  await captureState("offline");
+
+  await page.context().clearCookies();
+  await page.goto(invitationUrl);
+  await page.getByLabel("New password").waitFor();
+  await captureState("accept-invitation");
+  await signInAs(page, store, "technician");
+  await openPath(page, "staff");
+  await captureState("forbidden");
+});

@@ -11,6 +11,7 @@ import { createI18n } from "./src/shared/i18n";
 import { selectLanguage } from "./src/shared/i18n/selectLanguage";
 import type { AppDependencies } from "./src/shared/services/appDependencies";
 import { FONT_ASSETS } from "./src/shared/theme/fontAssets";
+import { ThemeProvider } from "./src/shared/theme/ThemeProvider";
 import { LaunchScreen } from "./src/startup/LaunchScreen";
 import { StartupGate } from "./src/startup/StartupGate";
 import { createDialogStore } from "./src/store/dialogStore";
@@ -29,8 +30,10 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
           <I18nextProvider i18n={i18n}>
             <HapticsContext value={haptics}>
               <DialogStoreContext value={dialogStore}>
-                {canRenderText ? <StartupGate dependencies={dependencies} /> : <LaunchScreen />}
-                <DialogHost />
+                <ThemeProvider>
+                  {canRenderText ? <StartupGate dependencies={dependencies} /> : <LaunchScreen />}
+                  <DialogHost />
+                </ThemeProvider>
               </DialogStoreContext>
             </HapticsContext>
           </I18nextProvider>

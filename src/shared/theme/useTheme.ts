@@ -1,7 +1,8 @@
-import { useColorScheme } from "react-native";
-import { DARK_THEME, LIGHT_THEME, type Theme } from "./themes";
+import { createContext, use } from "react";
+import { LIGHT_THEME, type Theme } from "./themes";
 
-/** Returns the theme for the system's color scheme. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }

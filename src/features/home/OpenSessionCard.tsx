@@ -19,7 +19,7 @@ export function OpenSessionCard({ session }: { session: Session }): ReactNode {
         title={session.deviceLabel}
         details={[t("home.openSession.progress", progressValues), t("home.openSession.next", progressValues)]}
         leading={<GradeBadge status="in_progress" grade={null} />}
-        trailing={<StatusPill kind="sync" value={session.syncState} />}
+        status={<StatusPill kind="sync" value={session.syncState} />}
         onPress={() => resumeSession(navigation, session)}
       >
         {session.syncState === "failed" && <UploadStatusText session={session} />}

@@ -43,7 +43,7 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
         title={session.deviceLabel}
         details={[`${t(`record.status.${session.status}`)} · ${timeText}`]}
         leading={<GradeBadge status={session.status} grade={session.grade} />}
-        trailing={<StatusPill kind="sync" value={session.syncState} />}
+        status={<StatusPill kind="sync" value={session.syncState} />}
         onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
       >
         {session.syncState !== "synced" && <UploadStatusText session={session} />}

@@ -31,10 +31,10 @@ function ProfileCard(): ReactNode {
   return (
     <Card style={styles.profile}>
       <IconTile isRound size="large" icon="storefront" tone="success" />
-      <AppText role="heading" variant="title" align="center">
-        {storeName}
-      </AppText>
-      <View>
+      <View style={styles.profileText}>
+        <AppText role="heading" variant="heading">
+          {storeName}
+        </AppText>
         {isRevoked ? (
           <Pill tone="danger" icon="link-off" label={t("menu.revoked")} />
         ) : (
@@ -81,6 +81,7 @@ export function MenuScreen(): ReactNode {
   return (
     <Screen header={<BackHeader title={t("menu.title")} />} footer={footer}>
       <ProfileCard />
+      <PreferencesCard />
       <KeyValueCard
         entries={[
           { label: t("record.field.technician"), value: technicianName },
@@ -89,7 +90,6 @@ export function MenuScreen(): ReactNode {
           { label: t("menu.appVersion"), value: systemInfo.appVersion },
         ]}
       />
-      <PreferencesCard />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { createThemedStyles } from "../../shared/theme";
 
 export const useMenuStyles = createThemedStyles(({ spacing }) => ({
-  profile: { alignItems: "center", paddingVertical: spacing.xl },
+  profile: { flexDirection: "row", alignItems: "center" },
+  profileText: { flex: 1, alignItems: "flex-start", gap: spacing.xs },
 }));

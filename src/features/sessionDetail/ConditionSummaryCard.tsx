@@ -13,11 +13,17 @@ export function ConditionSummaryCard({ record }: { record: RecordViewModel }): R
       <AppText role="heading" variant="heading">
         {t("record.conditionTitle")}
       </AppText>
-      <View style={styles.pills}>
-        {record.conditionChecks.map(({ key, result, text }) => (
-          <Pill key={key} {...getStatusAppearance({ kind: "result", value: result ?? "na" }, t)} label={text} />
-        ))}
-      </View>
+      {record.conditionChecks.map(({ key, result, text }) => (
+        <View key={key} accessible role="group" aria-label={text} style={styles.byline}>
+          <AppText color="textSecondary" style={styles.bylineText}>
+            {t(`record.condition.${key}.title`)}
+          </AppText>
+          <Pill
+            {...getStatusAppearance({ kind: "result", value: result ?? "na" }, t)}
+            label={result === null ? t("status.notChecked") : t(`record.condition.${key}.${result}`)}
+          />
+        </View>
+      ))}
     </Card>
   );
 }

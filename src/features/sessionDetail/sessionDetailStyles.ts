@@ -9,5 +9,4 @@ export const useSessionDetailStyles = createThemedStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   bylineText: { flexShrink: 1 },
-  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 }));

@@ -1,8 +1,10 @@
 import { Fragment, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Card, Divider, Icon, ListRow, SegmentedControl, type IconName } from "../../shared/components";
 import { CONDITION_CHECK_KEYS, type ConditionCheckKey, type ConditionResult } from "../../shared/domain/enums";
 import type { Session } from "../../shared/domain/session";
+import { useSummaryStyles } from "./summaryStyles";
 
 // A device with the owner's account lock on cannot be resold, so that check is always visible.
 const [PRIMARY_KEY, ...SECONDARY_KEYS] = CONDITION_CHECK_KEYS;
@@ -27,6 +29,7 @@ function ConditionRow({
   onToggle,
 }: ConditionCardProps & { checkKey: ConditionCheckKey }): ReactNode {
   const { t } = useTranslation();
+  const styles = useSummaryStyles();
   const title = t(`record.condition.${checkKey}.title`);
   const control = (
     <SegmentedControl
@@ -44,7 +47,7 @@ function ConditionRow({
       icon={CONDITION_ICONS[checkKey]}
       title={title}
       details={[t(`summary.conditionHint.${checkKey}`)]}
-      trailing={control}
+      trailing={<View style={styles.conditionControl}>{control}</View>}
     />
   );
 }

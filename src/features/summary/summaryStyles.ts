@@ -1,5 +1,6 @@
 import { createThemedStyles } from "../../shared/theme";
 
-export const useSummaryStyles = createThemedStyles(({ spacing }) => ({
+export const useSummaryStyles = createThemedStyles(({ sizes, spacing }) => ({
   heading: { gap: spacing.xs },
+  conditionControl: { flexGrow: 1, minWidth: sizes.conditionControlMinWidth, maxWidth: "100%" },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles, useTheme, type Tone } from "../theme";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
@@ -13,6 +14,8 @@ interface ListRowProps {
   tone?: Tone;
   /** Replaces the tile that `icon` and `tone` describe. */
   leading?: ReactNode;
+  /** A pill. Where space is short it moves beside the title, so that the text below keeps the full width. */
+  status?: ReactNode;
   /** Wraps below the text when both do not fit on one line. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,6 +31,7 @@ export function ListRow({
   icon,
   tone,
   leading,
+  status,
   trailing,
   onPress,
   isExpanded,
@@ -38,12 +42,25 @@ export function ListRow({
   const { sizes } = useTheme();
   const { fontScale } = useWindowDimensions();
 
+  const { isNarrow } = useCompactLayout();
+  const textStyle = [styles.text, { flexBasis: sizes.rowTextMinWidth * fontScale }];
+  const isStatusBesideTitle = Boolean(status) && (isNarrow || Boolean(children || trailing));
+  const rowStyle = [styles.row, isStatusBesideTitle && styles.topAligned];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: sizes.rowTextMinWidth * fontScale }]}>
-          <AppText variant="bodyStrong">{title}</AppText>
+      <View style={[styles.line, styles.body]}>
+        <View style={textStyle}>
+          {isStatusBesideTitle ? (
+            <View style={[styles.line, styles.titleLine]}>
+              <AppText variant="bodyStrong" style={textStyle}>
+                {title}
+              </AppText>
+              {status}
+            </View>
+          ) : (
+            <AppText variant="bodyStrong">{title}</AppText>
+          )}
           {details.map((detail, index) => (
             <AppText key={index} variant="caption" color="textSecondary">
               {detail}
@@ -51,16 +68,17 @@ export function ListRow({
           ))}
           {children}
         </View>
+        {!isStatusBesideTitle && status}
         {trailing}
       </View>
     </>
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable aria-label={accessibilityLabel} aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} aria-expanded={isExpanded} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -74,6 +92,10 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  topAligned: { alignItems: "flex-start" },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  body: { flex: 1, alignSelf: "center" },
+  titleLine: { rowGap: spacing.xxs },
+  // The text takes the free space from a growing `trailing`, which fills a line only after wrapping.
+  text: { flexGrow: 1000, flexShrink: 1 },
 }));

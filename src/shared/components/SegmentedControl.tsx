@@ -31,6 +31,7 @@ export function SegmentedControl<Value extends string>(group: RadioGroupProps<Va
 
 const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
   track: {
+    flexGrow: 1,
     maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",

@@ -31,6 +31,7 @@ export const SIZES = {
   dialogMaxWidth: 340,
   messageMaxWidth: 300,
   rowTextMinWidth: 88,
+  conditionControlMinWidth: 136,
   multilineMaxHeight: 168,
   headerOverlap: 36,
   progressBar: 5,

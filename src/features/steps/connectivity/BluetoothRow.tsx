@@ -1,16 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button, ListRow, Pill } from "../../../shared/components";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
-import { useConnectivityStyles } from "./connectivityStyles";
 import { useBluetoothCheck } from "./useBluetoothCheck";
 
 export function BluetoothRow({ buffer }: { buffer: ReadingsBuffer<"connectivity"> }): ReactNode {
   const { t } = useTranslation();
-  const styles = useConnectivityStyles();
   const checkBluetooth = useBluetoothCheck(buffer);
   const state = useStore(buffer.readingsStore, (readings) => readings.bluetoothState);
   const stateLabel = state && t(`tools.connectivity.state.${state}`);
@@ -24,6 +21,7 @@ export function BluetoothRow({ buffer }: { buffer: ReadingsBuffer<"connectivity"
       tone={tone}
       title={t("tools.connectivity.bluetooth")}
       details={hasHint ? [t(`tools.connectivity.bluetoothHint.${state ?? "unchecked"}`)] : []}
+      status={stateLabel !== undefined && <Pill tone={tone} label={stateLabel} />}
       trailing={
         <Button
           isCompact
@@ -33,12 +31,6 @@ export function BluetoothRow({ buffer }: { buffer: ReadingsBuffer<"connectivity"
           onPress={checkBluetooth}
         />
       }
-    >
-      {stateLabel !== undefined && (
-        <View style={styles.bluetoothState}>
-          <Pill tone={tone} label={stateLabel} />
-        </View>
-      )}
-    </ListRow>
+    />
   );
 }

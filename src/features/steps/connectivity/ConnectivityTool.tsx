@@ -39,7 +39,7 @@ function TransportRow({ transport, status }: { transport: keyof RadioStatus; sta
       details={
         state === "waiting" ? [] : [t(`tools.connectivity.transportHint.${isMaskedByWifi ? "maskedByWifi" : state}`)]
       }
-      trailing={<Pill tone={tone} label={t(`tools.connectivity.state.${state}`)} />}
+      status={<Pill tone={tone} label={t(`tools.connectivity.state.${state}`)} />}
     />
   );
 }

@@ -13,7 +13,7 @@ function StepResultRow({ step, onPress }: { step: StepViewModel; onPress?: () =>
       <StatusPill kind="result" value={step.result} />
     );
   return (
-    <ListRow title={step.title} icon={STEP_ICONS[step.stepKey]} trailing={resultPill} onPress={onPress}>
+    <ListRow title={step.title} icon={STEP_ICONS[step.stepKey]} status={resultPill} onPress={onPress}>
       {step.note !== "" && <AppText variant="caption">{step.note}</AppText>}
       {step.subResultGroups.map(({ subResult, text }) =>
         subResult === "fail" ? (

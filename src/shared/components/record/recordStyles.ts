@@ -12,6 +12,7 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radii.control,
   },
+  equalWidth: { flexBasis: 0 },
   media: { flexDirection: "row", gap: spacing.md },
   mediaItem: { gap: spacing.xs, alignItems: "center" },
   photoItem: { flex: 1, maxWidth: "50%", gap: spacing.xs },

@@ -67,3 +67,15 @@ test("shows a queued dialog after the active one closes", async () => {
 
   expect(screen.getByRole("heading", { name: "Queued" })).toBeOnTheScreen();
 });
+
+test.each([
+  [299, 1],
+  [300, 0],
+])("%i ms after a dialog closes, %i tap guards cover the screen", async (elapsedMs, expectedCount) => {
+  await openRequest("showActionSheet");
+  await fireEvent.press(screen.getByRole("button", { name: "Resume" }));
+
+  await act(() => jest.advanceTimersByTime(elapsedMs));
+
+  expect(screen.queryAllByTestId("dialog-tap-guard")).toHaveLength(expectedCount);
+});

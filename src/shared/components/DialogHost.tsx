@@ -4,6 +4,7 @@ import { useActiveDialogRequest } from "../hooks/useDialog";
 import { createThemedStyles } from "../theme";
 import { ActionSheet } from "./ActionSheet";
 import { Dialog } from "./Dialog";
+import { DialogTapGuard } from "./DialogTapGuard";
 import { FadeInView } from "./FadeInView";
 
 /**
@@ -28,32 +29,35 @@ export function DialogHost(): ReactNode {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={request?.options.title}
-      visible={isOpen || wasOpen}
-      onRequestClose={dismissRequest}
-    >
-      <FadeInView onAccessibilityEscape={dismissRequest} style={styles.scrim}>
-        {request?.kind === "dialog" && <Dialog key={request.id} {...request.options} onClose={request.close} />}
-        {request?.kind === "actionSheet" && (
-          <>
-            <ActionSheet key={request.id} {...request.options} onClose={request.close} />
-            {/* A dialog has no such backdrop: the second press of the double tap that opened it would dismiss it. */}
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              testID="dialog-backdrop"
-              onPress={dismissRequest}
-              style={StyleSheet.absoluteFill}
-            />
-          </>
-        )}
-      </FadeInView>
-    </Modal>
+    <>
+      <DialogTapGuard isDialogOpen={isOpen} />
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="none"
+        aria-label={request?.options.title}
+        visible={isOpen || wasOpen}
+        onRequestClose={dismissRequest}
+      >
+        <FadeInView onAccessibilityEscape={dismissRequest} style={styles.scrim}>
+          {request?.kind === "dialog" && <Dialog key={request.id} {...request.options} onClose={request.close} />}
+          {request?.kind === "actionSheet" && (
+            <>
+              <ActionSheet key={request.id} {...request.options} onClose={request.close} />
+              {/* A dialog has no such backdrop: the second press of the double tap that opened it would dismiss it. */}
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                testID="dialog-backdrop"
+                onPress={dismissRequest}
+                style={StyleSheet.absoluteFill}
+              />
+            </>
+          )}
+        </FadeInView>
+      </Modal>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
  * Ignores taps just after mounting, so that the second tap of a double tap on the previous screen does not reach the

@@ -13,14 +13,19 @@ type TimeFormat = keyof typeof FORMAT_OPTIONS;
 // Constructing a formatter costs far more than using one, and each list row formats a time.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
-function createFormatter(format: TimeFormat, timeZone: string, language: string): Intl.DateTimeFormat {
+/** Hermes throws for a name that is newer than the system's time zone database, such as "Europe/Kyiv". */
+export function resolveTimeZone(timeZone: string): string {
   try {
-    return new Intl.DateTimeFormat(language, { ...FORMAT_OPTIONS[format], timeZone });
+    new Intl.DateTimeFormat("en", { timeZone });
+    return timeZone;
   } catch {
-    // Hermes throws for a name that is newer than the system's time zone database, such as "Europe/Kyiv". The device is
-    // in the store, so its own zone is the closest substitute.
-    return new Intl.DateTimeFormat(language, FORMAT_OPTIONS[format]);
+    // The device is in the store, so its own zone is the closest substitute.
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
   }
+}
+
+function createFormatter(format: TimeFormat, timeZone: string, language: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(language, { ...FORMAT_OPTIONS[format], timeZone: resolveTimeZone(timeZone) });
 }
 
 /** Uses `Intl` for the zone conversion, because the dayjs timezone plugin parses a date string that Hermes rejects. */

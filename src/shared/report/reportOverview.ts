@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { GRADE_TONES } from "../components/statusAppearance";
 import { RESULTS } from "../domain/enums";
+import { resolveTimeZone } from "../domain/storeTime";
 import type { RecordViewModel } from "../record/recordViewModel";
 import { html, type Html } from "./html";
 import { renderUserText } from "./userText";
@@ -24,7 +25,7 @@ function renderFields({ session, fields }: RecordViewModel, timeZone: string, t:
       : renderField(t("newSession.serial"), serial, "serial"),
     secondarySerial !== null && renderField(t("newSession.secondarySerial"), secondarySerial, "serial"),
     remainingFields.map(({ label, value }) => renderField(label, value)),
-    renderField(t("report.timeZone"), timeZone.replaceAll("_", " ")),
+    renderField(t("report.timeZone"), resolveTimeZone(timeZone).replaceAll("_", " ")),
   ];
   return html`<dl class="fields">${fieldElements}</dl>`;
 }

@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import type { StepKey } from "../domain/enums";
 import type { Session } from "../domain/session";
 import { getStep } from "../domain/sessionProgress";
+import { countTouchedCells } from "../domain/touchGrid";
 
 /** Each function returns its step's phrases. A reading that was not taken yields false or undefined. */
 type ReadingDescriber = (session: Session, t: TFunction) => (string | false | undefined)[];
@@ -22,7 +23,7 @@ const READING_DESCRIBERS: Record<StepKey, ReadingDescriber> = {
     return [
       cellMap !== undefined &&
         t("record.readings.cellsTouched", {
-          touchedCount: cellMap.replaceAll("0", "").length,
+          touchedCount: countTouchedCells(cellMap),
           cellCount: cellMap.length,
         }),
       pinchScale !== undefined && t("record.readings.pinch", { scale: pinchScale.toFixed(1) }),

@@ -8,8 +8,8 @@ import { SessionLoader } from "../../../shared/components/record/SessionLoader";
 import type { Lens } from "../../../shared/domain/enums";
 import type { Session } from "../../../shared/domain/session";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
+import { useGoBack } from "../../../shared/hooks/useGoBack";
 import { useIsActive } from "../useActiveEffect";
-import { useToolExit } from "../useToolExit";
 import { LensCapture } from "./LensCapture";
 import { useViewfinderStyles } from "./viewfinderStyles";
 
@@ -27,7 +27,7 @@ function LensSequence({ session, initialLens }: { session: Session; initialLens:
   const { t } = useTranslation();
   const styles = useViewfinderStyles();
   const insets = useSafeAreaInsets();
-  const closeTool = useToolExit();
+  const closeTool = useGoBack();
   const isActive = useIsActive();
   const [lens, setLens] = useState(initialLens);
   const otherLens = lens === "front" ? "rear" : "front";

@@ -6,9 +6,9 @@ import { AppText } from "../../../shared/components";
 import { SessionLoader } from "../../../shared/components/record/SessionLoader";
 import type { Session } from "../../../shared/domain/session";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
+import { useGoBack } from "../../../shared/hooks/useGoBack";
 import { useStepStyles } from "../stepStyles";
 import { useReadingsBuffer } from "../useReadingsBuffer";
-import { useToolExit } from "../useToolExit";
 import { COLOR_NAMES, ColorFill, type ColorName } from "./ColorFill";
 
 const HINT_DURATION_MS = 2_000;
@@ -25,7 +25,7 @@ export function DisplayColorsScreen({ route }: ScreenProps<"DisplayColors">): Re
 function ColorSequence({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const styles = useStepStyles();
-  const closeTool = useToolExit();
+  const closeTool = useGoBack();
   const { readingsStore, reportReadings } = useReadingsBuffer(session, "display");
   const [colorName, setColorName] = useState<ColorName>(COLOR_NAMES[0]);
   const [hasHintExpired, setHasHintExpired] = useState(false);

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "../../../shared/components";
-import { TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
+import { countTouchedCells, TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
 import { useStepStyles } from "../stepStyles";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
-import { countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
+import { EMPTY_CELL_MAP } from "./cellMap";
 
 interface GridCounterProps extends Pick<ReadingsBuffer<"touch">, "readingsStore"> {
   onClose(): void;

@@ -11,10 +11,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { scheduleOnRN } from "react-native-worklets";
 import type { Session } from "../../../shared/domain/session";
 import { useTheme } from "../../../shared/theme";
+import { useGoBack } from "../../../shared/hooks/useGoBack";
 import { useStepStyles } from "../stepStyles";
 import { useActiveEffect } from "../useActiveEffect";
 import { useReadingsBuffer } from "../useReadingsBuffer";
-import { useToolExit } from "../useToolExit";
 import { EMPTY_CELL_MAP, markTouchedCells } from "./cellMap";
 import { GridCells } from "./GridCells";
 import { GridCounter } from "./GridCounter";
@@ -27,7 +27,7 @@ const LONG_PRESS_DURATION_MS = 800;
 export function TouchGrid({ session, isRestart }: { session: Session; isRestart: boolean }): ReactNode {
   const styles = useStepStyles();
   const { durations, opacities } = useTheme();
-  const closeTool = useToolExit();
+  const closeTool = useGoBack();
   const { readingsStore, reportReadings } = useReadingsBuffer(session, "touch");
   const cellMap = useSharedValue(isRestart ? EMPTY_CELL_MAP : (readingsStore.getState().cellMap ?? EMPTY_CELL_MAP));
   const gridSize = useSharedValue({ width: 0, height: 0 });

@@ -4,10 +4,10 @@ import { Keyboard, View } from "react-native";
 import { useStore } from "zustand";
 import { useAppNavigation } from "../../../navigation/routes";
 import { AppText, Button, Card, TouchMap } from "../../../shared/components";
-import { TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
+import { countTouchedCells, TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
 import { useDialog } from "../../../shared/hooks/useDialog";
 import type { StepToolProps } from "../stepToolProps";
-import { countTouchedCells, EMPTY_CELL_MAP } from "./cellMap";
+import { EMPTY_CELL_MAP } from "./cellMap";
 import { GestureCard } from "./GestureCard";
 import { useTouchStyles } from "./touchStyles";
 

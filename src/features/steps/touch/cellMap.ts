@@ -3,10 +3,6 @@ import { TOUCH_CELL_COUNT, TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../../
 /** A cell map has one character for each cell, row by row: "1" if the cell was touched, otherwise "0". */
 export const EMPTY_CELL_MAP = "0".repeat(TOUCH_CELL_COUNT);
 
-export function countTouchedCells(cellMap: string): number {
-  return cellMap.replaceAll("0", "").length;
-}
-
 /** Marks only the cells that contain one of `points`. Interpolating between points would hide a dead zone. */
 export function markTouchedCells(
   cellMap: string,

@@ -33,7 +33,7 @@ export function OverviewFigures({
           description="Choose other dates, or pair a device at the counter to start an evaluation."
           action={
             <Button component={Link} to="/counter">
-              Go to the counter
+              Go to Counter
             </Button>
           }
         />

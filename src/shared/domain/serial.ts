@@ -1,6 +1,8 @@
 import { normalizeKeyboardInput } from "./text";
 
 const IMEI_LENGTH = 15;
+// A caption that is pasted with a serial, such as "IMEI 2: " or "S/N ".
+const CAPTION_PATTERN = /^\s*(?:imei(?:\s?[12](?=\s?:)|[12](?=\s))?|serial(?:\snumber)?|s\/n)[\s:]+/i;
 
 /** 8 to 20 letters and digits, which includes a 15-digit IMEI. */
 export const SERIAL_PATTERN = /^[A-Z0-9]{8,20}$/;
@@ -9,6 +11,7 @@ export type SerialWarning = "check_digit" | "length";
 
 export function normalizeSerial(text: string): string {
   return normalizeKeyboardInput(text)
+    .replace(CAPTION_PATTERN, "")
     .replace(/[\s/-]/g, "")
     .toUpperCase();
 }

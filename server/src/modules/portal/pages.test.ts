@@ -66,3 +66,11 @@ test("gives the pairing page the configured install links", async () => {
 
   expect(await response.json()).toEqual({ iosUrl: "https://install.example/ios", androidUrl: null });
 });
+
+test("logs a portal API request under its own route, not the pages' wildcard", async () => {
+  const { sendRequest, logLines } = createAppWithPages();
+
+  await sendRequest("GET", "/portal/api/me");
+
+  expect(logLines.map((line) => JSON.parse(line).route)).toEqual(["/portal/api/me"]);
+});

@@ -15,19 +15,25 @@ import { useHomeStyles } from "./homeStyles";
 interface CounterProps {
   icon: IconName;
   tone: Tone;
-  count: number;
+  count: number | undefined;
   label: string;
 }
 
 function Counter({ icon, tone, count, label }: CounterProps): ReactNode {
   const styles = useHomeStyles();
   const { isNarrow } = useCompactLayout();
+  const countText = count ?? "–";
   return (
-    <Card accessible role="group" aria-label={`${count} ${label}`} style={styles.counter}>
+    <Card
+      accessible
+      role="group"
+      aria-label={`${countText} ${label}`}
+      style={[styles.counter, isNarrow && styles.narrowCounter]}
+    >
       {isNarrow ? <Icon name={icon} color={tone} /> : <IconTile icon={icon} tone={tone} />}
       <View style={styles.fill}>
         <AppText isTabular variant="title">
-          {count}
+          {countText}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {label}
@@ -37,32 +43,38 @@ function Counter({ icon, tone, count, label }: CounterProps): ReactNode {
   );
 }
 
-function Counters({ counts: { todayCount, unsyncedCount } }: { counts: SessionCounts }): ReactNode {
+function Counters({ counts }: { counts: SessionCounts | undefined }): ReactNode {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const { timeZone } = usePairing();
   const remoteTodayCount = countSessionsOfDay(useRemoteSessions().sessions, useCurrentTimestamp(), timeZone);
-  const isQueueEmpty = unsyncedCount === 0;
+  const isQueueEmpty = counts?.unsyncedCount === 0;
+  const queueTone = isQueueEmpty ? "success" : "warning";
   return (
     <View style={styles.counters}>
       <Counter
         icon="assignment-turned-in"
         tone="success"
-        count={todayCount + remoteTodayCount}
+        count={counts && counts.todayCount + remoteTodayCount}
         label={t("home.today")}
       />
       <Counter
         icon={isQueueEmpty ? "cloud-done" : "cloud-upload"}
-        tone={isQueueEmpty ? "success" : "warning"}
-        count={unsyncedCount}
+        tone={counts ? queueTone : "neutral"}
+        count={counts?.unsyncedCount}
         label={t("home.unsynced")}
       />
     </View>
   );
 }
 
-/** The counters are omitted when `counts` is undefined. */
-export function HomeHeader({ counts }: { counts: SessionCounts | undefined }): ReactNode {
+interface HomeHeaderProps {
+  /** While undefined, the counters show a dash, so that the header keeps its height. */
+  counts: SessionCounts | undefined;
+  hasCounters: boolean;
+}
+
+export function HomeHeader({ counts, hasCounters }: HomeHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useHomeStyles();
   const { sizes } = useTheme();
@@ -87,7 +99,7 @@ export function HomeHeader({ counts }: { counts: SessionCounts | undefined }): R
     <ScreenHeader
       content={identity}
       rightAction={{ icon: "menu", label: t("menu.title"), onPress: () => navigation.navigate("Menu") }}
-      overlap={counts && <Counters counts={counts} />}
+      overlap={hasCounters && <Counters counts={counts} />}
     />
   );
 }

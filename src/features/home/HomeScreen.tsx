@@ -33,7 +33,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<HomeHeader counts={isSearching ? undefined : counts} />}
+      header={<HomeHeader counts={counts} hasCounters={!isSearching} />}
       footer={!isSearching && <HomeFooter openSession={openSession ?? null} />}
     >
       {isSearching && (

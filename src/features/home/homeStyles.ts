@@ -6,6 +6,7 @@ export const useHomeStyles = createThemedStyles(({ borderWidths, radii, sizes, s
   technician: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   counters: { flexDirection: "row", gap: spacing.md },
   counter: { flex: 1, flexDirection: "row", alignItems: "center", padding: spacing.md },
+  narrowCounter: { gap: spacing.sm, paddingRight: spacing.xs },
   // The list extends behind the footer's rounded corners.
   list: { flex: 1, marginBottom: -radii.card },
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: radii.card + spacing.lg },

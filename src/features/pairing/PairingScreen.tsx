@@ -16,7 +16,7 @@ export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "Pa
   const styles = usePairingStyles();
   const { sizes, spacing } = useTheme();
   const goBack = useGoBack();
-  const { isShort } = useCompactLayout();
+  const { isShort, isNarrow } = useCompactLayout();
   const { language, updatePreferences } = usePreferences();
   const isRenewal = route.name === "PairingRenewal";
 
@@ -38,7 +38,7 @@ export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "Pa
       <View style={styles.brand}>
         {!isShort && <Logo />}
         <View style={styles.brandText}>
-          <AppText variant="figure" color="onHeader" align="center">
+          <AppText variant={isNarrow && isRenewal ? "title" : "figure"} color="onHeader" align="center">
             {t("common.appName")}
           </AppText>
           <AppText color="onHeader" align="center">

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles } from "../theme";
 import { AppText } from "./AppText";
 
 export function CenteredMessage({ title, message }: { title: string; message?: string }): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useCompactLayout();
   return (
     <View style={styles.container}>
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant={isNarrow ? "heading" : "title"} align="center">
         {title}
       </AppText>
       {message ? (

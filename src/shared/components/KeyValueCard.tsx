@@ -32,5 +32,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     columnGap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: "100%" },
 }));

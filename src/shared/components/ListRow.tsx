@@ -53,7 +53,7 @@ export function ListRow({
         <View style={textStyle}>
           {isStatusBesideTitle ? (
             <View style={[styles.line, styles.titleLine]}>
-              <AppText variant="bodyStrong" style={textStyle}>
+              <AppText variant="bodyStrong" style={[textStyle, styles.title]}>
                 {title}
               </AppText>
               {status}
@@ -95,7 +95,9 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   topAligned: { alignItems: "flex-start" },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   body: { flex: 1, alignSelf: "center" },
-  titleLine: { rowGap: spacing.xxs },
+  titleLine: { alignItems: "flex-start", rowGap: spacing.xxs },
+  // Centers the title's first line on the pill.
+  title: { paddingTop: spacing.xxs },
   // The text takes the free space from a growing `trailing`, which fills a line only after wrapping.
-  text: { flexGrow: 1000, flexShrink: 1 },
+  text: { flexGrow: 1000, flexShrink: 1, minWidth: 0 },
 }));

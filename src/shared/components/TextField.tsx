@@ -1,11 +1,15 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles, useTheme } from "../theme";
 import { getMaxFontScale } from "../theme/textStyles";
 import { AppText } from "./AppText";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 import { Icon, type IconName } from "./Icon";
+
+/** Longer multiline text wraps, so its counter moves below the field and leaves it the width. */
+const MAX_INLINE_LENGTHS = { regular: 28, narrow: 12 };
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -46,15 +50,27 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
+  const { isNarrow } = useCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   const message = error || warning;
   // In code points, as the input schemas count.
   const characterCount = [...value].length;
+  const isExpanded = inputProps.multiline && characterCount > MAX_INLINE_LENGTHS[isNarrow ? "narrow" : "regular"];
+  const counter = counterLimit !== undefined && (
+    <AppText
+      align="right"
+      isTabular
+      variant="caption"
+      color={characterCount > counterLimit ? "danger" : "textSecondary"}
+    >
+      {`${characterCount}/${counterLimit}`}
+    </AppText>
+  );
 
   return (
     <View style={styles.field}>
       {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
-      <View style={styles.box}>
+      <View style={[styles.box, isExpanded && styles.expandedBox]}>
         <View style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.invalid]} />
         {icon && <Icon name={icon} size={sizes.iconMedium} color="textSecondary" />}
         {prefix ? (
@@ -78,17 +94,19 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, styles[variant], inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            styles[variant],
+            inputProps.multiline && styles.multiline,
+            isExpanded && styles.expandedInput,
+          ]}
         />
         {suffix ? <AppText color="textSecondary">{suffix}</AppText> : null}
-        {counterLimit !== undefined && (
-          <AppText isTabular variant="caption" color={characterCount > counterLimit ? "danger" : "textSecondary"}>
-            {`${characterCount}/${counterLimit}`}
-          </AppText>
-        )}
+        {!isExpanded && counter}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {message ? <FieldMessage tone={error ? "danger" : "warning"} message={message} /> : null}
+      {isExpanded && counter}
     </View>
   );
 }
@@ -129,5 +147,8 @@ const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spac
   mono: { ...textStyles.mono, lineHeight: undefined },
   figure: { ...textStyles.figure, lineHeight: undefined },
   multiline: { maxHeight: sizes.multilineMaxHeight, lineHeight: textStyles.input.lineHeight },
+  // The padding moves to the box, so that scrolled text is clipped inside the border.
+  expandedBox: { paddingVertical: spacing.md },
+  expandedInput: { minHeight: sizes.icon, paddingVertical: 0 },
   trailing: { marginRight: -spacing.lg },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "..";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import type { RecordViewModel } from "../../record/recordViewModel";
 import { useRecordStyles } from "./recordStyles";
 
@@ -13,6 +14,7 @@ interface DeviceIdentityProps {
 /** The model, the serials and, once completed, the offer. */
 export function DeviceIdentity({ record, leading, trailing }: DeviceIdentityProps): ReactNode {
   const styles = useRecordStyles();
+  const { isNarrow } = useCompactLayout();
   return (
     <View style={styles.identity}>
       {leading}
@@ -26,7 +28,7 @@ export function DeviceIdentity({ record, leading, trailing }: DeviceIdentityProp
           </AppText>
         ))}
         {record.offerText !== null && (
-          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant={isNarrow ? "title" : "figure"} numberOfLines={1} adjustsFontSizeToFit>
             {record.offerText}
           </AppText>
         )}

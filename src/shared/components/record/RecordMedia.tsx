@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Card, TouchMap } from "..";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import type { RecordViewModel } from "../../record/recordViewModel";
 import { useTheme } from "../../theme";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -12,13 +13,14 @@ export function RecordMedia({ record: { photos, touchCellMap } }: { record: Reco
   const { t } = useTranslation();
   const styles = useRecordStyles();
   const { sizes } = useTheme();
+  const { isNarrow } = useCompactLayout();
   if (photos.length === 0 && touchCellMap === null) {
     return null;
   }
   return (
     <Card style={styles.media}>
       {photos.map(({ photo, title }) => (
-        <View key={photo.id} style={styles.photoItem}>
+        <View key={photo.id} style={[styles.photoItem, isNarrow && styles.halfWidth]}>
           <PhotoThumbnail photo={photo} title={title} style={styles.photo} />
           <AppText variant="caption" color="textSecondary" align="center">
             {title}

@@ -13,9 +13,10 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
     borderRadius: radii.control,
   },
   equalWidth: { flexBasis: 0 },
-  media: { flexDirection: "row", gap: spacing.md },
+  media: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.md },
   mediaItem: { gap: spacing.xs, alignItems: "center" },
   photoItem: { flex: 1, maxWidth: "50%", gap: spacing.xs },
+  halfWidth: { minWidth: "40%" },
   photo: { height: sizes.recordPhoto },
   thumbnail: {
     alignItems: "center",

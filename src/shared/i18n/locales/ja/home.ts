@@ -7,7 +7,7 @@ export const home: Translations["home"] = {
   recent: "最近の査定",
   newEvaluation: "新しい査定",
   resumeEvaluation: "査定を再開",
-  revokedHint: "新しい査定を始めるには再ペアリングしてください。",
+  revokedHint: "査定には再ペアリングが必要です。",
   search: "査定を検索",
   searchPlaceholder: "機種、IMEI、参照番号",
   closeSearch: "検索を閉じる",

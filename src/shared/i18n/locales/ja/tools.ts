@@ -37,8 +37,8 @@ export const tools: Translations["tools"] = {
     brightnessFailed: "アプリから明るさを変更できません。端末側で調整してください。",
   },
   touch: {
-    openGrid: "マス目を開く",
-    closeGrid: "マス目を閉じる。{{cellCount}}マス中{{touchedCount}}マスに反応",
+    openGrid: "マスを開く",
+    closeGrid: "マスを閉じる。{{cellCount}}マス中{{touchedCount}}マスに反応",
     gridProgress: "{{touchedCount}}/{{cellCount}}",
     restart: "やり直す",
     restartTitle: "もう一度なぞりますか？",

@@ -5,7 +5,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   sharePdf: "Chia sẻ PDF",
   shareFailed: "Không chia sẻ được PDF",
   wait: {
-    title: "Chưa xóa hay trả lại thiết bị này",
+    title: "Đừng vội xóa máy hay trả lại cho khách",
     offline: "Cửa hàng chưa xác nhận hồ sơ này. Hãy kết nối Wi-Fi, hồ sơ sẽ tự tải lên.",
     uploading: "Cửa hàng chưa có đủ hồ sơ này. Hãy để ứng dụng mở trong khi tải lên.",
     failed: "Cửa hàng chưa có đủ hồ sơ này. Lý do ở bên dưới.",

@@ -8,18 +8,18 @@ export const sync: Translations["sync"] = {
   waitingForPairing: "Sẽ tải lên khi ghép nối lại",
   nextRetry: "Thử lại lúc {{time}}",
   uploadingRecord: "Đang tải hồ sơ lên…",
-  uploadingPhoto: "Đang tải ảnh {{photoNumber}}/{{photoCount}}…",
+  uploadingPhoto: "Đang tải lên ảnh {{photoNumber}}/{{photoCount}}…",
   removeStoreData: "Xóa dữ liệu cửa hàng",
   removeStoreDataHint: "Hãy xóa dữ liệu cửa hàng trước khi thiết bị rời quầy.",
   outOfScopeTitle_one: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeTitle_other: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeMessage:
-    "Để tải lên, hãy nhờ quản lý thu hồi thiết bị này trên cổng quản lý rồi ghép nối lại với cửa hàng trước.",
+    "Để tải lên, hãy nhờ quản lý thu hồi thiết bị này trên cổng quản lý rồi ghép nối lại với cửa hàng trước đó.",
   revoked: {
     unsynced_one: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
     unsynced_other: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
     allSynced: "Không còn gì chờ tải lên.",
-    outOfScopeMessage: "Để tải lên, hãy ghép nối lại với cửa hàng trước.",
+    outOfScopeMessage: "Để tải lên, hãy ghép nối lại với cửa hàng trước đó.",
     pairAgain: "Ghép nối lại",
   },
   unpair: {

@@ -1,4 +1,3 @@
-import { TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../src/shared/domain/touchGrid";
 import { test } from "./fixtures";
 
 const DEAD_ROW_INDEXES = [6, 7, 8];
@@ -36,17 +35,7 @@ test("an evaluation with every tool, from New session to the removal of store da
   });
 
   await test.step("Touch", async () => {
-    await app.pressButton("tools.touch.openGrid");
-    await page.getByTestId("touch-grid").hover({ position: { x: 1, y: 1 } });
-    const { width, height } = page.viewportSize()!;
-    await page.mouse.down();
-    for (let rowIndex = 0; rowIndex < TOUCH_ROW_COUNT; rowIndex++) {
-      const y = ((rowIndex + 0.5) * height) / TOUCH_ROW_COUNT;
-      const steps = TOUCH_COLUMN_COUNT - (DEAD_ROW_INDEXES.includes(rowIndex) ? 2 : 1);
-      await page.mouse.move((0.5 * width) / TOUCH_COLUMN_COUNT, y);
-      await page.mouse.move(((steps + 0.5) * width) / TOUCH_COLUMN_COUNT, y, { steps });
-    }
-    await page.mouse.up();
+    await app.sweepGrid(DEAD_ROW_INDEXES);
     await captureState("step-2-touch-grid");
     await page.mouse.down();
     await app.waitForText("tools.touch.openGrid");

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { test } from "./fixtures";
 
 test("Pairing and startup failures", async ({ app, page, store, consoleMonitor, captureState }) => {
@@ -59,7 +60,7 @@ test("invalid input, failing hardware and a cancelled session", async ({ app, st
   await test.step("Step controls", async () => {
     await app.getOption("steps.yourResult", "status.result.na").click();
     await app.waitForText("errors.code.note_required");
-    await captureState("step-note-required");
+    await captureState("step-note-required", { isScrolled: true });
     await app.pressButton("steps.menu.open");
     await app.waitForText("steps.menu.editDetails");
     await captureState("step-menu");
@@ -108,7 +109,7 @@ test("invalid input, failing hardware and a cancelled session", async ({ app, st
 
   await test.step("Summary", async () => {
     await app.fillField("summary.offer", "999999");
-    await captureState("summary-invalid-offer");
+    await captureState("summary-invalid-offer", { isScrolled: true });
     await app.pressButton("summary.cancel.title");
     await app.fillField("summary.cancel.reason", inputs.note);
     await captureState("cancel-session", { isScrolled: true });
@@ -118,19 +119,40 @@ test("invalid input, failing hardware and a cancelled session", async ({ app, st
   });
 });
 
-test("an interrupted evaluation and full storage", async ({ app, store, captureState }) => {
+test("an interrupted evaluation, full storage and a render error", async ({
+  app,
+  store,
+  inputs,
+  consoleMonitor,
+  captureState,
+}) => {
   await app.pairAndStartEvaluation(await store.issuePairingCode());
   await app.finishStep("display");
+  await app.sweepGrid();
+  await app.chooseOption("steps.yourResult", "status.result.fail");
+  await app.pressButton("tools.touch.restart");
+  await app.waitForText("tools.touch.restartTitle");
+  await captureState("step-2-touch-restart-dialog");
+
   await app.phone.launchApp();
   await app.waitForText("home.resume.title");
+  await app.phone.getText(inputs.deviceLabel).waitFor();
   await captureState("home-resume-dialog");
   await app.pressButton("common.notNow");
   await app.phone.getText(app.translateKey("home.resume.title")).waitFor({ state: "hidden" });
   await captureState("home-open-session");
   await app.pressButton("home.resumeEvaluation");
-  await app.waitForText("tools.touch.openGrid");
+  await app.waitForText("tools.touch.restart");
   await app.phone.setHardwareState({ isStorageFull: true });
   await app.getOption("steps.yourResult", "status.result.pass").click();
   await app.waitForText("errors.code.storage_full");
   await captureState("step-storage-full");
+
+  // Formatting the invalid timestamp throws while Home renders its row.
+  await app.phone.setHardwareState({ isStorageFull: false, isAirplaneMode: true });
+  await app.executeStatement("update sessions set status = 'cancelled', completed_at = 'invalid'");
+  await app.phone.launchApp();
+  await app.waitForText("common.renderError.title");
+  await captureState("render-error");
+  expect(consoleMonitor.problems.splice(0)).toEqual([expect.stringContaining("Invalid time value")]);
 });

@@ -30,7 +30,7 @@ test("a store unit with history that goes offline, fails to sync and is revoked"
     );
     await app.phone.launchApp();
     await app.waitForText("status.sync.synced");
-    await app.waitForText("home.today");
+    await page.getByLabel(`0 ${app.translateKey("home.unsynced")}`).waitFor();
     await captureState("home");
     await app.pressButton("home.search");
     await app.fillField("home.search", "Nokia");

@@ -5,7 +5,7 @@ import type { CaptureOptions } from "./fixtures";
 const APP_VARIANTS: Record<string, Partial<CaptureOptions>> = {
   "app-en": { displays: ["phone-light", "phone-dark", "small-light", "tablet-light"] },
   "app-vi": { displays: ["phone-light", "small-dark"], language: "vi" },
-  "app-ja": { displays: ["phone-dark", "small-light"], language: "ja" },
+  "app-ja": { displays: ["small-light", "phone-dark", "tablet-dark"], language: "ja" },
   "app-long-texts": { displays: ["phone-light", "small-light"], hasLongTexts: true },
 };
 

@@ -36,7 +36,7 @@ test("pages and dialogs with the sample data", async ({ page, captureState }) =>
 
   await openPath(page, "overview");
   await captureState("overview", { isScrolled: true });
-  await captureOverlay("overview-range-menu", "Last 30 days");
+  await captureOverlay("overview-range-menu", /Last 30 days/);
   await captureOverlay("export-dialog", "Export");
   await captureOverlay("navigation-menu", /^(Open menu|Account: )/);
 
@@ -56,7 +56,9 @@ test("pages and dialogs with the sample data", async ({ page, captureState }) =>
   await captureOverlay("record-outcome-dialog", "Change outcome");
   await captureOverlay("record-label-dialog", "Print label");
   await captureOverlay("record-serial-dialog", /^Correct /);
-  await captureOverlay("record-photo-viewer", /^Open photo: /);
+  await openOverlay(page, /^Open photo: /);
+  await captureState("record-photo-viewer");
+  await captureOverlay("record-photo-removal-dialog", "Remove photo");
 
   await openPath(page, "devices");
   await captureState("devices");
@@ -64,8 +66,12 @@ test("pages and dialogs with the sample data", async ({ page, captureState }) =>
 
   await openPath(page, "staff");
   await captureState("staff");
-  await captureOverlay("staff-menu", /^Actions for /);
   await captureOverlay("staff-invitation-dialog", "Invite someone");
+  await openOverlay(page, /^Actions for /);
+  await captureState("staff-menu");
+  await page.getByRole("menuitem", { name: "Deactivate" }).click();
+  await page.getByRole("dialog").waitFor();
+  await captureState("staff-deactivation-dialog");
 
   await openPath(page, "activity");
   await captureState("activity");

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type {} from "../../dev/phone/previewStorage";
 import { STEP_KEYS, type StepKey } from "../../src/shared/domain/enums";
+import { TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../src/shared/domain/touchGrid";
 import { createI18n, type Language, type TranslationKey } from "../../src/shared/i18n";
 import { PhonePage } from "../support/phonePage";
 import type { Inputs } from "./inputs";
@@ -77,6 +78,22 @@ export class TranslatedApp {
     await this.pressButton("common.next");
     const nextStepKey = STEP_KEYS[STEP_KEYS.indexOf(stepKey) + 1];
     await this.waitForText(nextStepKey ? `status.step.${nextStepKey}` : "summary.title");
+  }
+
+  /** Opens the grid and touches every cell, except the last one in each of `deadRowIndexes`. */
+  async sweepGrid(deadRowIndexes: number[] = []): Promise<void> {
+    const { page } = this.phone;
+    await this.pressButton("tools.touch.openGrid");
+    await page.getByTestId("touch-grid").hover({ position: { x: 1, y: 1 } });
+    const { width, height } = page.viewportSize()!;
+    await page.mouse.down();
+    for (let rowIndex = 0; rowIndex < TOUCH_ROW_COUNT; rowIndex++) {
+      const y = ((rowIndex + 0.5) * height) / TOUCH_ROW_COUNT;
+      const steps = TOUCH_COLUMN_COUNT - (deadRowIndexes.includes(rowIndex) ? 2 : 1);
+      await page.mouse.move((0.5 * width) / TOUCH_COLUMN_COUNT, y);
+      await page.mouse.move(((steps + 0.5) * width) / TOUCH_COLUMN_COUNT, y, { steps });
+    }
+    await page.mouse.up();
   }
 
   async openFrontViewfinder(): Promise<void> {

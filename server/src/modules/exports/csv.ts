@@ -1,5 +1,6 @@
 import type { Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { setImmediate } from "node:timers/promises";
 import { stringify, type Options } from "csv-stringify/sync";
 import { MINUTE_MS } from "../../clock.ts";
 import type { Database, Executor } from "../../db/database.ts";
@@ -7,11 +8,12 @@ import { runSnapshotRead } from "../../db/transaction.ts";
 import { formatDecimal } from "../../domain/money.ts";
 import { EXPORT_COLUMNS, type Cell } from "./columns.ts";
 import { createExporter, type Exporter } from "./exporter.ts";
-import { readExportBatches, type ExportRequest } from "./rows.ts";
+import { readExportBatches, type ExportRequest, type ExportRow } from "./rows.ts";
 
 /** Each export holds one connection of the pool that device requests also use. */
 const MAX_RUNNING_COUNT = 4;
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+const SLICE_ROW_COUNT = 5;
 
 /** `escape_formulas` tests only the first character, but a spreadsheet's import can trim whitespace first. */
 const INDENTED_FORMULA_PATTERN = /^\s+[=+\-@]/;
@@ -37,13 +39,25 @@ function formatCell(cell: Cell): string {
   }
 }
 
+/** Yields to the event loop between slices, because a PUT would otherwise wait at each of its round trips to MySQL. */
+async function formatRows(rows: ExportRow[]): Promise<string> {
+  let text = "";
+  for (let startIndex = 0; startIndex < rows.length; startIndex += SLICE_ROW_COUNT) {
+    await setImmediate();
+    const records = rows
+      .slice(startIndex, startIndex + SLICE_ROW_COUNT)
+      .map((row) => EXPORT_COLUMNS.map(({ getCell }) => formatCell(getCell(row))));
+    text += stringify(records, CSV_OPTIONS);
+  }
+  return text;
+}
+
 async function* generateCsv(executor: Executor, request: ExportRequest, onBatch: () => void): AsyncGenerator<string> {
   // Excel reads a file as UTF-8 only if it starts with a byte order mark.
   yield stringify([EXPORT_COLUMNS.map(({ header }) => header)], { ...CSV_OPTIONS, bom: true });
   for await (const rows of readExportBatches(executor, request)) {
     onBatch();
-    const records = rows.map((row) => EXPORT_COLUMNS.map(({ getCell }) => formatCell(getCell(row))));
-    yield stringify(records, CSV_OPTIONS);
+    yield await formatRows(rows);
   }
 }
 

@@ -28,13 +28,10 @@ function checkPackages(directory, installCommand) {
 
 async function checkDatabaseServer() {
   // These modules load only with the right Node version and the server's packages.
-  const { getDevelopmentDatabaseUrl } = await import("../../server/dev/databaseServer.ts");
-  const { closeDatabase, connectDatabase } = await import("../../server/src/db/database.ts");
+  const { connectDatabaseServer, getDevelopmentDatabaseUrl } = await import("../../server/dev/databaseServer.ts");
+  const { closeDatabase } = await import("../../server/src/db/database.ts");
   try {
-    const serverUrl = new URL(getDevelopmentDatabaseUrl());
-    // The database itself may not exist yet.
-    serverUrl.pathname = "";
-    await closeDatabase(await connectDatabase(serverUrl.href));
+    await closeDatabase(await connectDatabaseServer(getDevelopmentDatabaseUrl()));
   } catch (error) {
     exitWithMessage(error.message);
   }

@@ -10,12 +10,17 @@ export function getDevelopmentDatabaseUrl(): string {
   return loadDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL });
 }
 
-/** Runs `statement` with the database name of `databaseUrl` appended, on a connection that selects no database. */
-async function executeOnServer(databaseUrl: string, statement: string): Promise<void> {
-  const databaseName = getDatabaseName(databaseUrl);
+/** Connects to the MySQL server of `databaseUrl` without selecting its database, which may not exist. */
+export function connectDatabaseServer(databaseUrl: string): Promise<Database> {
   const serverUrl = new URL(databaseUrl);
   serverUrl.pathname = "";
-  const server = await connectDatabase(serverUrl.href);
+  return connectDatabase(serverUrl.href);
+}
+
+/** Runs `statement` with the database name of `databaseUrl` appended. */
+async function executeDatabaseStatement(databaseUrl: string, statement: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  const server = await connectDatabaseServer(databaseUrl);
   try {
     await server.$client.query(`${statement} ??`, [databaseName]);
   } catch (error) {
@@ -35,9 +40,9 @@ export async function prepareDatabase(databaseUrl: string): Promise<Database> {
 }
 
 export function createEmptyDatabase(databaseUrl: string): Promise<void> {
-  return executeOnServer(databaseUrl, "CREATE DATABASE IF NOT EXISTS");
+  return executeDatabaseStatement(databaseUrl, "CREATE DATABASE IF NOT EXISTS");
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return executeOnServer(databaseUrl, "DROP DATABASE IF EXISTS");
+  return executeDatabaseStatement(databaseUrl, "DROP DATABASE IF EXISTS");
 }

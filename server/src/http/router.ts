@@ -33,3 +33,8 @@ export function describeJsonResponse<Schema extends z.ZodType>(
 ): JsonContent<Schema> & { description: string } {
   return { description, content: { "application/json": { schema } } };
 }
+
+export const PHOTO_RESPONSE = {
+  description: "The photo.",
+  content: { "image/jpeg": { schema: { type: "string", format: "binary" } } },
+} as const;

@@ -7,6 +7,7 @@ import { runTransaction } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { isSameId } from "../../http/schemas.ts";
 import { getPhotoState } from "../photos/declarations.ts";
+import { lockSession } from "../sessions/lockSession.ts";
 import { isTruncatedSince, listPhotoFiles, type PhotoFile } from "./photoFiles.ts";
 
 const TRUNCATED_FILE_RETENTION_MS = DAY_MS;
@@ -41,9 +42,9 @@ async function findOrphanedFiles(executor: Executor, files: PhotoFile[], now: Da
 }
 
 /** Repeats the check under the session's row lock, which an upload holds while it writes its files. */
-function deleteIfOrphaned({ database, clock }: AppDependencies, file: PhotoFile): Promise<boolean> {
+function deleteFileIfOrphaned({ database, clock }: AppDependencies, file: PhotoFile): Promise<boolean> {
   return runTransaction(database, async (transaction) => {
-    await transaction.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, file.sessionId)).for("update");
+    await lockSession(transaction, file.sessionId);
     const isOrphaned = (await findOrphanedFiles(transaction, [file], clock.getCurrentTime())).length > 0;
     if (isOrphaned) await rm(file.filePath, { force: true });
     return isOrphaned;
@@ -61,7 +62,7 @@ export async function deleteOrphanedPhotos(
   for await (const files of listPhotoFiles(config.photoDirectory, storeId)) {
     if (signal?.aborted) break;
     for (const file of await findOrphanedFiles(database, files, clock.getCurrentTime())) {
-      if (await deleteIfOrphaned(dependencies, file)) deletedFileCount++;
+      if (await deleteFileIfOrphaned(dependencies, file)) deletedFileCount++;
     }
   }
   return deletedFileCount;

@@ -5,6 +5,7 @@ import { hasMinimumRole } from "../../domain/roles.ts";
 import { getStoreDay } from "../../domain/storeTime.ts";
 import { ApiError } from "../../http/errors.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
+import { lockSession } from "../sessions/lockSession.ts";
 
 export interface EvaluationRequest {
   actor: Actor;
@@ -48,6 +49,5 @@ export async function lockPermittedEvaluation(
   transaction: Transaction,
   request: EvaluationRequest,
 ): Promise<PermittedEvaluation> {
-  const [session] = await transaction.select().from(sessions).where(eq(sessions.id, request.sessionId)).for("update");
-  return authorizeEvaluation(session, request);
+  return authorizeEvaluation(await lockSession(transaction, request.sessionId), request);
 }

@@ -4,7 +4,7 @@ import { sessions } from "../../db/schema/sessions.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { evaluationFilterSchema } from "../../domain/evaluationFilter.ts";
 import { ApiError } from "../../http/errors.ts";
-import { createRouter, describeJsonResponse } from "../../http/router.ts";
+import { createRouter, describeJsonResponse, PHOTO_RESPONSE } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { getPermittedStore, getPermittedStoreIds } from "../auth/actor.ts";
@@ -65,7 +65,7 @@ const getPhotoRoute = createRoute({
   summary: "Download a photo of a record",
   request: { params: evaluationParamsSchema.extend({ photoId: idSchema, variant: z.enum(PHOTO_VARIANTS) }) },
   responses: {
-    200: { description: "The photo.", content: { "image/jpeg": { schema: { type: "string", format: "binary" } } } },
+    200: PHOTO_RESPONSE,
     ...ACCESS_PROBLEMS,
   },
 });

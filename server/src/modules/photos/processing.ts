@@ -9,7 +9,7 @@ const THUMBNAIL_SIZE = 480;
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
 
-function rejectUndecodable(): never {
+function throwDecodingError(): never {
   throw new ApiError("photo_invalid", "file is a truncated or corrupt JPEG image");
 }
 
@@ -21,7 +21,7 @@ export async function processPhoto(bytes: Uint8Array): Promise<PhotoImages> {
   }
   const { width, height } = await sharp(bytes, { failOn: "error", limitInputPixels: false })
     .metadata()
-    .catch(rejectUndecodable);
+    .catch(throwDecodingError);
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     throw new ApiError(
       "photo_invalid",
@@ -34,6 +34,6 @@ export async function processPhoto(bytes: Uint8Array): Promise<PhotoImages> {
   const [full, thumbnail] = await Promise.all([
     image.clone().jpeg({ quality: 85 }).toBuffer(),
     image.clone().resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true }).jpeg().toBuffer(),
-  ]).catch(rejectUndecodable);
+  ]).catch(throwDecodingError);
   return { full, thumbnail };
 }

@@ -3,7 +3,7 @@ import type { AppDependencies } from "../../dependencies.ts";
 import { limitBodySize } from "../../http/bodyLimit.ts";
 import { ApiError } from "../../http/errors.ts";
 import { describeProblems } from "../../http/problem.ts";
-import { createRouter, describeJsonResponse } from "../../http/router.ts";
+import { createRouter, describeJsonResponse, PHOTO_RESPONSE } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { BEARER_ERROR_CODES, BEARER_SECURITY, type DeviceEnv } from "../pairing/authentication.ts";
 import { readPhoto, savePhoto } from "./service.ts";
@@ -52,7 +52,7 @@ const getPhotoRoute = createRoute({
   security: BEARER_SECURITY,
   request: { params: z.object({ id: idSchema, photoId: idSchema }) },
   responses: {
-    200: { description: "The photo.", content: { "image/jpeg": { schema: { type: "string", format: "binary" } } } },
+    200: PHOTO_RESPONSE,
     ...describeProblems(...BEARER_ERROR_CODES, "validation_failed", "not_found"),
   },
 });

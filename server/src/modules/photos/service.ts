@@ -5,8 +5,9 @@ import { runTransaction } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/errors.ts";
 import type { AuthenticatedPairing } from "../pairing/authentication.ts";
+import { lockSession } from "../sessions/lockSession.ts";
 import { matchDeviceSessions } from "../sessions/readSessions.ts";
-import { isPhotoMissing, updatePhotoState, type PhotoRow } from "./declarations.ts";
+import { getPhotoState, isPhotoMissing, updatePhotoState, type PhotoRow } from "./declarations.ts";
 import { processPhoto } from "./processing.ts";
 import { readPhotoFile, writePhotoFiles } from "./storage.ts";
 
@@ -43,11 +44,7 @@ export async function savePhoto(
   const images = await processPhoto(bytes);
 
   await runTransaction(database, async (transaction) => {
-    await transaction
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(eq(sessions.id, request.sessionId))
-      .for("update");
+    await lockSession(transaction, request.sessionId);
     // Another upload, a later revision or a removal may have changed the row during processing.
     const [lockedPhoto] = await transaction.select().from(photos).where(matchPhoto(request)).for("update");
     if (!lockedPhoto) throw new ApiError("photo_not_declared");
@@ -62,6 +59,6 @@ export async function readPhoto(
   request: PhotoRequest,
 ): Promise<Buffer<ArrayBuffer>> {
   const photo = await findDeclaredPhoto(database, request);
-  if (!photo?.uploadedAt || photo.removedAt) throw new ApiError("not_found");
+  if (!photo || getPhotoState(photo) !== "received") throw new ApiError("not_found");
   return readPhotoFile(config.photoDirectory, { ...request, storeId: request.pairing.storeId }, "full");
 }

@@ -8,6 +8,7 @@ import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
 import { declarePhotos, getMissingPhotoIds, listPhotos, replaceDeclaredPhotos } from "../photos/declarations.ts";
 import { hashDocument } from "./contentHash.ts";
+import { lockSession } from "./lockSession.ts";
 import { buildRevisionColumns, buildStepRows, type SessionUpload } from "./rows.ts";
 import type { SessionDocument, SessionReceipt } from "./schemas.ts";
 
@@ -66,7 +67,7 @@ function assertNoConflict(stored: SessionRow, document: SessionDocument): void {
 
 async function updateSession(transaction: Transaction, upload: SessionUpload): Promise<SaveResult> {
   const { document, pairing } = upload;
-  const [stored] = await transaction.select().from(sessions).where(eq(sessions.id, document.id)).for("update");
+  const stored = await lockSession(transaction, document.id);
   if (stored?.storeId !== pairing.storeId || !isSameId(stored.deviceId, pairing.deviceId)) {
     throw new ApiError("not_found");
   }

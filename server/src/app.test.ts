@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { pairTestDevice } from "../test/support/devices.ts";
 import { expectProblem } from "../test/support/problems.ts";
-import { createUnmigratedDatabase } from "../test/support/processes.ts";
 import { createTestApp } from "../test/support/testApp.ts";
+import { createUnmigratedDatabase } from "../test/support/unmigratedDatabase.ts";
 import { hashToken } from "./modules/pairing/tokens.ts";
 
 test("answers an unknown path with a problem document", async () => {

@@ -2,8 +2,9 @@ import { execSync } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
 import { beforeAll, expect, test } from "vitest";
-import { createUnmigratedDatabase, startProcess } from "../test/support/processes.ts";
+import { startProcess } from "../test/support/processes.ts";
 import { createTestApp } from "../test/support/testApp.ts";
+import { createUnmigratedDatabase } from "../test/support/unmigratedDatabase.ts";
 
 // The production server refuses to start without the portal's build. Vitest's NODE_ENV would select React's debug build.
 beforeAll(() => {

@@ -11,7 +11,7 @@ async function createPairedPhone() {
   return { phone: await launchPairedPhone(server, store), storeId: store.storeId, createPairingInput };
 }
 
-test("notices a revocation with nothing pending, and blocks new sessions", async () => {
+test("detects a revocation with nothing pending, and blocks new sessions", async () => {
   const { phone, storeId } = await createPairedPhone();
   await server.revokePairings(storeId);
 

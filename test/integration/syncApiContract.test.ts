@@ -57,11 +57,22 @@ describe.each([
     expect((Date.parse(pairing.expiresAt) - Date.now()) / 60_000).toBeCloseTo(15, 0);
   });
 
-  test("refuses an unknown code, an expired one, and one that another device used", async () => {
+  test("refuses an unknown code", async () => {
+    const { api, request } = await pairDevice();
+
+    await expectErrorCode(api.redeemCode({ ...request, code: "000000" }), "code_invalid");
+  });
+
+  test("refuses an expired code", async () => {
     const { api, request, store } = await pairDevice();
     const expiredCode = await server.issueCode(store, { isExpired: true });
-    await expectErrorCode(api.redeemCode({ ...request, code: "000000" }), "code_invalid");
+
     await expectErrorCode(api.redeemCode({ ...request, code: expiredCode }), "code_invalid");
+  });
+
+  test("refuses a code that another device used", async () => {
+    const { api, request } = await pairDevice();
+
     await expectErrorCode(api.redeemCode({ ...request, deviceId: crypto.randomUUID() }), "code_invalid");
   });
 
@@ -82,10 +93,12 @@ describe.each([
     expect(await api.listSessions(tokens, {})).toEqual({ items: [], nextCursor: null });
   });
 
-  test("answers an unknown access token with unauthorized and an unknown refresh token with revoked", async () => {
-    const api = server.createSyncApi();
-    await expectErrorCode(api.listSessions({ accessToken: "unknown" }, {}), "unauthorized");
-    await expectErrorCode(api.refreshTokens("unknown"), "revoked");
+  test("answers an unknown access token with unauthorized", async () => {
+    await expectErrorCode(server.createSyncApi().listSessions({ accessToken: "unknown" }, {}), "unauthorized");
+  });
+
+  test("answers an unknown refresh token with revoked", async () => {
+    await expectErrorCode(server.createSyncApi().refreshTokens("unknown"), "revoked");
   });
 
   test.each<[string, (device: Awaited<ReturnType<typeof pairDevice>>) => unknown]>([

@@ -1,10 +1,9 @@
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { migrateDatabase } from "../../src/db/migrate.ts";
 import { stores } from "../../src/db/schema/organizations.ts";
 import { sessions } from "../../src/db/schema/sessions.ts";
 import { createTestApp } from "../../test/support/testApp.ts";
-import { createTestDatabaseUrl } from "../../test/support/testDatabase.ts";
-import { createEmptyDatabase, dropDatabase } from "../databaseServer.ts";
+import { createUnmigratedDatabase } from "../../test/support/unmigratedDatabase.ts";
 import { seedSampleStore } from "../sampleStore.ts";
 import { seedSampleData } from "./seed.ts";
 
@@ -12,10 +11,7 @@ const DAY_COUNT = 4;
 const TEST_OPTIONS = { timeout: 120_000 };
 
 async function createSampleApp() {
-  const databaseUrl = createTestDatabaseUrl();
-  await createEmptyDatabase(databaseUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
-  const testApp = createTestApp({ DATABASE_URL: databaseUrl });
+  const testApp = createTestApp({ DATABASE_URL: await createUnmigratedDatabase() });
   await migrateDatabase(testApp.database);
   await seedSampleStore(testApp.database, new Date());
   return testApp;

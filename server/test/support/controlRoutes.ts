@@ -7,6 +7,7 @@ import { seedTestLogins, TEST_LOGINS } from "../../dev/testLogins.ts";
 import { addMilliseconds, MINUTE_MS } from "../../src/clock.ts";
 import { accessTokens, pairings } from "../../src/db/schema/pairings.ts";
 import { sessions } from "../../src/db/schema/sessions.ts";
+import { runSnapshotRead } from "../../src/db/transaction.ts";
 import type { AppDependencies } from "../../src/dependencies.ts";
 import type { PairingKind } from "../../src/domain/pairing.ts";
 import { issuePairingCode } from "../../src/modules/pairing/codes.ts";
@@ -64,17 +65,14 @@ export function createControlRouter(dependencies: AppDependencies) {
 
   router.get("/stores/:storeId/sessions", async (context) => {
     const storeId = context.req.param("storeId");
-    const storedSessions = await database.transaction(
-      async (transaction) => {
-        const rows = await transaction
-          .select()
-          .from(sessions)
-          .where(eq(sessions.storeId, storeId))
-          .orderBy(sessions.recordNumber);
-        return loadStoredSessions(transaction, rows);
-      },
-      { isolationLevel: "repeatable read" },
-    );
+    const storedSessions = await runSnapshotRead(database, async (transaction) => {
+      const rows = await transaction
+        .select()
+        .from(sessions)
+        .where(eq(sessions.storeId, storeId))
+        .orderBy(sessions.recordNumber);
+      return loadStoredSessions(transaction, rows);
+    });
     return context.json(storedSessions);
   });
 

@@ -3,8 +3,6 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { onTestFinished } from "vitest";
-import { createEmptyDatabase, dropDatabase } from "../../dev/databaseServer.ts";
-import { createTestDatabaseUrl } from "./testDatabase.ts";
 
 /** Starts an entry point, such as "src/cli.ts", with only `settings` as its environment. */
 export function startProcess(args: string[], settings: Record<string, string>) {
@@ -28,12 +26,4 @@ export function startProcess(args: string[], settings: Record<string, string>) {
       return JSON.parse(line);
     },
   };
-}
-
-/** Creates a database without tables for the current test and returns its URL. */
-export async function createUnmigratedDatabase() {
-  const databaseUrl = createTestDatabaseUrl();
-  await createEmptyDatabase(databaseUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
-  return databaseUrl;
 }

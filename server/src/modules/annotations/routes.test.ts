@@ -112,7 +112,7 @@ describe("photo removal", () => {
     expect(await listPhotoFiles()).toEqual([]);
   });
 
-  test("takes the record off the list of missing photos", async () => {
+  test("removes the record from the list of missing photos", async () => {
     const { owner, removePhoto } = await createAnnotationFixture();
 
     await removePhoto();

@@ -29,7 +29,7 @@ test("signs the user in under the chosen name on accepting an invitation", async
   expect(await client.getJson("/me")).toMatchObject({ id: link.userId, name: "Trần 山田 <b>", role: "technician" });
 });
 
-test("describes a link without using it", async () => {
+test("describes a link without redeeming it", async () => {
   const { portal, link } = await createInvitation();
   const token = link.url.replace("http://localhost/portal/accept-invitation#token=", "");
 

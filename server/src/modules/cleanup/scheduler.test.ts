@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { dropDatabase, prepareDatabase } from "../../../dev/databaseServer.ts";
 import { createPhotoFixture } from "../../../test/operations/photoFixture.ts";
-import { createUnmigratedDatabase } from "../../../test/support/processes.ts";
 import { createTestApp, type TestApp } from "../../../test/support/testApp.ts";
 import { createTestDatabaseUrl } from "../../../test/support/testDatabase.ts";
+import { createUnmigratedDatabase } from "../../../test/support/unmigratedDatabase.ts";
 import { closeDatabase } from "../../db/database.ts";
 import { CLEANUP_INTERVAL_MS, startCleanupScheduler } from "./scheduler.ts";
 

@@ -1,5 +1,6 @@
 import { buildPhoto } from "../server/test/support/documents";
 import { expect, test } from "./support/fixtures";
+import { submitSignIn } from "./support/portalActions";
 import { getButton } from "./support/portalLocators";
 import { expectNoAxeViolations, signInAs } from "./support/portalPage";
 import { uploadEvaluation } from "./support/uploadEvaluation";
@@ -64,9 +65,7 @@ test("an unsaved comment survives an expired sign-in", async ({ page, request, s
 
   await page.context().clearCookies();
   await getButton(page, "Save comment").click();
-  await page.getByLabel("Email").fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await getButton(page, "Sign in").click();
+  await submitSignIn(page, { email, password });
 
   await expect(page.getByLabel("Add a comment")).toHaveValue("Box included");
 });

@@ -4,7 +4,7 @@ const REVOCATION_MESSAGE = "Device unpaired by store – re-pair to sync";
 
 test.beforeEach(({ consoleMonitor }) => consoleMonitor.allowFailedRequests(/\/sessions/));
 
-test("acceptance check 11: a revocation is noticed with nothing pending", async ({ pairedPhone: phone, store }) => {
+test("acceptance check 11: a revocation is detected with nothing pending", async ({ pairedPhone: phone, store }) => {
   await expect(phone.getText("No evaluations yet")).toBeVisible();
   await phone.setHardwareState({ isInForeground: false });
   await store.revokePairings();

@@ -3,11 +3,11 @@ import {
   dragBrightnessToBothEnds,
   passAudioChecks,
   pinchAndSwipeTarget,
-  startTapCounter,
   sweepGrid,
   takeBothPhotos,
   viewAllColors,
 } from "./support/stepTools";
+import { startTapCounter } from "./support/tapCounter";
 
 const MAX_TAP_COUNT = 48;
 

@@ -4,7 +4,7 @@ import { ConsoleMonitor } from "./consoleMonitor";
 import { PhonePage } from "./phonePage";
 import { createTestStore, type StoreOptions, type TestStore } from "./testStore";
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 interface Fixtures {
   /** Automatic: fails the test on any console error, console warning or uncaught exception. */

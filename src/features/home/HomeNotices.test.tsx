@@ -78,7 +78,7 @@ test("Sync now explains that there is no connection", async () => {
 });
 
 describe("after a revocation", () => {
-  async function launchRevoked() {
+  async function launchRevokedApp() {
     const services = await createServicesWithPendingSession();
     services.server.revokePairings(services.store.storeId);
     await renderApp(services);
@@ -87,22 +87,22 @@ describe("after a revocation", () => {
     return services;
   }
 
-  async function pairAgain(code: string) {
+  async function renewPairing(code: string) {
     await pressButton("Re-pair");
     await enterText("Pairing code", code);
     await pressButton("Pair device");
   }
 
   test("New evaluation is disabled", async () => {
-    await launchRevoked();
+    await launchRevokedApp();
 
     expect(screen.getByRole("button", { name: "New evaluation" })).toBeDisabled();
   });
 
   test("pairing with the same store uploads the kept record", async () => {
-    const { server, store } = await launchRevoked();
+    const { server, store } = await launchRevokedApp();
 
-    await pairAgain(server.issueCode(store));
+    await renewPairing(server.issueCode(store));
 
     await screen.findByText("The store has every record");
     expect(server.listStoredSessions(store.storeId)).toMatchObject([
@@ -111,16 +111,16 @@ describe("after a revocation", () => {
   });
 
   test("pairing with another store counts the kept record and hides it", async () => {
-    const { server } = await launchRevoked();
+    const { server } = await launchRevokedApp();
 
-    await pairAgain(server.issueCode(server.createStore({ storeName: "Lakeside" })));
+    await renewPairing(server.issueCode(server.createStore({ storeName: "Lakeside" })));
 
     await screen.findByText("No evaluations yet");
     expect(await screen.findByText("1 evaluation from an earlier pairing isn’t uploaded")).toBeOnTheScreen();
   });
 
   test("Remove store data is not offered while a record is unsynced", async () => {
-    await launchRevoked();
+    await launchRevokedApp();
 
     expect(screen.queryByRole("button", { name: "Remove store data" })).toBeNull();
   });

@@ -25,7 +25,7 @@ export function useStepNavigation(
     }
   }
 
-  function showPrevious(): void {
+  function showPreviousScreen(): void {
     if (isReview || previousStepKey === undefined) {
       navigation.pop();
     } else {
@@ -33,7 +33,7 @@ export function useStepNavigation(
     }
   }
 
-  function showNext(): void {
+  function showNextScreen(): void {
     if (isReview) {
       navigation.pop();
     } else if (nextStepKey === undefined) {
@@ -48,14 +48,14 @@ export function useStepNavigation(
     navigation.addListener("beforeRemove", (event) => {
       if (event.data.action.type === "GO_BACK") {
         event.preventDefault();
-        void leaveStep(showPrevious);
+        void leaveStep(showPreviousScreen);
       }
     }),
   );
 
   return {
-    goBack: () => leaveStep(showPrevious),
-    goForward: () => leaveStep(showNext),
+    goBack: () => leaveStep(showPreviousScreen),
+    goForward: () => leaveStep(showNextScreen),
     closeStep: () => leaveStep(() => navigation.pop()),
   };
 }

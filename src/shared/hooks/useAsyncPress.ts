@@ -6,7 +6,7 @@ export function useAsyncPress(onPress: () => unknown): { isPending: boolean; han
   // The second press of a double tap can arrive before the state update renders.
   const isPendingRef = useRef(false);
 
-  function updatePending(nextIsPending: boolean): void {
+  function updatePendingState(nextIsPending: boolean): void {
     isPendingRef.current = nextIsPending;
     setIsPending(nextIsPending);
   }
@@ -17,8 +17,8 @@ export function useAsyncPress(onPress: () => unknown): { isPending: boolean; han
     }
     const result = onPress();
     if (result instanceof Promise) {
-      updatePending(true);
-      void result.finally(() => updatePending(false));
+      updatePendingState(true);
+      void result.finally(() => updatePendingState(false));
     }
   }
 

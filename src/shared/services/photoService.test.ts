@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 const listFiles = () => [...services.device.photoStorage.photos.keys()];
 
-async function relaunchAfter(delayMs: number) {
+async function relaunchAfterDelay(delayMs: number) {
   jest.setSystemTime(Date.now() + delayMs);
   services = await relaunchServices(services);
   await jest.advanceTimersByTimeAsync(0);
@@ -78,7 +78,7 @@ describe("saving", () => {
     await services.device.photoStorage.savePhoto(CAPTURED_IMAGE, "orphan.jpg");
     services.device.networkMonitor.setConnected(false);
 
-    await relaunchAfter(0);
+    await relaunchAfterDelay(0);
 
     expect(listFiles()).toEqual(files);
   });
@@ -95,9 +95,9 @@ describe("retention", () => {
     });
 
     test("deletes the files 7 days after the sync, and not before", async () => {
-      await relaunchAfter(7 * DAY_MS - 1);
+      await relaunchAfterDelay(7 * DAY_MS - 1);
       expect(listFiles()).toHaveLength(2);
-      await relaunchAfter(1);
+      await relaunchAfterDelay(1);
       expect(listFiles()).toEqual([]);
     });
 
@@ -106,7 +106,7 @@ describe("retention", () => {
       async (isConnected) => {
         services.device.networkMonitor.setConnected(isConnected);
         services.device.systemInfo.setTimeMs(Date.now() + 30 * DAY_MS);
-        await relaunchAfter(0);
+        await relaunchAfterDelay(0);
         expect(listFiles()).toHaveLength(2);
       },
     );
@@ -115,10 +115,10 @@ describe("retention", () => {
   test("never deletes the files of an open or an unsynced session", async () => {
     const id = await createOpenSession(services, { hasPhotos: true });
     await services.syncEngine.syncNow();
-    await relaunchAfter(8 * DAY_MS);
+    await relaunchAfterDelay(8 * DAY_MS);
     await services.sessionService.cancelSession(id, "Customer left");
     services.syncApi.setFault({ status: 500 }, "putSession");
-    await relaunchAfter(8 * DAY_MS);
+    await relaunchAfterDelay(8 * DAY_MS);
     await services.historyService.listRemoteOnlySessions();
 
     await services.photoService.deleteUnusedFiles();
@@ -136,7 +136,7 @@ describe("loading", () => {
 
   test("downloads a deleted photo without storing it", async () => {
     const id = await createSyncedSession();
-    await relaunchAfter(7 * DAY_MS);
+    await relaunchAfterDelay(7 * DAY_MS);
 
     expect(await services.photoService.getDisplayUri(await getPhoto(services, id, "front"))).toMatch(
       /^data:image\/jpeg/,
@@ -146,7 +146,7 @@ describe("loading", () => {
 
   test("reports that a deleted photo needs a connection", async () => {
     const id = await createSyncedSession();
-    await relaunchAfter(7 * DAY_MS);
+    await relaunchAfterDelay(7 * DAY_MS);
     services.device.networkMonitor.setConnected(false);
 
     await expect(services.photoService.getDataUri(await getPhoto(services, id, "front"))).rejects.toMatchObject({

@@ -42,6 +42,7 @@ export const theme = createTheme({
   primaryShade: { light: 7, dark: 4 },
   black: "#14201c",
   // Mantine's own styles read these scales by index, so the indexes that it uses hold the values of tokens.css.
+  // Each scale stays on one line, so that equal indexes align.
   // prettier-ignore
   colors: {
     brand: ["#eefaf4", "#ddf5ea", "#bfe5d5", "#7fe3bc", "#4ccb9e", "#2fa57f", "#128062", "#11745a", "#065f46", "#08523f"],

@@ -9,7 +9,7 @@ export function awaitWithTimeout<Result>(promise: Promise<Result>, options: Time
   const { operationName, timeoutMs, signal } = options;
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => rejectWith(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
+      () => rejectWithError(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
       timeoutMs,
     );
 
@@ -17,18 +17,18 @@ export function awaitWithTimeout<Result>(promise: Promise<Result>, options: Time
       clearTimeout(timer);
       signal?.removeEventListener("abort", handleAbort);
     }
-    function rejectWith(error: unknown) {
+    function rejectWithError(error: unknown) {
       stopWaiting();
       reject(error);
     }
     function handleAbort() {
-      rejectWith(new Error(`${operationName} was aborted`));
+      rejectWithError(new Error(`${operationName} was aborted`));
     }
 
     promise.then((result) => {
       stopWaiting();
       resolve(result);
-    }, rejectWith);
+    }, rejectWithError);
     signal?.addEventListener("abort", handleAbort);
     if (signal?.aborted) handleAbort();
   });

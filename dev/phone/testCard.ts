@@ -14,7 +14,7 @@ const SCENES: Record<Lens, { backgroundColor: string; rotationRadians: number }>
   rear: { backgroundColor: "#6F8794", rotationRadians: 0.07 },
 };
 
-/** Draws a colour test card on a counter, and returns it as a JPEG data URI. */
+/** Draws a color test card on a counter, and returns it as a JPEG data URI. */
 export function drawTestCard(lens: Lens): CapturedImage {
   const canvas = Object.assign(document.createElement("canvas"), { width: IMAGE_WIDTH, height: IMAGE_HEIGHT });
   const context = canvas.getContext("2d");

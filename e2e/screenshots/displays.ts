@@ -29,7 +29,7 @@ export async function applyDisplay(page: Page, display: Display): Promise<void> 
   }, LAYOUT_FRAME_COUNT);
 }
 
-/** Saves `<name>.png`, then `<name>~2.png` and so on while the scroll view at the centre of `page` has more content. */
+/** Saves `<name>.png`, then `<name>~2.png` and so on while the scroll view at the center of `page` has more content. */
 export async function saveScrolledScreenshots(page: Page, directory: string, name: string): Promise<void> {
   const scrollView = await page.evaluateHandle(() => {
     let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);

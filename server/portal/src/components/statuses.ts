@@ -18,7 +18,7 @@ import {
 import { STEP_RESULT_LABELS } from "../../../src/domain/labelsSteps.ts";
 import type { Tone } from "../theme/theme.ts";
 
-/** The one mapping from a status to its colour, icon and word. */
+/** The one mapping from a status to its color, icon and label. */
 export const STATUSES = {
   pass: { tone: "success", icon: mdiCheck, label: STEP_RESULT_LABELS.pass },
   fail: { tone: "danger", icon: mdiClose, label: STEP_RESULT_LABELS.fail },

@@ -8,7 +8,7 @@ import classes from "./components.module.css";
 
 const TONES = ["success", "info", "warning", "danger", "neutral"] as const;
 
-/** A text and surface colour pair of tokens.css. Mantine components accept a tone as `color`. */
+/** A text and surface color pair of tokens.css. Mantine components accept a tone as `color`. */
 export type Tone = (typeof TONES)[number];
 
 const resolveVariantColors: VariantColorsResolver = (input) => {

@@ -117,7 +117,7 @@ test("lists sessions open for over an hour unless they are voided", async () => 
   expect(await listEvaluationIds(owner, { openOverHour: "true" })).toEqual([id]);
 });
 
-test("files 2027-02-01T00:30:00Z under January in Chicago and February in Tokyo", async () => {
+test("lists 2027-02-01T00:30:00Z under January in Chicago and February in Tokyo", async () => {
   const { portal, owner } = await createPortalWithOwner();
   await portal.database.update(stores).set({ timeZone: "Asia/Tokyo" }).where(eq(stores.id, portal.otherStoreId));
   const time = "2027-02-01T00:30:00Z";

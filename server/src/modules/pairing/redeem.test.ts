@@ -8,17 +8,17 @@ import { createTestApp, type TestApp } from "../../../test/support/testApp.ts";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
 import { auditEntries } from "../../db/schema/audit.ts";
 
-function countStatus(responses: Response[], status: number) {
+function countResponses(responses: Response[], status: number) {
   return responses.filter((response) => response.status === status).length;
 }
 
 function redeemConcurrently(
   testApp: TestApp,
   code: string,
-  length: number,
+  requestCount: number,
   options?: Parameters<typeof redeemCode>[2],
 ) {
-  return Promise.all(Array.from({ length }, () => redeemCode(testApp, code, options)));
+  return Promise.all(Array.from({ length: requestCount }, () => redeemCode(testApp, code, options)));
 }
 
 test("returns the store, its ISO 4217 exponent and tokens", async () => {
@@ -89,7 +89,7 @@ test("lets exactly one of 32 concurrent devices redeem a code", async () => {
     Array.from({ length: 32 }, (_, index) => redeemCode(testApp, code, { clientAddress: `192.0.2.${index}` })),
   );
 
-  expect([countStatus(responses, 200), countStatus(responses, 410)]).toEqual([1, 31]);
+  expect([countResponses(responses, 200), countResponses(responses, 410)]).toEqual([1, 31]);
 });
 
 test("audits a pairing and its Unpair once each, despite repeats", async () => {
@@ -150,7 +150,7 @@ describe("pairing again", () => {
     );
 
     const responses = await Promise.all(devices.map((device) => device.sendRequest("GET", "/sessions")));
-    expect(countStatus(responses, 200)).toBe(1);
+    expect(countResponses(responses, 200)).toBe(1);
   });
 });
 
@@ -158,7 +158,7 @@ describe("the attempt limit", () => {
   test("evaluates only 20 of 30 concurrent wrong codes", async () => {
     const responses = await redeemConcurrently(createTestApp(), "222222", 30);
 
-    expect([countStatus(responses, 400), countStatus(responses, 429)]).toEqual([20, 10]);
+    expect([countResponses(responses, 400), countResponses(responses, 429)]).toEqual([20, 10]);
   });
 
   test("refuses even a valid code, on every instance", async () => {
@@ -177,7 +177,7 @@ describe("the attempt limit", () => {
 
     const responses = await redeemConcurrently(testApp, await issueTestCode(testApp), 30, { deviceId: randomUUID() });
 
-    expect(countStatus(responses, 200)).toBe(30);
+    expect(countResponses(responses, 200)).toBe(30);
   });
 
   test.for([

@@ -21,6 +21,14 @@ test("acceptance check 5: Not applicable with an empty note is refused", async (
   await expect(phone.getButton("Next")).toBeDisabled();
 });
 
+test("scrolls Note required into view on a small phone", async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+
+  await phone.getOption("Your result", "Not applicable").click();
+
+  await expect(phone.getText("Note required")).toBeInViewport({ ratio: 1 });
+});
+
 test("acceptance check 8: Complete is disabled without a grade, and completes with B and 120.00", async ({
   phone,
   store,

@@ -1,6 +1,7 @@
 import { useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { AppText, FadeInView, Screen, ScreenHeader, StepProgress } from "../../shared/components";
 import { STEP_KEYS, type StepKey } from "../../shared/domain/enums";
 import type { Session } from "../../shared/domain/session";
@@ -27,7 +28,14 @@ export function StepLayout({ session, stepKey, progressLabel, isReview }: StepLa
   const { t } = useTranslation();
   const styles = useStepStyles();
   const noteInput = useRef<ComponentRef<typeof TextInput>>(null);
-  const editor = useStepEditor(session, stepKey, () => noteInput.current?.focus());
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const editor = useStepEditor(session, stepKey, () => {
+    // On a short screen the note and its error message start behind the footer.
+    if (!noteInput.current?.isFocused()) {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+    noteInput.current?.focus();
+  });
   const { goBack, goForward, closeStep } = useStepNavigation(
     { sessionId: session.id, stepKey, isReview },
     editor.confirmLeave,
@@ -57,7 +65,7 @@ export function StepLayout({ session, stepKey, progressLabel, isReview }: StepLa
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollView}>
       <FadeInView style={styles.content}>
         <View style={styles.heading}>
           <AppText role="heading" variant="title">

@@ -1,4 +1,6 @@
-import type { Readable } from "node:stream";
+import { once } from "node:events";
+import { connect, createServer, type AddressInfo } from "node:net";
+import { pipeline, type Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { finished } from "node:stream/promises";
 import { inspect } from "node:util";
@@ -13,12 +15,13 @@ import { parseExport } from "../../../test/support/exportParser.ts";
 import { readExport, requestExport } from "../../../test/support/reports.ts";
 import { readJson, signIn } from "../../../test/support/staff.ts";
 import { createTestDatabaseUrl } from "../../../test/support/testDatabase.ts";
+import { createApp } from "../../app.ts";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
 import { startHttpServer } from "../../http/listen.ts";
 import { findActor } from "../auth/actor.ts";
 import { buildEvaluationQuery } from "../evaluations/query.ts";
-import { createCsvExporter } from "./csv.ts";
-import { assertXlsxRowCount, createXlsxExporter } from "./xlsx.ts";
+import { createExporter } from "./exporter.ts";
+import { assertXlsxRowCount } from "./xlsxLimit.ts";
 
 const JANUARY_PURCHASES = { dateBasis: "purchase", from: "2027-01-01", to: "2027-01-31" } as const;
 
@@ -63,7 +66,7 @@ test("audits an export with the labels of its filters", async () => {
 
 test("CSV stops reading rows while its consumer is paused", async () => {
   const { portal, request } = await prepareExport(2000);
-  const exporter = createCsvExporter(portal.database);
+  const exporter = createExporter("csv", portal.config.databaseUrl);
   const pausedStream = exporter.createStream(request);
   await waitForFirstBatch(pausedStream);
 
@@ -79,7 +82,7 @@ test("CSV includes a session that completes during the download", async () => {
   const { id, device, document } = await createTestEvaluation(portal, IN_PROGRESS, {
     time: addMilliseconds(now, -MINUTE_MS),
   });
-  const stream = createCsvExporter(portal.database).createStream(request);
+  const stream = createExporter("csv", portal.config.databaseUrl).createStream(request);
   await waitForFirstBatch(stream);
 
   await readJson(
@@ -93,29 +96,41 @@ test("CSV includes a session that completes during the download", async () => {
 test("CSV fails when its consumer stays paused past the idle timeout", async () => {
   const { portal, request } = await prepareExport(2000);
 
-  await expect(finished(createCsvExporter(portal.database, 50).createStream(request))).rejects.toThrow(
+  await expect(finished(createExporter("csv", portal.config.databaseUrl, 50).createStream(request))).rejects.toThrow(
     "idle for 50 ms",
   );
 });
 
-/** Starts a CSV download over HTTP, then fails its next query. */
+/** Returns the URL of a proxy for `databaseUrl` that drops a connection after a few batches of rows. */
+async function startFailingProxy(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const { hostname, port } = url;
+  const proxy = createServer((clientSocket) => {
+    const serverSocket = connect(Number(port || 3306), hostname);
+    pipeline(clientSocket, serverSocket, clientSocket, () => clientSocket.destroy());
+    serverSocket.on("data", () => serverSocket.bytesRead > 500_000 && serverSocket.destroy());
+  });
+  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void proxy.close());
+  url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  return url.href;
+}
+
+/** Starts a CSV download over HTTP whose database connection fails in mid-stream. */
 async function startFailingDownload() {
   const consoleError = vi.spyOn(console, "error").mockImplementation(() => {});
   onTestFinished(() => consoleError.mockRestore());
   const { portal, owner } = await prepareExport(2000);
-  const server = await startHttpServer(portal.app.fetch, { ...portal.config, host: "127.0.0.1", port: 0 });
+  const databaseUrl = await startFailingProxy(portal.config.databaseUrl);
+  const config = { ...portal.config, databaseUrl, host: "127.0.0.1", port: 0 };
+  const server = await startHttpServer(createApp({ ...portal, config }).fetch, config);
   onTestFinished(() => server.close());
   const cookies = (await signIn(portal, owner)).headers.getSetCookie().map((header) => header.split(";")[0]);
-  const getConnection = vi.spyOn(portal.database.$client, "getConnection");
   const response = await fetch(`${server.url}/portal/api/exports`, {
     method: "POST",
     headers: { Cookie: cookies.join("; "), "Content-Type": "application/json" },
     body: JSON.stringify({ format: "csv", filter: {} }),
   });
-
-  for (const { value: connection } of getConnection.mock.settledResults) {
-    vi.spyOn(connection, "query").mockRejectedValueOnce(new Error("Connection lost"));
-  }
   return { portal, response, consoleError };
 }
 
@@ -124,7 +139,7 @@ test("a database failure in mid-stream prints no query parameter", async () => {
 
   await expect(response.text()).rejects.toThrow();
 
-  expect(inspect(consoleError.mock.calls)).not.toContain(portal.storeId);
+  expect(inspect(consoleError.mock.calls) + portal.logLines.join()).not.toContain(portal.storeId);
 });
 
 test("a database failure in mid-stream aborts the CSV download", async () => {
@@ -139,25 +154,27 @@ test("a failure of the worker fails the XLSX stream", async () => {
   const { request } = await prepareExport();
   const missingDatabaseUrl = createTestDatabaseUrl();
 
-  await expect(buffer(createXlsxExporter(missingDatabaseUrl).createStream(request))).rejects.toThrow(
+  await expect(buffer(createExporter("xlsx", missingDatabaseUrl).createStream(request))).rejects.toThrow(
     "Unknown database",
   );
 });
 
 test.for([
-  { format: "XLSX", maxRunningCount: 2 },
-  { format: "CSV", maxRunningCount: 4 },
-])("refuses more than $maxRunningCount $format exports until one is cancelled", async ({ format, maxRunningCount }) => {
-  const { portal, request } = await prepareExport(2000);
-  const exporter =
-    format === "CSV" ? createCsvExporter(portal.database) : createXlsxExporter(portal.config.databaseUrl);
-  const streams = Array.from({ length: maxRunningCount }, () => exporter.createStream(request));
+  { format: "xlsx", maxRunningCount: 2 },
+  { format: "csv", maxRunningCount: 4 },
+] as const)(
+  "refuses more than $maxRunningCount $format exports until one is cancelled",
+  async ({ format, maxRunningCount }) => {
+    const { portal, request } = await prepareExport(2000);
+    const exporter = createExporter(format, portal.config.databaseUrl);
+    const streams = Array.from({ length: maxRunningCount }, () => exporter.createStream(request));
 
-  expect(() => exporter.createStream(request)).toThrow(`at most ${maxRunningCount} ${format} exports`);
+    expect(() => exporter.createStream(request)).toThrow(`at most ${maxRunningCount} ${format.toUpperCase()} exports`);
 
-  for (const stream of streams) stream.destroy();
-  await vi.waitFor(() => exporter.createStream(request).destroy(), { timeout: 10_000 });
-});
+    for (const stream of streams) stream.destroy();
+    await vi.waitFor(() => exporter.createStream(request).destroy(), { timeout: 10_000 });
+  },
+);
 
 test("accepts XLSX at its row limit and refuses one row more", async () => {
   const { portal, request } = await prepareExport(3);

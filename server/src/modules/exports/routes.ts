@@ -7,10 +7,10 @@ import { createRouter, describeJsonBody } from "../../http/router.ts";
 import { ACCESS_PROBLEMS, requireRole, type PortalEnv, type PortalRouter } from "../auth/access.ts";
 import { buildEvaluationQuery } from "../evaluations/query.ts";
 import { auditExport } from "./audit.ts";
-import { createCsvExporter } from "./csv.ts";
+import { createExporter } from "./exporter.ts";
 import { buildFileName } from "./fileName.ts";
 import { createResponseBody } from "./responseBody.ts";
-import { assertXlsxRowCount, createXlsxExporter } from "./xlsx.ts";
+import { assertXlsxRowCount } from "./xlsxLimit.ts";
 
 const MEDIA_TYPES: Record<ExportFormat, string> = {
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
@@ -39,7 +39,10 @@ const createExportRoute = createRoute({
 
 export function createExportRouter({ config, database, logger, clock }: AppDependencies): PortalRouter {
   const router = createRouter<PortalEnv>();
-  const exporters = { xlsx: createXlsxExporter(config.databaseUrl), csv: createCsvExporter(database) };
+  const exporters = {
+    xlsx: createExporter("xlsx", config.databaseUrl),
+    csv: createExporter("csv", config.databaseUrl),
+  };
 
   router.openapi(createExportRoute, async (context) => {
     const { actor } = context.var;

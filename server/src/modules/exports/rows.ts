@@ -1,7 +1,9 @@
-import { inArray } from "drizzle-orm";
-import type { Executor } from "../../db/database.ts";
+import { DrizzleQueryError, inArray } from "drizzle-orm";
+import { closeDatabase, createDatabase, type Executor } from "../../db/database.ts";
+import { getDatabaseErrorCode } from "../../db/errors.ts";
 import { outcomes } from "../../db/schema/annotations.ts";
 import { stepResults, type SessionRow } from "../../db/schema/sessions.ts";
+import { runSnapshotRead } from "../../db/transaction.ts";
 import type { EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
 import { buildEvaluationQuery, listEvaluationRows } from "../evaluations/query.ts";
@@ -13,6 +15,12 @@ export interface ExportRequest {
   now: Date;
 }
 
+/** The `workerData` of an export worker. */
+export interface ExportJob {
+  databaseUrl: string;
+  request: ExportRequest;
+}
+
 export interface ExportRow {
   session: SessionRow;
   store: PermittedStore;
@@ -20,7 +28,6 @@ export interface ExportRow {
   voidReason: string | null;
 }
 
-/** Small enough that converting one batch blocks the event loop only briefly. */
 const BATCH_SIZE = 100;
 const LARGE_EXPORT_ROW_COUNT = 10_000;
 
@@ -53,7 +60,7 @@ async function loadExportRows(executor: Executor, actor: Actor, sessionRows: Ses
  * Yields the filtered list in batches, newest first. `executor` must read one snapshot: completing a session changes
  * its `reportingTime`, which would move it across the cursor.
  */
-export async function* readExportBatches(
+async function* readExportBatches(
   executor: Executor,
   { actor, filter, now }: ExportRequest,
 ): AsyncGenerator<ExportRow[]> {
@@ -68,5 +75,23 @@ export async function* readExportBatches(
     yield await loadExportRows(executor, actor, sessionRows);
     if (sessionRows.length < BATCH_SIZE) return;
     cursor = { time: lastRow.reportingTime, id: lastRow.id };
+  }
+}
+
+/** Passes each batch of one snapshot to `writeBatch`, on a connection that it opens and closes. */
+export async function processExportBatches(
+  { databaseUrl, request }: ExportJob,
+  writeBatch: (rows: ExportRow[]) => void | Promise<void>,
+): Promise<void> {
+  const database = createDatabase(databaseUrl);
+  try {
+    await runSnapshotRead(database, async (transaction) => {
+      for await (const rows of readExportBatches(transaction, request)) await writeBatch(rows);
+    });
+  } catch (error) {
+    // An error loses its class when it leaves the thread, so the logger could not remove the query's parameters.
+    throw error instanceof DrizzleQueryError ? new Error(`Export query failed: ${getDatabaseErrorCode(error)}`) : error;
+  } finally {
+    await closeDatabase(database);
   }
 }

@@ -1,15 +1,12 @@
 import { PassThrough } from "node:stream";
-import { parentPort, workerData } from "node:worker_threads";
+import { workerData } from "node:worker_threads";
 import ExcelJS from "devextreme-exceljs-fork";
-import { closeDatabase, createDatabase } from "../../db/database.ts";
-import { runSnapshotRead } from "../../db/transaction.ts";
 import { formatDecimal } from "../../domain/money.ts";
 import { EXPORT_COLUMNS, type Cell } from "./columns.ts";
 import { getExportTitle } from "./fileName.ts";
-import { readExportBatches, type ExportRow } from "./rows.ts";
-import type { XlsxWorkerData } from "./xlsx.ts";
+import { processExportBatches, type ExportJob, type ExportRow } from "./rows.ts";
 
-// The entry point of a worker thread. It posts the bytes of one workbook to its parent, then exits.
+// The entry point of a worker thread. It writes one workbook to its stdout, then exits.
 
 /** The writer caches styles by object identity, and serializes any other style again for each cell. */
 const stylesByNumberFormat: Record<string, Partial<ExcelJS.Style>> = {};
@@ -62,17 +59,11 @@ function writeRow(worksheet: ExcelJS.Worksheet, row: ExportRow): void {
   worksheetRow.commit();
 }
 
-const { databaseUrl, request }: XlsxWorkerData = workerData;
-const stream = new PassThrough().on("data", (chunk: Buffer) => parentPort?.postMessage(chunk));
+const job: ExportJob = workerData;
+const stream = new PassThrough().on("data", (chunk: Buffer) => process.stdout.write(chunk));
 const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
 workbook.creator = workbook.lastModifiedBy = "Gradebench";
-const worksheet = addWorksheet(workbook, getExportTitle(request.filter));
+const worksheet = addWorksheet(workbook, getExportTitle(job.request.filter));
 
-const database = createDatabase(databaseUrl);
-await runSnapshotRead(database, async (transaction) => {
-  for await (const rows of readExportBatches(transaction, request)) {
-    for (const row of rows) writeRow(worksheet, row);
-  }
-});
-await closeDatabase(database);
+await processExportBatches(job, (rows) => rows.forEach((row) => writeRow(worksheet, row)));
 await workbook.commit();

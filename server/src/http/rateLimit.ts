@@ -36,6 +36,8 @@ export function limitFailedAttempts({ config, database }: AppDependencies, keyPr
     dbName: getDatabaseName(config.databaseUrl),
     tableName: getTableName(rateLimits),
     tableCreated: true,
+    // The periodic clean-up deletes expired counters, in bounded batches.
+    clearExpiredByTimeout: false,
     keyPrefix,
     points: MAX_FAILED_ATTEMPT_COUNT,
     duration: ATTEMPT_WINDOW_MINUTES * 60,

@@ -18,7 +18,7 @@ export function OpenSessionCard({ session }: { session: Session }): ReactNode {
       <ListRow
         title={session.deviceLabel}
         details={[t("home.openSession.progress", progressValues), t("home.openSession.next", progressValues)]}
-        leading={<GradeBadge status="in_progress" grade={null} />}
+        leading={<GradeBadge status="in_progress" grade={null} isFocusable={false} />}
         status={<StatusPill kind="sync" value={session.syncState} />}
         onPress={() => resumeSession(navigation, session)}
       >

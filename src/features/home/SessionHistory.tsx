@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { EmptyState, ErrorState, LoadingState } from "../../shared/components";
+import { useAnnouncement } from "../../shared/hooks/useAnnouncement";
 import { useAsyncPress } from "../../shared/hooks/useAsyncPress";
 import { useCurrentTimestamp } from "../../shared/hooks/useCurrentTimestamp";
 import { useManualSync } from "../../shared/hooks/useManualSync";
@@ -23,6 +24,7 @@ interface SessionHistoryProps {
 
 function EmptyHistory({ list, searchQuery, openSessionId }: SessionHistoryProps & { list: SessionList }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(list.status === "success" && searchQuery !== "" ? t("home.noMatchTitle") : undefined);
   if (list.status === "pending") {
     return <LoadingState />;
   }

@@ -42,7 +42,7 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
       <ListRow
         title={session.deviceLabel}
         details={[`${t(`record.status.${session.status}`)} · ${timeText}`]}
-        leading={<GradeBadge status={session.status} grade={session.grade} />}
+        leading={<GradeBadge status={session.status} grade={session.grade} isFocusable={false} />}
         status={<StatusPill kind="sync" value={session.syncState} />}
         onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
       >

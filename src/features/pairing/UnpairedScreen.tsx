@@ -10,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
 } from "../../shared/components";
+import { useAnnouncement } from "../../shared/hooks/useAnnouncement";
 import { useUnpairingResult } from "./useUnpairingResult";
 
 /** Confirms that the store's data is gone. It never calls the device safe to erase: an account lock may still be on. */
@@ -17,6 +18,7 @@ export function UnpairedScreen(): ReactNode {
   const { t } = useTranslation();
   const { unpairing, retryDeletion, dismissResult } = useUnpairingResult();
   const header = <ScreenHeader title={t("common.appName")} />;
+  useAnnouncement(unpairing?.status === "succeeded" ? t("pairing.unpaired.title") : undefined);
 
   if (unpairing?.status !== "succeeded") {
     return (

@@ -29,6 +29,7 @@ export function StepFooter({ result, isReview, onChooseResult, onBack, onNext }:
             label={t(isReview ? "common.done" : "common.next")}
             icon={isReview ? "check" : "arrow-forward"}
             iconPosition="end"
+            accessibilityHint={result === null ? t("steps.chooseResult") : undefined}
             isDisabled={result === null}
             onPress={onNext}
           />

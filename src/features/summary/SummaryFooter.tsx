@@ -38,7 +38,12 @@ export function SummaryFooter({ session, offer, onComplete }: SummaryFooterProps
     <Footer hint={getHint()}>
       {/* The key restarts the guard on return from a screen whose main button has the same position. */}
       <DoubleTapGuard key={String(isFocused)} isEnabled={canComplete}>
-        <Button label={t("summary.complete")} isDisabled={!canComplete} onPress={onComplete} />
+        <Button
+          label={t("summary.complete")}
+          accessibilityHint={getHint()}
+          isDisabled={!canComplete}
+          onPress={onComplete}
+        />
       </DoubleTapGuard>
     </Footer>
   );

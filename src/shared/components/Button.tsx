@@ -61,7 +61,8 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      // Without a label, Android replaces the text of a busy button with "busy".
+      aria-label={accessibilityLabel ?? (isBusy ? label : undefined)}
       aria-busy={isBusy}
       accessibilityHint={accessibilityHint}
       disabled={isDisabled || isBusy}

@@ -10,16 +10,18 @@ import { Tile, type TileProps } from "./Tile";
 interface GradeBadgeProps extends Pick<TileProps, "size"> {
   status: SessionStatus;
   grade: Grade | null;
+  /** Set to false inside a pressable row, because TalkBack omits a focusable child from the row's text. */
+  isFocusable?: boolean;
 }
 
 /** Shows the grade of a completed session, and the status of any other session, whose grade is only a draft. */
-export function GradeBadge({ status, grade, size }: GradeBadgeProps): ReactNode {
+export function GradeBadge({ status, grade, size, isFocusable = true }: GradeBadgeProps): ReactNode {
   const { t } = useTranslation();
 
   if (status !== "completed" || grade === null) {
     const { label, icon, tone } = getStatusAppearance({ kind: "session", value: status }, t);
     return (
-      <View accessible role="img" aria-label={label}>
+      <View accessible={isFocusable} role="img" aria-label={label}>
         <IconTile icon={icon} tone={tone} size={size} />
       </View>
     );
@@ -27,7 +29,7 @@ export function GradeBadge({ status, grade, size }: GradeBadgeProps): ReactNode 
 
   const tone = GRADE_TONES[grade];
   return (
-    <View accessible role="img" aria-label={t(`status.gradeLabel.${grade}`)}>
+    <View accessible={isFocusable} role="img" aria-label={t(`status.gradeLabel.${grade}`)}>
       {grade === "parts" ? (
         <IconTile icon="handyman" tone={tone} size={size} />
       ) : (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createThemedStyles, useTheme } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -21,9 +22,13 @@ export function PhotoViewer({ uri, title, onClose }: PhotoViewerProps): ReactNod
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  useAnnouncement(failedUri === uri ? t("common.photoViewer.unavailable") : undefined);
 
   return (
-    <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      onAccessibilityEscape={onClose}
+      style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <View style={styles.toolbar}>
         <IconButton icon="close" label={t("common.close")} variant="overlay" onPress={onClose} />
         <AppText role="heading" variant="heading" color="onHeader" align="center" style={styles.title}>

@@ -1,4 +1,5 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles, useTheme } from "../theme";
@@ -48,6 +49,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const { isNarrow } = useCompactLayout();
@@ -80,7 +82,7 @@ export function TextField({
         ) : null}
         <TextInput
           aria-label={label}
-          accessibilityHint={message}
+          accessibilityHint={message || (isOptional ? t("common.optional") : suffix)}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={getMaxFontScale(variant)}

@@ -35,7 +35,7 @@ export function LensColumn({ session, lens, isDisabled, onOpenViewfinder }: Lens
         <View style={[styles.emptyFrame, { minHeight: height }]}>
           <Icon
             name={wasDropped ? "broken-image" : "photo-camera"}
-            size={sizes.iconLarge}
+            size={wasDropped && isShort ? sizes.iconSmall : sizes.iconLarge}
             color={wasDropped ? "warning" : "textSecondary"}
           />
           {wasDropped && (

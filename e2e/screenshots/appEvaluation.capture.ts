@@ -58,11 +58,7 @@ test("an evaluation with every tool, from New session to the removal of store da
     await app.openFrontViewfinder();
     await app.phone.getButton(app.translateKey("tools.camera.capture")).click({ trial: true });
     await captureState("step-4-camera-viewfinder");
-    for (const lens of ["front", "rear"] as const) {
-      await app.phone.getHeading(app.translateKey(`status.lens.${lens}`)).waitFor();
-      await app.pressButton("tools.camera.capture");
-    }
-    await app.waitForText("tools.camera.retake");
+    await app.capturePhotos();
     await captureState("step-4-camera", { isScrolled: true });
     await app.pressButton("record.openPhoto", { title: app.translateKey("status.lens.rear") });
     await app.waitForText("common.photoViewer.hint");

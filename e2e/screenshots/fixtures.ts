@@ -7,6 +7,8 @@ import { TranslatedApp } from "./translatedApp";
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const LOCALES: Record<Language, string> = { en: "en-US", vi: "vi-VN", ja: "ja-JP" };
+/** Logged only by a development bundle (PREVIEW_URL), because the captures set `reducedMotion`. */
+const REDUCED_MOTION_WARNING = "[Reanimated] Reduced motion setting is enabled";
 
 export interface CaptureOptions {
   /** Each state is captured on every display. The page is operated on the first. */
@@ -41,7 +43,11 @@ export const test = baseTest.extend<CaptureOptions & CaptureFixtures>({
     await provide(page);
   },
 
-  async app({ page, language, inputs }, provide) {
+  async app({ page, language, inputs, consoleMonitor: { problems } }, provide) {
+    // This listener runs after the monitor's, which was added first.
+    page.context().on("console", () => {
+      if (problems.at(-1)?.includes(REDUCED_MOTION_WARNING)) problems.pop();
+    });
     const app = new TranslatedApp(page, language, inputs);
     await app.phone.launchApp();
     await provide(app);

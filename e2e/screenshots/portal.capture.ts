@@ -1,26 +1,9 @@
-import { expect, type Page } from "@playwright/test";
 import { getButton } from "../support/portalLocators";
 import { signInAs } from "../support/portalPage";
 import { test } from "./fixtures";
+import { openOverlay, openPath } from "./portalNavigation";
 
 const LIST_PATHS = ["overview", "counter", "evaluations", "devices", "activity"];
-
-async function waitUntilLoaded(page: Page): Promise<void> {
-  await page.getByRole("heading").first().waitFor();
-  await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
-}
-
-async function openPath(page: Page, path: string): Promise<void> {
-  // Charts and photos load after the page's data.
-  await page.goto(`/portal/${path}`, { waitUntil: "networkidle" });
-  await waitUntilLoaded(page);
-}
-
-/** Clicks the first button named `buttonName` and waits for the dialog or menu that it opens. */
-async function openOverlay(page: Page, buttonName: string | RegExp): Promise<void> {
-  await getButton(page, buttonName).first().click();
-  await page.getByRole("dialog").or(page.getByRole("menu")).waitFor();
-}
 
 test("pages and dialogs with the sample data", async ({ page, captureState }) => {
   async function captureOverlay(name: string, buttonName: string | RegExp) {
@@ -38,6 +21,7 @@ test("pages and dialogs with the sample data", async ({ page, captureState }) =>
   await captureState("overview", { isScrolled: true });
   await captureOverlay("overview-range-menu", /Last 30 days/);
   await captureOverlay("export-dialog", "Export");
+  await captureOverlay("store-menu", /^Store: /);
   await captureOverlay("navigation-menu", /^(Open menu|Account: )/);
 
   await openPath(page, "counter");

@@ -80,6 +80,12 @@ export class TranslatedApp {
     await this.waitForText(nextStepKey ? `status.step.${nextStepKey}` : "summary.title");
   }
 
+  /** Passes the open step `startKey` and those after it, stopping on `endKey` or, without one, on Summary. */
+  async passSteps(startKey: StepKey, endKey?: StepKey): Promise<void> {
+    const stepKeys = STEP_KEYS.slice(STEP_KEYS.indexOf(startKey), endKey && STEP_KEYS.indexOf(endKey));
+    for (const stepKey of stepKeys) await this.finishStep(stepKey);
+  }
+
   /** Opens the grid and touches every cell, except the last one in each of `deadRowIndexes`. */
   async sweepGrid(deadRowIndexes: number[] = []): Promise<void> {
     const { page } = this.phone;
@@ -101,6 +107,15 @@ export class TranslatedApp {
       label: this.translateKey("tools.camera.capture"),
       value: this.translateKey("status.lens.front"),
     });
+  }
+
+  /** Goes from the front viewfinder back to the Camera step, with a photo from each lens. */
+  async capturePhotos(): Promise<void> {
+    for (const lens of ["front", "rear"] as const) {
+      await this.phone.getHeading(this.translateKey(`status.lens.${lens}`)).waitFor();
+      await this.pressButton("tools.camera.capture");
+    }
+    await this.waitForText("tools.camera.retake");
   }
 
   async enterGradeAndOffer(): Promise<void> {

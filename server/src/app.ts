@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import { except } from "hono/combine";
 import { requestId } from "hono/request-id";
 import type { AppDependencies } from "./dependencies.ts";
 import { createDeviceApi, DEVICE_PATHS } from "./deviceApi.ts";
@@ -11,7 +10,7 @@ import { logRequests } from "./http/requestLog.ts";
 import { createRouter } from "./http/router.ts";
 import { createPortalApiRouter } from "./modules/portal/api.ts";
 
-const PHOTO_UPLOAD_PATH = "/sessions/:id/photos";
+const PHOTO_UPLOAD_PATH_PATTERN = /^\/sessions\/[^/]+\/photos$/;
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
 export function createApp(dependencies: AppDependencies): OpenAPIHono {
@@ -24,7 +23,11 @@ export function createApp(dependencies: AppDependencies): OpenAPIHono {
   if (config.corsOrigins.length > 0) {
     for (const path of DEVICE_PATHS) app.use(path, allowOrigins(config.corsOrigins));
   }
-  app.use(except(PHOTO_UPLOAD_PATH, limitBodySize(MAX_JSON_BODY_BYTES, "A JSON body is limited to 256 KB")));
+  const limitJsonBody = limitBodySize(MAX_JSON_BODY_BYTES, "A JSON body is limited to 256 KB");
+  // The photo route has its own limit. Hono's `except` would construct an Error, with its stack, for every request.
+  app.use((context, next) =>
+    PHOTO_UPLOAD_PATH_PATTERN.test(context.req.path) ? next() : limitJsonBody(context, next),
+  );
 
   app.route("/", createDeviceApi(dependencies));
   app.route("/portal/api", createPortalApiRouter(dependencies));

@@ -16,7 +16,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .overwrite((text) => text.toWellFormed())
-    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .refine(
+      (text) => text.length <= maxLength || [...text].length <= maxLength,
+      `must have at most ${maxLength} characters`,
+    )
     .openapi({ maxLength });
 }
 

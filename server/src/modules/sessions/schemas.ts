@@ -17,9 +17,12 @@ import { createRequiredTextSchema, createTextSchema, idSchema } from "../../http
 const MAX_MAP_KEY_COUNT = 32;
 const MIN_DATETIME_MS = Date.parse("1000-01-01T00:00:00.000Z");
 const MAX_DATETIME_MS = Date.parse("9999-12-31T23:59:59.000Z");
+/** The form that the app sends. */
+const NORMALIZED_TIME_PATTERN = /^[12].{18}\.\d{3}Z$/;
 
 /** Converts to UTC with milliseconds. A time outside MySQL's DATETIME range is clamped instead of refused. */
 function normalizeDeviceTime(text: string): string {
+  if (NORMALIZED_TIME_PATTERN.test(text)) return text;
   return new Date(Math.min(Math.max(Date.parse(text), MIN_DATETIME_MS), MAX_DATETIME_MS)).toISOString();
 }
 

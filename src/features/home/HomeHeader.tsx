@@ -48,7 +48,8 @@ function Counters({ counts }: { counts: SessionCounts | undefined }): ReactNode 
   const styles = useHomeStyles();
   const { timeZone } = usePairing();
   const remoteTodayCount = countSessionsOfDay(useRemoteSessions().sessions, useCurrentTimestamp(), timeZone);
-  const isQueueEmpty = counts?.unsyncedCount === 0;
+  const unsyncedCount = counts && counts.unsyncedCount + counts.outOfScopeCount;
+  const isQueueEmpty = unsyncedCount === 0;
   const queueTone = isQueueEmpty ? "success" : "warning";
   return (
     <View style={styles.counters}>
@@ -61,7 +62,7 @@ function Counters({ counts }: { counts: SessionCounts | undefined }): ReactNode 
       <Counter
         icon={isQueueEmpty ? "cloud-done" : "cloud-upload"}
         tone={counts ? queueTone : "neutral"}
-        count={counts?.unsyncedCount}
+        count={unsyncedCount}
         label={t("home.unsynced")}
       />
     </View>

@@ -117,6 +117,7 @@ describe("after a revocation", () => {
 
     await screen.findByText("No evaluations yet");
     expect(await screen.findByText("1 evaluation from an earlier pairing isn’t uploaded")).toBeOnTheScreen();
+    expect(screen.getByLabelText("1 Unsynced")).toBeOnTheScreen();
   });
 
   test("Remove store data is not offered while a record is unsynced", async () => {

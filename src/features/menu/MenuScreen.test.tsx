@@ -91,7 +91,7 @@ describe("when a file cannot be deleted", () => {
     await openMenu(services);
     await pressButton("Unpair");
     await pressButton("Remove");
-    await pressButton("OK");
+    await screen.findByRole("button", { name: "Try again" });
     return services.device.photoStorage;
   }
 

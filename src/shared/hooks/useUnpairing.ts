@@ -47,7 +47,10 @@ export function useUnpairing(): () => Promise<unknown> {
       pairingFlowStore.setState({ unpairing: { status: "succeeded", pairingKind } });
     } catch (error) {
       pairingFlowStore.setState({ unpairing: { status: "failed", pairingKind } });
-      throw error;
+      // Once the pairing is gone, the confirmation screen reports the failure and offers the retry.
+      if ((await pairingService.getPairing()) !== null) {
+        throw error;
+      }
     }
   }
 

@@ -128,7 +128,7 @@ test(`uploads the readings and photos of all eight tools after at most ${MAX_TAP
 
   // fill() focuses the model and offer fields without the tap that a technician needs for each.
   const tapCount = (await getTapCount()) + 2;
-  test.info().annotations.push({ type: "tapCount", description: String(tapCount) });
+  console.log(`tapCount: ${tapCount}`);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
   await expect(phone.getButton("Remove store data")).toBeEnabled();
   const [session] = await store.listSessions();

@@ -13,8 +13,6 @@ import { test } from "./support/productionServer";
 
 const IMEI = "004400001234564";
 
-test.beforeEach(({ consoleMonitor }) => consoleMonitor.allowFailedRequests(/\/portal\/api\/me$/));
-
 test("acceptance check 11: a new organization on the production server pairs and revokes a device", async ({
   productionServer,
   page: ownerPage,

@@ -4,8 +4,6 @@ import { clickButton, expectHeading, inviteTechnician, selectMenuItem, submitSig
 import { expectNoAxeViolations, signInAs } from "./support/portalPage";
 import { uploadEvaluation } from "./support/uploadEvaluation";
 
-test.beforeEach(({ consoleMonitor }) => consoleMonitor.allowFailedRequests(/\/portal\/api\/me$/));
-
 test("a manager's reset link sets a new password once", async ({ page, store, createPage, consoleMonitor }) => {
   const { name, email } = await store.createStaffMember("technician");
   const password = randomUUID();

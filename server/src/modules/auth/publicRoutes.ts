@@ -22,6 +22,15 @@ const linkDetailsSchema = z
   })
   .openapi("PasswordLinkDetails");
 
+const getSignInStatusRoute = createRoute({
+  method: "get",
+  path: "/auth/status",
+  operationId: "getSignInStatus",
+  summary: "Report whether the request has a valid session cookie",
+  tags: ["Portal"],
+  responses: { 200: describeJsonResponse(z.object({ isSignedIn: z.boolean() }), "The sign-in status.") },
+});
+
 const signInRoute = createRoute({
   method: "post",
   path: "/auth/sign-in",
@@ -73,6 +82,10 @@ const redeemLinkRoute = createRoute({
 export function createPublicAuthRouter(dependencies: AppDependencies, auth: Auth): OpenAPIHono {
   const { database, clock } = dependencies;
   const router = createRouter();
+
+  router.openapi(getSignInStatusRoute, async (context) =>
+    context.json({ isSignedIn: Boolean(await auth.getSession(context)) }, 200),
+  );
 
   router.post(signInRoute.path, limitFailedAttempts(dependencies, "sign-in"));
   router.openapi(signInRoute, async (context) => {

@@ -115,3 +115,12 @@ test("refuses a password change with a wrong current password", async () => {
 
   await expectProblem(await manager.sendRequest("POST", "/auth/change-password", { json }), 400, "credentials_invalid");
 });
+
+test("the sign-in status follows a sign-out, without an error response", async () => {
+  const manager = await (await createTestPortal()).signInAs("manager");
+  expect(await manager.getJson("/auth/status")).toEqual({ isSignedIn: true });
+
+  await manager.sendRequest("POST", "/auth/sign-out");
+
+  expect(await manager.getJson("/auth/status")).toEqual({ isSignedIn: false });
+});

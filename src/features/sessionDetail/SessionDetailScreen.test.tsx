@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { pressButton } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
 import {
+  createPhoneWithPendingSession,
   createPhoneWithRemoteSession,
   createPhoneWithSyncedSession,
   openSessionDetail,
@@ -109,6 +110,41 @@ describe("photos", () => {
 
     const { props } = await screen.findByLabelText("Front camera");
     expect(props.source).toMatchObject([{ uri: expect.stringMatching(/^data:image\/jpeg/) }]);
+  });
+
+  test("offers no retry for a photo whose file was lost before its upload, also offline", async () => {
+    const phone = await createPhoneWithPendingSession();
+    phone.device.photoStorage.photos.clear();
+
+    await openSessionDetail(phone);
+
+    expect(await screen.findByRole("img", { name: "Front camera: Photo lost or removed" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Front camera/ })).not.toBeOnTheScreen();
+  });
+
+  test("offers no retry for a photo that the server no longer has", async () => {
+    const phone = await createPhoneWithRemoteSession();
+    phone.syncApi.setFault({ status: 404, problemCode: "not_found" }, "downloadPhoto");
+
+    await openSessionDetail(phone);
+
+    expect(await screen.findByRole("img", { name: "Front camera: Photo lost or removed" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Front camera/ })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ["a server error", { status: 500, problemCode: "internal_error" }],
+    ["a 404 that is not the server's", { status: 404 }],
+  ])("repeats a download on a tap after %s", async (_description, fault) => {
+    const phone = await createPhoneWithRemoteSession();
+    phone.syncApi.setFault(fault, "downloadPhoto");
+    await openSessionDetail(phone);
+    await screen.findByRole("button", { name: "Front camera: Not loaded. Tap to retry." });
+    phone.syncApi.setFault(null);
+
+    await pressButton("Front camera: Not loaded. Tap to retry.");
+
+    expect(await screen.findByRole("button", { name: "Open photo: Front camera" })).toBeOnTheScreen();
   });
 
   test("loads a photo that was unavailable offline when the connection returns", async () => {

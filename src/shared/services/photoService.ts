@@ -1,4 +1,5 @@
 import type { CapturedImage } from "../device/photoStorage";
+import { AppError, getErrorCode } from "../domain/appError";
 import type { Lens } from "../domain/enums";
 import { createMutex } from "../domain/mutex";
 import type { Photo } from "../domain/session";
@@ -14,7 +15,10 @@ export interface PhotoService {
   dropPhotos(sessionId: string, photoIds: string[]): Promise<void>;
   /** Returns the photo's localPath when that file exists. */
   findLocalFile(photo: Photo): Promise<string | null>;
-  /** Returns a URI for an image view. A photo without a local file is downloaded. */
+  /**
+   * Returns a URI for an image view. A photo without a local file is downloaded.
+   * Rejects with "photo_missing" when neither the device nor the server has it, so that a retry cannot succeed.
+   */
   getDisplayUri(photo: Photo): Promise<string>;
   /** Returns a URI that a document can embed. A photo without a local file is downloaded. */
   getDataUri(photo: Photo): Promise<string>;
@@ -32,12 +36,22 @@ export function createPhotoService(context: ServiceContext): PhotoService {
     return localPath !== null && (await photoStorage.hasPhoto(localPath)) ? localPath : null;
   }
 
-  function downloadPhoto({ id, sessionId }: Photo): Promise<string> {
-    return requestScope.runCancellable(async (signal) => {
-      await requireActivePairing(context);
-      await requireConnection(context);
-      return authorizer.sendAuthorized((request) => syncApi.downloadPhoto(request, sessionId, id), signal);
-    });
+  async function downloadPhoto({ id, sessionId, localPath, remotePath }: Photo): Promise<string> {
+    if (localPath !== null && remotePath === null) {
+      throw new AppError("photo_missing", `Cannot download photo ${id}: it was never uploaded`);
+    }
+    try {
+      return await requestScope.runCancellable(async (signal) => {
+        await requireActivePairing(context);
+        await requireConnection(context);
+        return authorizer.sendAuthorized((request) => syncApi.downloadPhoto(request, sessionId, id), signal);
+      });
+    } catch (error) {
+      // "rejected" is the route's 404: the server never received the photo, or a manager removed it.
+      throw getErrorCode(error) === "rejected"
+        ? new AppError("photo_missing", `Cannot download photo ${id}: the server has no file`, { cause: error })
+        : error;
+    }
   }
 
   async function deleteOrphanedFiles(): Promise<void> {

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, type ViewProps } from "react-native";
+import { ActivityIndicator, View, type ViewProps } from "react-native";
 import { AppText, Icon, Touchable } from "..";
 import { useAppNavigation } from "../../../navigation/routes";
+import { getErrorCode } from "../../domain/appError";
 import type { Photo } from "../../domain/session";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { useTheme } from "../../theme";
@@ -14,13 +15,13 @@ interface PhotoThumbnailProps extends Pick<ViewProps, "style"> {
   title: string;
 }
 
-/** A tap opens the photo viewer, or repeats a failed download. `style` sets the size. */
+/** A tap opens the photo viewer, or repeats a failed download. A lost photo is not a control. `style` sets the size. */
 export function PhotoThumbnail({ photo, title, style }: PhotoThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const styles = useRecordStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const { data: uri, isFetching, refetch } = usePhotoUri(photo);
+  const { data: uri, error, isFetching, refetch } = usePhotoUri(photo);
 
   if (uri !== undefined) {
     return (
@@ -32,6 +33,21 @@ export function PhotoThumbnail({ photo, title, style }: PhotoThumbnailProps): Re
         {/* A disk cache would leave a copy on the device after the photo is deleted. */}
         <Image source={{ uri }} alt="" cachePolicy="none" contentFit="cover" style={styles.thumbnailImage} />
       </Touchable>
+    );
+  }
+  if (getErrorCode(error) === "photo_missing") {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t("record.labelledValue", { label: title, value: t("record.photoLost") })}
+        style={[styles.thumbnail, style]}
+      >
+        <Icon name="hide-image" color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t("record.photoLost")}
+        </AppText>
+      </View>
     );
   }
   return (

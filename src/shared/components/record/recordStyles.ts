@@ -17,11 +17,12 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
   mediaItem: { gap: spacing.xs, alignItems: "center" },
   photoItem: { flex: 1, maxWidth: "50%", gap: spacing.xs },
   halfWidth: { minWidth: "40%" },
-  photo: { height: sizes.recordPhoto },
+  photo: { flexGrow: 1, minHeight: sizes.recordPhoto },
   thumbnail: {
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    padding: spacing.xs,
     overflow: "hidden",
     borderRadius: radii.control,
     backgroundColor: colors.inset,

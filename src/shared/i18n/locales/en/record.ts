@@ -6,6 +6,7 @@ export const record = {
   conditionTitle: "Condition",
   openPhoto: "Open photo: {{title}}",
   photoUnavailable: "Not loaded. Tap to retry.",
+  photoLost: "Photo lost or removed",
   status: {
     in_progress: "Not finished",
     completed: "$t(status.session.completed)",

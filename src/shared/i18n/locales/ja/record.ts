@@ -8,6 +8,7 @@ export const record: Translations["record"] = {
   conditionTitle: "状態",
   openPhoto: "写真を開く：{{title}}",
   photoUnavailable: "読み込めません。タップで再試行",
+  photoLost: "写真は消失または削除済み",
   status: {
     in_progress: "未完了",
     completed: "$t(status.session.completed)",

@@ -8,6 +8,7 @@ export const record: Translations["record"] = {
   conditionTitle: "Tình trạng",
   openPhoto: "Mở ảnh: {{title}}",
   photoUnavailable: "Chưa tải được. Chạm để thử lại.",
+  photoLost: "Ảnh đã mất hoặc bị xóa",
   status: {
     in_progress: "Chưa hoàn tất",
     completed: "$t(status.session.completed)",

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
 import { deviceDetailsSchema, type DeviceDetailsInput } from "../../shared/domain/inputSchemas";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
-import { useDialog } from "../../shared/hooks/useDialog";
+import { useDiscardConfirmation } from "../../shared/hooks/useDiscardConfirmation";
 
 export interface DetailsForm {
   form: UseFormReturn<DeviceDetailsInput>;
@@ -26,7 +26,7 @@ export function useDetailsForm<SaveResult>({
   onSaved,
 }: DetailsFormOptions<SaveResult>): DetailsForm {
   const { t } = useTranslation();
-  const { showDialog } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
   const navigation = useAppNavigation();
   const runAction = useActionRunner();
   const form = useForm<DeviceDetailsInput>({
@@ -36,22 +36,16 @@ export function useDetailsForm<SaveResult>({
   });
   const isSaved = useRef(false);
 
-  async function confirmDiscard(): Promise<boolean> {
-    const choice = await showDialog({
+  function confirmLeave(): Promise<boolean> {
+    return confirmDiscard({
       tone: "warning",
-      icon: "edit-off",
       title: t("newSession.discardTitle"),
       message: t("newSession.discardMessage"),
-      actions: [
-        { value: "discard", label: t("common.discard"), variant: "secondary" },
-        { value: "keep", label: t("common.keepEditing") },
-      ],
     });
-    return choice === "discard";
   }
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) {
+    if (isSaved.current || (await confirmLeave())) {
       navigation.dispatch(data.action);
     }
   });

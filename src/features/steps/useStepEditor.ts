@@ -7,7 +7,7 @@ import { getStep } from "../../shared/domain/sessionProgress";
 import { isBlank } from "../../shared/domain/text";
 import { useActionRunner } from "../../shared/hooks/useActionRunner";
 import { useAutosavedText } from "../../shared/hooks/useAutosavedText";
-import { useDialog } from "../../shared/hooks/useDialog";
+import { useDiscardConfirmation } from "../../shared/hooks/useDiscardConfirmation";
 import { useRuntime } from "../../shared/hooks/useRuntime";
 import { useReadingsBuffer, type ReadingsBuffer } from "./useReadingsBuffer";
 
@@ -24,7 +24,7 @@ interface StepEditor {
 
 export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () => void): StepEditor {
   const { t } = useTranslation();
-  const { showDialog } = useDialog();
+  const confirmDiscard = useDiscardConfirmation();
   const { device, sessionService } = useRuntime();
   const runAction = useActionRunner();
   const readingsBuffer = useReadingsBuffer(session, stepKey);
@@ -61,17 +61,7 @@ export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () 
     if (errorMessage === undefined) {
       return true;
     }
-    const choice = await showDialog({
-      tone: "danger",
-      icon: "edit-off",
-      title: t("steps.noteNotSaved"),
-      message: errorMessage,
-      actions: [
-        { value: "discard", label: t("common.discard"), variant: "secondary" },
-        { value: "keep", label: t("common.keepEditing") },
-      ],
-    });
-    return choice === "discard";
+    return confirmDiscard({ tone: "danger", title: t("steps.noteNotSaved"), message: errorMessage });
   }
 
   return {

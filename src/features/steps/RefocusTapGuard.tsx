@@ -1,6 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTapGuard } from "../../shared/hooks/useTapGuard";
 
 const GUARD_DURATION_MS = 600;
 
@@ -9,17 +10,7 @@ const GUARD_DURATION_MS = 600;
  * taps, and one more tap would otherwise choose a result or add a suggestion to the note.
  */
 export function RefocusTapGuard({ children }: { children: ReactNode }): ReactNode {
-  const [isBlocking, setIsBlocking] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setIsBlocking(false), GUARD_DURATION_MS);
-      return () => {
-        clearTimeout(timer);
-        setIsBlocking(true);
-      };
-    }, []),
-  );
+  const isBlocking = useTapGuard({ isActive: !useIsFocused(), durationMs: GUARD_DURATION_MS });
 
   // A collapsed view would neither receive touches nor contain the z-indexes of its children.
   return (

@@ -1,7 +1,6 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+import { useTapGuard } from "../hooks/useTapGuard";
 
 /**
  * Ignores taps just after mounting, so that the second tap of a double tap on the previous screen does not reach the
@@ -14,14 +13,6 @@ export function DoubleTapGuard({
   isEnabled?: boolean;
   children: ReactNode;
 }): ReactNode {
-  const [isBlocking, setIsBlocking] = useState(isEnabled);
-
-  useEffect(() => {
-    if (isBlocking) {
-      const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isBlocking]);
-
+  const isBlocking = useTapGuard({ isInitiallyBlocking: isEnabled });
   return <View style={{ pointerEvents: isBlocking ? "none" : "auto" }}>{children}</View>;
 }

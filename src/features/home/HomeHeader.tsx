@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useAppNavigation } from "../../navigation/routes";
 import { AppText, Card, Icon, IconTile, ScreenHeader, type IconName } from "../../shared/components";
 import type { SessionCounts } from "../../shared/domain/session";
-import { countSessionsOfDay } from "../../shared/domain/sessionProgress";
+import { countAllUnsynced, countSessionsOfDay } from "../../shared/domain/sessionProgress";
 import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useCurrentTimestamp } from "../../shared/hooks/useCurrentTimestamp";
 import { usePairing } from "../../shared/hooks/usePairing";
@@ -48,7 +48,7 @@ function Counters({ counts }: { counts: SessionCounts | undefined }): ReactNode 
   const styles = useHomeStyles();
   const { timeZone } = usePairing();
   const remoteTodayCount = countSessionsOfDay(useRemoteSessions().sessions, useCurrentTimestamp(), timeZone);
-  const unsyncedCount = counts && counts.unsyncedCount + counts.outOfScopeCount;
+  const unsyncedCount = counts && countAllUnsynced(counts);
   const isQueueEmpty = unsyncedCount === 0;
   const queueTone = isQueueEmpty ? "success" : "warning";
   return (

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { SessionCounts } from "../../shared/domain/session";
+import { countAllUnsynced } from "../../shared/domain/sessionProgress";
 import { QUERY_KEYS } from "../../shared/hooks/queryKeys";
 import { useRuntime } from "../../shared/hooks/useRuntime";
 import { useIsEditingSession } from "./useIsEditingSession";
@@ -27,5 +28,5 @@ export function useSessionCounts(): SessionCountsState | undefined {
   });
   // `isStale` is always false for a disabled query.
   const isCurrent = isEnabled && !isStale;
-  return counts && { ...counts, isFullySynced: isCurrent && counts.unsyncedCount + counts.outOfScopeCount === 0 };
+  return counts && { ...counts, isFullySynced: isCurrent && countAllUnsynced(counts) === 0 };
 }

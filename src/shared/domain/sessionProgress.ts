@@ -1,5 +1,5 @@
 import { STEP_KEYS, type Result, type StepKey } from "./enums";
-import type { Session, SessionListItem, StepResult } from "./session";
+import type { Session, SessionListItem, StepResult, UnsyncedCounts } from "./session";
 import { countElapsedDays } from "./storeTime";
 
 /** Returns the step's record, or an empty one when nothing is recorded yet. */
@@ -34,4 +34,9 @@ export function getReportingTime(session: Pick<SessionListItem, "startedAt" | "c
 /** Counts the sessions that are reported on the same calendar day as `timestamp` in `timeZone`. */
 export function countSessionsOfDay(sessions: SessionListItem[], timestamp: string, timeZone: string): number {
   return sessions.filter((session) => countElapsedDays(getReportingTime(session), timestamp, timeZone) === 0).length;
+}
+
+/** Counts every record on this device that the server lacks, whatever its scope. */
+export function countAllUnsynced({ unsyncedCount, outOfScopeCount }: UnsyncedCounts): number {
+  return unsyncedCount + outOfScopeCount;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "..";
 import { useAppNavigation } from "../../../navigation/routes";
 import type { UnsyncedCounts } from "../../domain/session";
+import { countAllUnsynced } from "../../domain/sessionProgress";
 import type { ButtonAction } from "../Button";
 
 interface RevocationBannerProps {
@@ -13,7 +14,7 @@ interface RevocationBannerProps {
 export function RevocationBanner({ counts, secondaryAction }: RevocationBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = counts.unsyncedCount + counts.outOfScopeCount;
+  const count = countAllUnsynced(counts);
   return (
     <Banner
       tone="danger"

@@ -12,9 +12,12 @@ export function usePairingLinks(navigation: NavigationContainerRef<RouteParamete
   const { showDialog } = useDialog();
   const { device, pairingFlowStore, pairingService, syncEngine } = useRuntime();
 
-  const handleUrl = useEffectEvent(async (url: string | null) => {
+  const handleUrl = useEffectEvent(async (url: string | null, source: "launch" | "event") => {
     const linkInput = url === null ? null : parsePairingLink(url);
     if (linkInput === null) {
+      return;
+    }
+    if (source === "launch" && (await pairingService.recordLaunchLink(linkInput.code)) === "redelivered") {
       return;
     }
     // The pairing may have expired since the last request.
@@ -37,7 +40,7 @@ export function usePairingLinks(navigation: NavigationContainerRef<RouteParamete
   });
 
   useEffect(() => {
-    void device.incomingLinks.getInitialUrl().then((url) => handleUrl(url));
-    return device.incomingLinks.subscribe((url) => void handleUrl(url));
+    void device.incomingLinks.getInitialUrl().then((url) => handleUrl(url, "launch"));
+    return device.incomingLinks.subscribe((url) => void handleUrl(url, "event"));
   }, [device]);
 }

@@ -49,6 +49,7 @@ beforeEach(async () => {
   }
   storeValues.push(...phone.device.photoStorage.photos.keys());
   await phone.preferencesService.savePreferences({ language: "vi", areControlsAtTop: true });
+  await phone.pairingService.recordLaunchLink("K7M4QX");
   await phone.syncEngine.syncNow();
 });
 

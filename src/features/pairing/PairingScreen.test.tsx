@@ -116,6 +116,63 @@ describe("a pairing link", () => {
     expect(screen.queryByLabelText("Pairing code")).toBeNull();
   });
 
+  test("fills the form again when it is redelivered before pairing", async () => {
+    const phone = createTestPhone();
+    phone.device.incomingLinks.setInitialUrl(LINK);
+    const { unmount } = await renderApp(phone);
+    await screen.findByDisplayValue("K7M4QX");
+    await unmount();
+
+    await renderApp(phone);
+
+    expect(await screen.findByDisplayValue("K7M4QX")).toBeOnTheScreen();
+  });
+
+  describe("that launched the app and paired it", () => {
+    const ALREADY_PAIRED_TEXT = "Already paired with Harbor Street Buyback";
+
+    async function pairByLinkAndQuit() {
+      const phone = createTestPhone();
+      const code = phone.server.issueCode(phone.store);
+      const link = `gradebench://pair?code=${code}&name=An`;
+      phone.device.incomingLinks.setInitialUrl(link);
+      const { unmount } = await renderApp(phone);
+      await screen.findByDisplayValue(code);
+      await pressButton("Pair device");
+      await screen.findByText("No evaluations yet");
+      await unmount();
+      return { phone, link };
+    }
+
+    test("is ignored when a relaunch redelivers it", async () => {
+      const { phone } = await pairByLinkAndQuit();
+
+      await renderApp(phone);
+
+      await screen.findByText("No evaluations yet");
+      await expect(screen.findByText(ALREADY_PAIRED_TEXT, {}, { timeout: 500 })).rejects.toThrow();
+    });
+
+    test("is explained when it is opened while the app runs", async () => {
+      const { phone, link } = await pairByLinkAndQuit();
+      await renderApp(phone);
+      await screen.findByText("No evaluations yet");
+
+      await act(() => phone.device.incomingLinks.openUrl(link));
+
+      expect(await screen.findByText(ALREADY_PAIRED_TEXT)).toBeOnTheScreen();
+    });
+
+    test("does not hide a later launch by another link", async () => {
+      const { phone } = await pairByLinkAndQuit();
+      phone.device.incomingLinks.setInitialUrl(LINK);
+
+      await renderApp(phone);
+
+      expect(await screen.findByText(ALREADY_PAIRED_TEXT)).toBeOnTheScreen();
+    });
+  });
+
   test("opens the filled form when the pairing has been revoked", async () => {
     const services = await createTestServices();
     await renderApp(services);

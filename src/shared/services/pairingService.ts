@@ -1,6 +1,7 @@
 import { AppError, getErrorCode } from "../domain/appError";
 import { pairingSchema } from "../domain/inputSchemas";
 import type { Pairing, PairingInput } from "../domain/pairing";
+import { createLaunchLinkStore, type LinkDelivery } from "./launchLinkStore";
 import type { PhotoService } from "./photoService";
 import { requireConnection, type ServiceContext } from "./serviceContext";
 import type { SyncEngine } from "./syncEngine";
@@ -9,6 +10,8 @@ export interface PairingService {
   getPairing(): Promise<Pairing | null>;
   /** Pairs an unpaired or revoked device. It never replaces an active pairing and never deletes a record. */
   pairDevice(input: PairingInput): Promise<void>;
+  /** Records the `code` of the link that launched the app. Without a pairing, every launch counts its link as new. */
+  recordLaunchLink(code: string): Promise<LinkDelivery>;
   /** Returns the number of records that `unpairDevice` would lose. Rejects when unpairing is not possible now. */
   checkUnpairing(): Promise<number>;
   /** Ends the pairing and deletes all store data. Rejects when more than `confirmedLossCount` records are unsynced. */
@@ -24,6 +27,7 @@ export function createPairingService(
 ): PairingService {
   const { authorizer, clock, device, pairingRepository, requestScope, sessionRepository, syncApi, tokenStore } =
     context;
+  const launchLinkStore = createLaunchLinkStore(device.secureStorage);
 
   async function runWithSyncSuspended(operation: () => Promise<void>): Promise<void> {
     try {
@@ -59,6 +63,7 @@ export function createPairingService(
   async function deleteTokensAndFiles(): Promise<void> {
     await Promise.all([
       tokenStore.deleteTokens(),
+      launchLinkStore.deleteCode(),
       pairingRepository.truncateWriteAheadLog(),
       photoService.deleteUnusedFiles(),
       device.temporaryFiles.deleteAll(),
@@ -67,6 +72,7 @@ export function createPairingService(
 
   return {
     getPairing: pairingRepository.getPairing,
+    recordLaunchLink: launchLinkStore.recordCode,
     checkUnpairing,
 
     pairDevice: (input) =>

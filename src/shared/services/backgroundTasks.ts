@@ -23,6 +23,13 @@ export function createBackgroundTasks(
 ): BackgroundTasks {
   let subscriptions: Unsubscribe[] = [];
 
+  async function deleteTemporaryFiles(): Promise<void> {
+    // Without a pairing, `reconcilePairing` deletes them along with all other store data.
+    if ((await pairingService.getPairing()) !== null) {
+      await device.temporaryFiles.deleteAll();
+    }
+  }
+
   async function syncAndDeleteUnusedFiles(): Promise<void> {
     // Retention needs the server's time, which the sync provides.
     await syncEngine.syncNow();
@@ -38,8 +45,7 @@ export function createBackgroundTasks(
   return {
     async startTasks() {
       // Unreadable secure storage or an undeletable file must not block the launch. The next launch repeats both.
-      await Promise.allSettled([device.temporaryFiles.deleteAll()]);
-      await Promise.allSettled([pairingService.reconcilePairing()]);
+      await Promise.allSettled([deleteTemporaryFiles(), pairingService.reconcilePairing()]);
       subscriptions = [
         syncApi.subscribeToServerTime(clock.recordServerTime),
         device.appLifecycle.subscribe(handleAvailabilityChange),

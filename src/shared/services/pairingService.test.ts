@@ -75,6 +75,23 @@ describe("pairing", () => {
   });
 });
 
+describe("temporary files", () => {
+  const getDeletionCount = () => services.device.temporaryFiles.getDeletionCount();
+
+  test("are deleted once by an unpaired launch", () => {
+    expect(getDeletionCount()).toBe(1);
+  });
+
+  test("are deleted once by a paired launch", async () => {
+    await pairWithStore(services);
+    const previousCount = getDeletionCount();
+
+    await relaunchServices(services);
+
+    expect(getDeletionCount()).toBe(previousCount + 1);
+  });
+});
+
 describe("revocation and scope", () => {
   beforeEach(() => pairWithStore(services));
 

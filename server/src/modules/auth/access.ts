@@ -1,5 +1,5 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import type { MiddlewareHandler } from "hono";
+import type { Context, MiddlewareHandler } from "hono";
 import type { Database } from "../../db/database.ts";
 import type { Role } from "../../domain/roles.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -23,13 +23,23 @@ interface RouteAccess {
 /** The error responses that every signed-in route can give. */
 export const ACCESS_PROBLEMS = describeProblems("validation_failed", "unauthorized", "forbidden", "not_found");
 
+/** Returns undefined without a valid session cookie, and for a deactivated user. */
+export async function findSignIn(
+  auth: Auth,
+  database: Database,
+  context: Context,
+): Promise<PortalEnv["Variables"] | undefined> {
+  const session = await auth.getSession(context);
+  const actor = session && (await findActor(database, session.userId));
+  return actor && { actor, authSessionId: session.id };
+}
+
 export function requireSignIn(auth: Auth, database: Database): MiddlewareHandler<PortalEnv> {
   return async (context, next) => {
-    const session = await auth.getSession(context);
-    const actor = session && (await findActor(database, session.userId));
-    if (!actor) throw new ApiError("unauthorized");
-    context.set("actor", actor);
-    context.set("authSessionId", session.id);
+    const signIn = await findSignIn(auth, database, context);
+    if (!signIn) throw new ApiError("unauthorized");
+    context.set("actor", signIn.actor);
+    context.set("authSessionId", signIn.authSessionId);
     await next();
   };
 }

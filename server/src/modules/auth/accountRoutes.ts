@@ -1,10 +1,9 @@
 import { createRoute, z } from "@hono/zod-openapi";
 import type { AppDependencies } from "../../dependencies.ts";
-import { ROLES } from "../../domain/roles.ts";
 import { passwordChangeSchema } from "../../domain/staffSchemas.ts";
 import { describeProblems } from "../../http/problem.ts";
 import { limitFailedAttempts } from "../../http/rateLimit.ts";
-import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
+import { createRouter, describeJsonBody } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { requireRole, type PortalEnv, type PortalRouter } from "./access.ts";
 import { changePassword } from "./passwords.ts";
@@ -12,27 +11,6 @@ import { changePassword } from "./passwords.ts";
 export const storeSchema = z
   .object({ id: idSchema, name: z.string(), currency: z.string(), currencyExponent: z.int(), timeZone: z.string() })
   .openapi("Store");
-
-const currentUserSchema = z
-  .object({
-    id: idSchema,
-    name: z.string(),
-    email: z.string(),
-    role: z.enum(ROLES),
-    organizationId: idSchema,
-    organizationName: z.string(),
-    stores: z.array(storeSchema),
-  })
-  .openapi("CurrentUser");
-
-const getCurrentUserRoute = createRoute({
-  ...requireRole("technician"),
-  method: "get",
-  path: "/me",
-  operationId: "getCurrentUser",
-  summary: "Get the signed-in user and the permitted stores",
-  responses: { 200: describeJsonResponse(currentUserSchema, "The user."), ...describeProblems("unauthorized") },
-});
 
 const changePasswordRoute = createRoute({
   ...requireRole("technician"),
@@ -50,8 +28,6 @@ const changePasswordRoute = createRoute({
 export function createAccountRouter(dependencies: AppDependencies): PortalRouter {
   const { database, clock } = dependencies;
   const router = createRouter<PortalEnv>();
-
-  router.openapi(getCurrentUserRoute, (context) => context.json(context.var.actor, 200));
 
   router.post(changePasswordRoute.path, limitFailedAttempts(dependencies, "sign-in"));
   router.openapi(changePasswordRoute, async (context) => {

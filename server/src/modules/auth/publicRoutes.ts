@@ -7,6 +7,9 @@ import { passwordSetupSchema, signInSchema } from "../../domain/staffSchemas.ts"
 import { describeProblems } from "../../http/problem.ts";
 import { limitFailedAttempts } from "../../http/rateLimit.ts";
 import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
+import { idSchema } from "../../http/schemas.ts";
+import { findSignIn } from "./access.ts";
+import { storeSchema } from "./accountRoutes.ts";
 import type { Auth } from "./auth.ts";
 import { getPasswordLink, redeemPasswordLink } from "./passwordLinks.ts";
 
@@ -22,13 +25,28 @@ const linkDetailsSchema = z
   })
   .openapi("PasswordLinkDetails");
 
-const getSignInStatusRoute = createRoute({
+const currentUserSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    email: z.string(),
+    role: z.enum(ROLES),
+    organizationId: idSchema,
+    organizationName: z.string(),
+    stores: z.array(storeSchema),
+  })
+  .openapi("CurrentUser");
+
+// A signed-out request gets 200, because browsers log a 401 as an error on every visit to the sign-in page.
+const getCurrentUserRoute = createRoute({
   method: "get",
-  path: "/auth/status",
-  operationId: "getSignInStatus",
-  summary: "Report whether the request has a valid session cookie",
+  path: "/me",
+  operationId: "getCurrentUser",
+  summary: "Get the signed-in user and the permitted stores",
   tags: ["Portal"],
-  responses: { 200: describeJsonResponse(z.object({ isSignedIn: z.boolean() }), "The sign-in status.") },
+  responses: {
+    200: describeJsonResponse(z.union([currentUserSchema, z.null()]), "The user, or null without a sign-in."),
+  },
 });
 
 const signInRoute = createRoute({
@@ -83,9 +101,10 @@ export function createPublicAuthRouter(dependencies: AppDependencies, auth: Auth
   const { database, clock } = dependencies;
   const router = createRouter();
 
-  router.openapi(getSignInStatusRoute, async (context) =>
-    context.json({ isSignedIn: Boolean(await auth.getSession(context)) }, 200),
-  );
+  router.openapi(getCurrentUserRoute, async (context) => {
+    const signIn = await findSignIn(auth, database, context);
+    return context.json(signIn?.actor ?? null, 200);
+  });
 
   router.post(signInRoute.path, limitFailedAttempts(dependencies, "sign-in"));
   router.openapi(signInRoute, async (context) => {

@@ -5,10 +5,12 @@ import sharp from "sharp";
 import type { Role } from "../../server/src/domain/roles";
 import type { TestStore } from "./testStore";
 
-/** Signs a new staff member in through the API, which shares its cookies with `page`. */
-export async function signInAs(page: Page, store: TestStore, role: Role): Promise<void> {
-  const { email, password } = await store.createStaffMember(role);
+/** Signs a new staff member in through the API, which shares its cookies with `page`, and returns the member. */
+export async function signInAs(page: Page, store: TestStore, role: Role): ReturnType<TestStore["createStaffMember"]> {
+  const member = await store.createStaffMember(role);
+  const { email, password } = member;
   await page.request.post("/portal/api/auth/sign-in", { data: { email, password }, failOnStatusCode: true });
+  return member;
 }
 
 /** Runs axe on the current page in both themes. */

@@ -1,7 +1,7 @@
 import { useLocalStorage } from "@mantine/hooks";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { createPath, Navigate, Outlet, useLocation } from "react-router";
+import { Navigate, Outlet, useLocation, type Location } from "react-router";
 import { ErrorState } from "../components/states.tsx";
 import { FullPageLoader } from "../shell/FullPageLoader.tsx";
 import { PublicLayout } from "../shell/PublicLayout.tsx";
@@ -9,24 +9,27 @@ import { currentUserQuery } from "./currentUser.ts";
 import { SessionContext } from "./useSession.ts";
 
 export interface SignInState {
-  returnPath: string;
-  wasSignedIn: boolean;
+  returnLocation: Location;
+  /** The user whose sign-in ended on `returnLocation`. Undefined for a visit without a sign-in. */
+  previousUserId: string | undefined;
 }
 
 export function RequireSignIn(): ReactNode {
   const location = useLocation();
   const { data: user, error, refetch } = useQuery(currentUserQuery);
-  const [wasSignedIn, setWasSignedIn] = useState(false);
+  const [pageUserId, setPageUserId] = useState<string>();
   // Without sync, two tabs can show two stores.
   const [storeId, selectStore] = useLocalStorage({
     key: "gradebench-store-id",
     getInitialValueInEffect: false,
     sync: false,
   });
-  if (user && !wasSignedIn) setWasSignedIn(true);
+  if (user && pageUserId === undefined) setPageUserId(user.id);
 
-  if (user === null) {
-    const state: SignInState = { returnPath: createPath(location), wasSignedIn };
+  // Tabs share the cookie, so a sign-in in another tab can replace the user.
+  const isUserReplaced = pageUserId !== undefined && user?.id !== pageUserId;
+  if (user === null || isUserReplaced) {
+    const state: SignInState = { returnLocation: location, previousUserId: pageUserId };
     return <Navigate to="/sign-in" state={state} replace />;
   }
   if (user === undefined) {

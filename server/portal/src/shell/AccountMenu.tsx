@@ -14,6 +14,7 @@ import { ROLE_LABELS } from "../../../src/domain/roles.ts";
 import { api, getResponseData } from "../api/client.ts";
 import { Icon } from "../components/Icon.tsx";
 import { showError } from "../components/notifications.ts";
+import { discardDrafts } from "../session/drafts.ts";
 import { useSession } from "../session/useSession.ts";
 import classes from "./Shell.module.css";
 
@@ -25,7 +26,7 @@ const COLOR_SCHEMES: { value: MantineColorScheme; label: string; icon: string }[
 
 async function signOut(): Promise<void> {
   await getResponseData(api.POST("/portal/api/auth/sign-out"));
-  sessionStorage.clear();
+  discardDrafts();
   // A document load discards every cached response of this user.
   window.location.replace(`${import.meta.env.BASE_URL}sign-in`);
 }

@@ -12,6 +12,7 @@ import { describeAmountError, formatDecimal, formatMoney, parseAmount } from "..
 import { hasMinimumRole } from "../../../../src/domain/roles.ts";
 import { formatDay, getStoreDay } from "../../../../src/domain/storeTime.ts";
 import type { Schemas } from "../../api/client.ts";
+import { useFormDraft } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { FormDialog } from "../FormDialog.tsx";
 import { ReasonInput } from "./ReasonInput.tsx";
@@ -54,6 +55,7 @@ export function OutcomeDialog({ evaluation, onClose }: OutcomeDialogProps): Reac
       reason: evaluation.voidReason ?? "",
     },
   });
+  useFormDraft(`outcome-${evaluation.id}`, form);
   const { kind, amountText, purchaseDate, reason } = form.values;
 
   function parseForm(): { input: OutcomeInput } | { errors: FormErrors } {

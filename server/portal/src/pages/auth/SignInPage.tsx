@@ -1,14 +1,26 @@
 import { PasswordInput, TextInput } from "@mantine/core";
 import { schemaResolver, useForm } from "@mantine/form";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Navigate, useLocation, type Location } from "react-router";
 import { signInSchema } from "../../../../src/domain/staffSchemas.ts";
 import { api, getResponseData } from "../../api/client.ts";
 import { currentUserQuery } from "../../session/currentUser.ts";
+import { discardDrafts } from "../../session/drafts.ts";
 import type { SignInState } from "../../session/RequireSignIn.tsx";
 import { PublicLayout } from "../../shell/PublicLayout.tsx";
 import { AuthForm } from "./AuthForm.tsx";
+
+/** Returns to the requested page, unless it is the one on which another user's sign-in ended. */
+function SignInRedirect({ userId, state }: { userId: string; state: SignInState | null }): ReactNode {
+  const isOtherUser = state?.previousUserId !== undefined && state.previousUserId !== userId;
+  useEffect(() => {
+    if (isOtherUser) discardDrafts();
+  }, [isOtherUser]);
+
+  if (!state || isOtherUser) return <Navigate to="/" replace />;
+  return <Navigate to={state.returnLocation} state={state.returnLocation.state} replace />;
+}
 
 export function SignInPage(): ReactNode {
   // React Router does not type the history state; RequireSignIn sets it.
@@ -21,18 +33,19 @@ export function SignInPage(): ReactNode {
   });
   const signIn = useMutation({
     mutationFn: (body: typeof form.values) => getResponseData(api.POST("/portal/api/auth/sign-in", { body })),
-    // The cache may hold responses of the user whose sign-in expired.
-    onMutate: () => queryClient.removeQueries({ type: "inactive" }),
   });
 
-  if (user) return <Navigate to={state?.returnPath ?? "/"} replace />;
+  // The cache may hold responses of the user whose sign-in ended.
+  useEffect(() => queryClient.removeQueries({ type: "inactive" }), [queryClient]);
+
+  if (user) return <SignInRedirect userId={user.id} state={state} />;
   return (
     <PublicLayout>
       <AuthForm
         title="Sign in"
         description={
-          state?.wasSignedIn
-            ? "You were signed out. Sign in to go back to where you were."
+          state?.previousUserId
+            ? "You were signed out. Sign in to continue where you left off."
             : "Use the email address you were invited with."
         }
         submitLabel="Sign in"

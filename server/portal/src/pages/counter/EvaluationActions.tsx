@@ -1,6 +1,6 @@
 import { Button } from "@mantine/core";
 import { mdiCheck, mdiClose, mdiPencilOutline, mdiPrinterOutline, mdiTagOutline } from "@mdi/js";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Link } from "react-router";
 import type { Schemas } from "../../api/client.ts";
 import { LabelDialog } from "../../components/evaluation/LabelDialog.tsx";
@@ -8,12 +8,13 @@ import { getOutcomeActionLabel, OutcomeDialog } from "../../components/evaluatio
 import { useRecordOutcome } from "../../components/evaluation/useRecordOutcome.ts";
 import { Icon } from "../../components/Icon.tsx";
 import { showError } from "../../components/notifications.ts";
+import { useDialogState } from "../../session/drafts.ts";
 import classes from "./Counter.module.css";
 import { EvaluationDialogLoader } from "./EvaluationDialogLoader.tsx";
 
 export function EvaluationActions({ evaluation }: { evaluation: Schemas["CounterEvaluation"] }): ReactNode {
   const { id, recordNumber, status, outcome } = evaluation;
-  const [dialogName, setDialogName] = useState<"outcome" | "label" | null>(null);
+  const [dialogName, setDialogName] = useDialogState<"outcome" | "label" | null>(`counter-${id}`, null);
   const recordOutcome = useRecordOutcome(evaluation);
   const closeDialog = () => setDialogName(null);
   const OpenDialog = dialogName === "label" ? LabelDialog : OutcomeDialog;

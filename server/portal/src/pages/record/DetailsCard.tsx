@@ -1,6 +1,6 @@
 import { ActionIcon, Group, Text } from "@mantine/core";
 import { mdiPencilOutline } from "@mdi/js";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { SERIAL_FIELDS, type SerialField } from "../../../../src/domain/annotationSchemas.ts";
 import { formatDuration, getSerialLabel } from "../../../../src/domain/labels.ts";
 import { hasMinimumRole } from "../../../../src/domain/roles.ts";
@@ -8,6 +8,7 @@ import { formatDay } from "../../../../src/domain/storeTime.ts";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { Icon } from "../../components/Icon.tsx";
+import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { Field } from "./Field.tsx";
 import printClasses from "./print.module.css";
@@ -16,7 +17,7 @@ import { SerialCorrectionDialog } from "./SerialCorrectionDialog.tsx";
 
 function SerialRow({ evaluation, field }: { evaluation: Schemas["Evaluation"]; field: SerialField }): ReactNode {
   const canCorrect = hasMinimumRole(useSession().user.role, "manager");
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useDialogState(`${field}-${evaluation.id}`, false);
   const serial = evaluation[field];
   const recordedSerial = evaluation.recordedSerials[field];
   const label = getSerialLabel(field, serial);

@@ -6,6 +6,7 @@ import { photoRemovalInputSchema } from "../../../../src/domain/annotationSchema
 import { api, getResponseData } from "../../api/client.ts";
 import { ReasonInput } from "../../components/evaluation/ReasonInput.tsx";
 import { FormDialog } from "../../components/FormDialog.tsx";
+import { useFormDraft } from "../../session/drafts.ts";
 import type { PhotoReference } from "./PhotoImage.tsx";
 
 export function PhotoRemovalDialog({ photo, onClose }: { photo: PhotoReference; onClose: () => void }): ReactNode {
@@ -14,6 +15,7 @@ export function PhotoRemovalDialog({ photo, onClose }: { photo: PhotoReference; 
     initialValues: { reason: "" },
     validate: schemaResolver(photoRemovalInputSchema, { sync: true }),
   });
+  useFormDraft(`photo-removal-${photoId}`, form);
   const params = { path: { sessionId, photoId } };
   const removePhoto = useMutation({
     mutationFn: (body: { reason: string }) =>

@@ -1,12 +1,13 @@
 import { Button, Stack, UnstyledButton } from "@mantine/core";
 import { mdiCameraOffOutline, mdiCloudUploadOutline, mdiImageRemoveOutline } from "@mdi/js";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { PHOTO_LABELS } from "../../../../src/domain/labels.ts";
 import { hasMinimumRole } from "../../../../src/domain/roles.ts";
 import { LENSES } from "../../../../src/domain/session.ts";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { MissingPhotosPill } from "../../components/evaluation/MissingPhotosPill.tsx";
+import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { PhotoImage, PhotoPlaceholder, type PhotoReference } from "./PhotoImage.tsx";
 import { PhotoRemovalDialog } from "./PhotoRemovalDialog.tsx";
@@ -21,9 +22,14 @@ const PLACEHOLDERS = {
   removed: { icon: mdiImageRemoveOutline, text: "Removed" },
 };
 
+interface PhotoDialog {
+  name: "viewer" | "removal";
+  photo: PhotoReference;
+}
+
 export function PhotosCard({ evaluation }: { evaluation: Schemas["Evaluation"] }): ReactNode {
   const canRemove = hasMinimumRole(useSession().user.role, "manager");
-  const [dialog, setDialog] = useState<{ name: "viewer" | "removal"; photo: PhotoReference } | null>(null);
+  const [dialog, setDialog] = useDialogState<PhotoDialog | null>(`photos-${evaluation.id}`, null);
   const openViewer = (photo: PhotoReference) => setDialog({ name: "viewer", photo });
   const openRemoval = (photo: PhotoReference) => setDialog({ name: "removal", photo });
   const closeDialog = () => setDialog(null);

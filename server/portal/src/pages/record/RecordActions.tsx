@@ -1,15 +1,16 @@
 import { Button, Group } from "@mantine/core";
 import { mdiPencilOutline, mdiPrinterOutline, mdiTagOutline } from "@mdi/js";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { Schemas } from "../../api/client.ts";
 import { LabelDialog } from "../../components/evaluation/LabelDialog.tsx";
 import { getOutcomeActionLabel, OutcomeDialog } from "../../components/evaluation/OutcomeDialog.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { printPage } from "../../hooks/usePrintOnMount.ts";
+import { useDialogState } from "../../session/drafts.ts";
 import printClasses from "./print.module.css";
 
 export function RecordActions({ evaluation }: { evaluation: Schemas["Evaluation"] }): ReactNode {
-  const [dialogName, setDialogName] = useState<"outcome" | "label" | null>(null);
+  const [dialogName, setDialogName] = useDialogState<"outcome" | "label" | null>(`record-${evaluation.id}`, null);
   const dialogProps = { evaluation, onClose: () => setDialogName(null) };
   return (
     <div className={printClasses.screenOnly}>

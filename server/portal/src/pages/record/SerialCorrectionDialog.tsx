@@ -12,6 +12,7 @@ import { isSuspectImei, normalizeSerialInput } from "../../../../src/domain/seri
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { ReasonInput } from "../../components/evaluation/ReasonInput.tsx";
 import { FormDialog } from "../../components/FormDialog.tsx";
+import { useFormDraft } from "../../session/drafts.ts";
 import classes from "./Record.module.css";
 
 interface SerialCorrectionDialogProps {
@@ -31,6 +32,7 @@ export function SerialCorrectionDialog({ evaluation, field, onClose }: SerialCor
     initialValues: { field, serial: currentSerial ?? "", reason: "" },
     validate: schemaResolver(schema, { sync: true }),
   });
+  useFormDraft(`${field}-${evaluation.id}`, form);
   const params = { path: { sessionId: evaluation.id } };
   const correctSerial = useMutation({
     mutationFn: (body: SerialCorrectionInput) =>

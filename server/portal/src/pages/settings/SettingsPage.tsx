@@ -1,13 +1,14 @@
 import { Button } from "@mantine/core";
 import { mdiPlus, mdiStorefrontOutline } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
 import { SummaryCell } from "../../components/SummaryCell.tsx";
+import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { StoreDialog } from "./StoreDialog.tsx";
 import { formatCurrencyName, formatTimeZoneName } from "./storeOptions.ts";
@@ -17,7 +18,7 @@ type Store = Schemas["StoreDetails"];
 export function SettingsPage(): ReactNode {
   const { user } = useSession();
   const storesQuery = useQuery({ queryKey: ["stores"], queryFn: () => getResponseData(api.GET("/portal/api/stores")) });
-  const [dialog, setDialog] = useState<{ store?: Store } | null>(null);
+  const [dialog, setDialog] = useDialogState<{ store?: Store } | null>("store", null);
 
   const columns: Column<Store>[] = [
     {

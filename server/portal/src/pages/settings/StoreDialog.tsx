@@ -6,6 +6,7 @@ import { storeNameSchema } from "../../../../src/domain/storeSchemas.ts";
 import { api, getResponseData, hasErrorCode, type Schemas } from "../../api/client.ts";
 import { getErrorMessage } from "../../api/errorMessages.ts";
 import { FormDialog } from "../../components/FormDialog.tsx";
+import { useFormDraft } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { CURRENCY_OPTIONS, getTimeZoneOptions } from "./storeOptions.ts";
 
@@ -30,6 +31,7 @@ export function StoreDialog({ store, onClose }: StoreDialogProps): ReactNode {
     initialValues: { name: store?.name ?? "", currency, timeZone },
     validate: { name: (name) => storeNameSchema.safeParse(name).error?.issues[0]?.message },
   });
+  useFormDraft(`store-${store?.id ?? "new"}`, form);
   const saveStore = useMutation({
     mutationFn: async (body: typeof form.values) => {
       if (store) {

@@ -7,6 +7,7 @@ import { invitationSchema, type Invitation } from "../../../../src/domain/staffS
 import { api, getResponseData, hasErrorCode, type Schemas } from "../../api/client.ts";
 import { getErrorMessage } from "../../api/errorMessages.ts";
 import { FormDialog } from "../../components/FormDialog.tsx";
+import { useFormDraft } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import type { IssuedLink } from "./LinkDialog.tsx";
 
@@ -30,6 +31,7 @@ export function MemberDialog({ member, onLinkIssued, onClose }: MemberDialogProp
     initialValues: member ?? { name: "", email: "", role: "technician", storeIds: [store.id] },
     validate: schemaResolver(invitationSchema, { sync: true }),
   });
+  useFormDraft(`member-${member?.id ?? "new"}`, form);
   const saveMember = useMutation({
     mutationFn: async (body: Invitation) => {
       if (!member) return getResponseData(api.POST("/portal/api/staff", { body }));

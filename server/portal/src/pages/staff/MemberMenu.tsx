@@ -7,10 +7,11 @@ import {
   mdiPencilOutline,
 } from "@mdi/js";
 import { useMutation } from "@tanstack/react-query";
-import { useRef, useState, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { Icon } from "../../components/Icon.tsx";
 import { showError } from "../../components/notifications.ts";
+import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { DeactivateDialog } from "./DeactivateDialog.tsx";
 import type { IssuedLink } from "./LinkDialog.tsx";
@@ -24,7 +25,7 @@ interface MemberMenuProps {
 export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode {
   const { user } = useSession();
   const buttonRef = useRef<HTMLButtonElement>(null);
-  const [openDialog, setOpenDialog] = useState<"edit" | "deactivate" | null>(null);
+  const [dialogName, setDialogName] = useDialogState<"edit" | "deactivate" | null>(`member-${member.id}`, null);
   const issueLink = useMutation({
     mutationFn: () => {
       const options = { params: { path: { userId: member.id } } };
@@ -37,7 +38,7 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
   });
 
   function closeDialog(): void {
-    setOpenDialog(null);
+    setDialogName(null);
     // The menu item that opened the dialog is unmounted and cannot take the focus back.
     buttonRef.current?.focus();
   }
@@ -51,7 +52,7 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
           </ActionIcon>
         </Menu.Target>
         <Menu.Dropdown>
-          <Menu.Item leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setOpenDialog("edit")}>
+          <Menu.Item leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setDialogName("edit")}>
             Edit
           </Menu.Item>
           {member.status === "deactivated" ? (
@@ -68,7 +69,7 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
               <Menu.Item
                 c="var(--color-danger)"
                 leftSection={<Icon path={mdiAccountOffOutline} />}
-                onClick={() => setOpenDialog("deactivate")}
+                onClick={() => setDialogName("deactivate")}
               >
                 Deactivate
               </Menu.Item>
@@ -76,8 +77,8 @@ export function MemberMenu({ member, onLinkIssued }: MemberMenuProps): ReactNode
           )}
         </Menu.Dropdown>
       </Menu>
-      {openDialog === "edit" && <MemberDialog member={member} onLinkIssued={onLinkIssued} onClose={closeDialog} />}
-      {openDialog === "deactivate" && <DeactivateDialog member={member} onClose={closeDialog} />}
+      {dialogName === "edit" && <MemberDialog member={member} onLinkIssued={onLinkIssued} onClose={closeDialog} />}
+      {dialogName === "deactivate" && <DeactivateDialog member={member} onClose={closeDialog} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { PageHeader } from "../../components/PageHeader.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
 import { StatusPill } from "../../components/StatusPill.tsx";
 import { SummaryCell } from "../../components/SummaryCell.tsx";
+import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { LinkDialog, type IssuedLink } from "./LinkDialog.tsx";
 import { MemberDialog } from "./MemberDialog.tsx";
@@ -40,7 +41,7 @@ function sortDeactivatedLast(members: Member[]): Member[] {
 export function StaffPage(): ReactNode {
   const { user } = useSession();
   const membersQuery = useQuery({ ...staffQuery, select: sortDeactivatedLast });
-  const [isInviting, setIsInviting] = useState(false);
+  const [isInviting, setIsInviting] = useDialogState("invitation", false);
   const [issuedLink, setIssuedLink] = useState<IssuedLink | null>(null);
 
   const columns: Column<Member>[] = [

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Card, getStatusAppearance, Pill } from "../../shared/components";
+import { AppText, Card } from "../../shared/components";
+import { ResultPill } from "../../shared/components/record/ResultPill";
 import type { RecordViewModel } from "../../shared/record/recordViewModel";
 import { useSessionDetailStyles } from "./sessionDetailStyles";
 
@@ -14,12 +15,12 @@ export function ConditionSummaryCard({ record }: { record: RecordViewModel }): R
         {t("record.conditionTitle")}
       </AppText>
       {record.conditionChecks.map(({ key, result, text }) => (
-        <View key={key} accessible role="group" aria-label={text} style={styles.byline}>
-          <AppText color="textSecondary" style={styles.bylineText}>
+        <View key={key} accessible role="group" aria-label={text} style={styles.pillRow}>
+          <AppText color={result === null ? "textSecondary" : "text"} style={styles.pillRowText}>
             {t(`record.condition.${key}.title`)}
           </AppText>
-          <Pill
-            {...getStatusAppearance({ kind: "result", value: result ?? "na" }, t)}
+          <ResultPill
+            result={result}
             label={result === null ? t("status.notChecked") : t(`record.condition.${key}.${result}`)}
           />
         </View>

@@ -5,22 +5,23 @@ import { AppText, Card, FadeInView, GradeBadge, StatusPill } from "../../shared/
 import { DeviceIdentity } from "../../shared/components/record/DeviceIdentity";
 import { ResultCounts } from "../../shared/components/record/ResultCounts";
 import { UploadStatusText } from "../../shared/components/record/UploadStatusText";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import type { RecordViewModel } from "../../shared/record/recordViewModel";
 import { useTheme } from "../../shared/theme";
 import { useSessionDetailStyles } from "./sessionDetailStyles";
 
 const BADGE_INITIAL_SCALE = 1.5;
 
-export function RecordOverviewCard({
-  record,
-  isAnimated,
-}: {
+interface RecordOverviewCardProps {
   record: RecordViewModel;
   isAnimated: boolean;
-}): ReactNode {
+}
+
+export function RecordOverviewCard({ record, isAnimated }: RecordOverviewCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useSessionDetailStyles();
   const { durations } = useTheme();
+  const { isNarrow } = useCompactLayout();
   const { session } = record;
   const badge = <GradeBadge size="large" status={session.status} grade={session.grade} />;
   // The delay lets the screen transition finish first.
@@ -33,19 +34,24 @@ export function RecordOverviewCard({
   return (
     <Card>
       <DeviceIdentity record={record} leading={isAnimated ? animatedBadge : badge} />
-      {session.cancelReason !== null && (
-        <AppText>
-          {t("record.labelledValue", { label: t("summary.cancel.reason"), value: session.cancelReason })}
-        </AppText>
-      )}
-      <View style={styles.byline}>
-        <AppText variant="caption" color="textSecondary" style={styles.bylineText}>
-          {`${record.reportingTimeText} · ${session.technicianName}`}
-        </AppText>
-        <StatusPill kind="sync" value={session.syncState} />
+      <View style={styles.syncStatus}>
+        <View style={styles.pillRow}>
+          <AppText variant="caption" color="textSecondary" style={styles.pillRowText}>
+            {[record.reportingTimeText, session.technicianName].join(isNarrow ? "\n" : " · ")}
+          </AppText>
+          <StatusPill kind="sync" value={session.syncState} />
+        </View>
+        {session.syncState !== "synced" && <UploadStatusText session={session} />}
       </View>
-      {session.syncState !== "synced" && <UploadStatusText session={session} />}
-      <ResultCounts record={record} />
+      {session.cancelReason !== null && (
+        <View accessible style={styles.cancelReason}>
+          <AppText variant="caption" color="textSecondary">
+            {t("summary.cancel.reason")}
+          </AppText>
+          <AppText>{session.cancelReason}</AppText>
+        </View>
+      )}
+      {record.steps.some(({ result }) => result !== null) && <ResultCounts record={record} />}
     </Card>
   );
 }

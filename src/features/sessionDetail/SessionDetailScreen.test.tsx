@@ -61,6 +61,18 @@ test("names a failed sub-result under a step that passed", async () => {
   expect(screen.getByText("Fail: Earpiece")).toBeOnTheScreen();
 });
 
+test("names the grade For parts, whose badge has no letter", async () => {
+  const phone = await createTestServices();
+  const sessionId = await createOpenSession(phone, { passedStepCount: 8 });
+  await phone.sessionService.saveGrade(sessionId, "parts");
+  await phone.sessionService.saveDraft(sessionId, { offerText: "15" });
+  await phone.sessionService.completeSession(sessionId);
+
+  await openSessionDetail(phone);
+
+  expect(screen.getByText("For parts", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test("shows a cancelled session with its reason and without its draft grade", async () => {
   const phone = await createTestServices();
   const sessionId = await createOpenSession(phone, { passedStepCount: 3 });
@@ -70,9 +82,18 @@ test("shows a cancelled session with its reason and without its draft grade", as
   await openSessionDetail(phone);
 
   expect(screen.getByRole("heading", { name: "Cancelled" })).toBeOnTheScreen();
-  expect(screen.getByText("Reason: Трещина 屏幕划痕 <b>& $t(common.back) {{label}}")).toBeOnTheScreen();
+  expect(screen.getByText("Трещина 屏幕划痕 <b>& $t(common.back) {{label}}")).toBeOnTheScreen();
   expect(screen.getAllByText("No result")).toHaveLength(5);
   expect(screen.queryByRole("img", { name: "Grade B" })).not.toBeOnTheScreen();
+});
+
+test("shows no result counts for a session without a result", async () => {
+  const phone = await createTestServices();
+  await phone.sessionService.cancelSession(await createOpenSession(phone), "Customer left");
+
+  await openSessionDetail(phone);
+
+  expect(screen.queryByText("Passed")).not.toBeOnTheScreen();
 });
 
 test("shows a record that only the server has, with its photos", async () => {

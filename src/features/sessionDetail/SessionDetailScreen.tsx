@@ -15,6 +15,7 @@ import { RecordMedia } from "../../shared/components/record/RecordMedia";
 import { SessionLoader } from "../../shared/components/record/SessionLoader";
 import { StepResultList } from "../../shared/components/record/StepResultList";
 import type { Session } from "../../shared/domain/session";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useManualSync } from "../../shared/hooks/useManualSync";
 import { usePairing } from "../../shared/hooks/usePairing";
 import { useRecordViewModel } from "../../shared/hooks/useRecordViewModel";
@@ -23,6 +24,7 @@ import { useScreenWakeLock } from "../../shared/hooks/useScreenWakeLock";
 import { useUnpairing } from "../../shared/hooks/useUnpairing";
 import { ConditionSummaryCard } from "./ConditionSummaryCard";
 import { RecordOverviewCard } from "./RecordOverviewCard";
+import { useSessionDetailStyles } from "./sessionDetailStyles";
 import { SyncBanner } from "./SyncBanner";
 import { useReportSharing } from "./useReportSharing";
 import { useUnsyncedCounts } from "./useUnsyncedCounts";
@@ -36,6 +38,8 @@ interface SessionDetailProps {
 
 function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useSessionDetailStyles();
+  const { isNarrow } = useCompactLayout();
   const { isRevoked, pairingKind } = usePairing();
   const record = useRecordViewModel(session);
   const counts = useUnsyncedCounts(session);
@@ -45,7 +49,9 @@ function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProp
   const isFullySynced = counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
   const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
   const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
-  const isSharingOnlyAction = counts !== undefined && !canSync && !canRemoveStoreData;
+  const isSharingOnlyAction = isRemote || (counts !== undefined && !canSync && !canRemoveStoreData);
+  // Keeps "Share PDF" on one row with the long label of "Remove store data".
+  const isShareButtonCompact = isNarrow && canRemoveStoreData;
   // Uploads and retry timers stop when the screen locks.
   useScreenWakeLock(canSync);
 
@@ -57,8 +63,10 @@ function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProp
             grow={1}
             variant={isSharingOnlyAction ? "primary" : "secondary"}
             icon="ios-share"
-            label={t("sessionDetail.sharePdf")}
+            label={t(isShareButtonCompact ? "sessionDetail.sharePdfShort" : "sessionDetail.sharePdf")}
+            accessibilityLabel={t("sessionDetail.sharePdf")}
             onPress={shareReport}
+            style={isShareButtonCompact && styles.compactShareButton}
           />
           {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
           {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}

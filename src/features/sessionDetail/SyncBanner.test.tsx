@@ -17,10 +17,12 @@ function connectPhone({ device }: TestServices) {
   return act(() => device.networkMonitor.setConnected(true));
 }
 
-async function revokePairing({ server, store, syncEngine, device }: TestServices) {
-  server.revokePairings(store.storeId);
-  device.networkMonitor.setConnected(true);
-  await syncEngine.syncNow();
+async function createRevokedPhoneWithPendingSession() {
+  const phone = await createPhoneWithPendingSession();
+  phone.server.revokePairings(phone.store.storeId);
+  phone.device.networkMonitor.setConnected(true);
+  await phone.syncEngine.syncNow();
+  return phone;
 }
 
 async function expectUnpairingBlocked() {
@@ -108,8 +110,7 @@ describe("before the server has every record", () => {
   });
 
   test("says how to upload an unsynced record of an earlier pairing", async () => {
-    const phone = await createPhoneWithPendingSession();
-    await revokePairing(phone);
+    const phone = await createRevokedPhoneWithPendingSession();
     const code = phone.server.issueCode(phone.server.createStore());
     await phone.pairingService.pairDevice({ code, technicianName: "Technician 08" });
     await createCompletedSession(phone);
@@ -122,8 +123,7 @@ describe("before the server has every record", () => {
   });
 
   test("offers Re-pair instead of Sync now after a revocation", async () => {
-    const phone = await createPhoneWithPendingSession();
-    await revokePairing(phone);
+    const phone = await createRevokedPhoneWithPendingSession();
 
     await openSessionDetail(phone);
 

@@ -23,11 +23,8 @@ export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps):
 
   function getWaitMessage(): string {
     if (session.syncState === "synced") {
-      const message = t("sessionDetail.wait.otherRecords");
       // "Sync now" cannot upload the records of an earlier pairing.
-      return counts.unsyncedCount === 0 && counts.outOfScopeCount > 0
-        ? `${message} ${t("sync.outOfScopeMessage")}`
-        : message;
+      return t(counts.unsyncedCount === 0 ? "sessionDetail.wait.outOfScopeRecords" : "sessionDetail.wait.otherRecords");
     }
     if (session.syncErrorCode === "photo_missing") {
       return t("sessionDetail.wait.photoMissing");
@@ -55,7 +52,7 @@ export function SyncBanner({ session, counts, isFullySynced }: SyncBannerProps):
         tone="success"
         icon="verified-user"
         title={t("sessionDetail.saved.title", { recordNumber: session.recordNumber })}
-        message={`${t("sessionDetail.saved.message")} ${t("sync.removeStoreDataHint")}`}
+        message={t("sessionDetail.saved.message")}
       />
     </FadeInView>
   );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Card, Divider, Icon, ListRow, SegmentedControl, type IconName } from "../../shared/components";
 import { CONDITION_CHECK_KEYS, type ConditionCheckKey, type ConditionResult } from "../../shared/domain/enums";
 import type { Session } from "../../shared/domain/session";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useSummaryStyles } from "./summaryStyles";
 
 // A device with the owner's account lock on cannot be resold, so that check is always visible.
@@ -30,6 +31,7 @@ function ConditionRow({
 }: ConditionCardProps & { checkKey: ConditionCheckKey }): ReactNode {
   const { t } = useTranslation();
   const styles = useSummaryStyles();
+  const { isNarrow } = useCompactLayout();
   const title = t(`record.condition.${checkKey}.title`);
   const control = (
     <SegmentedControl
@@ -44,7 +46,8 @@ function ConditionRow({
   );
   return (
     <ListRow
-      icon={CONDITION_ICONS[checkKey]}
+      // Without the icon, the control fits beside the text on a narrow screen.
+      icon={isNarrow ? undefined : CONDITION_ICONS[checkKey]}
       title={title}
       details={[t(`summary.conditionHint.${checkKey}`)]}
       trailing={<View style={styles.conditionControl}>{control}</View>}
@@ -54,6 +57,7 @@ function ConditionRow({
 
 export function ConditionCard(props: ConditionCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useCompactLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const checkedCount = SECONDARY_KEYS.filter((key) => props.conditionChecks[key] !== undefined).length;
 
@@ -62,7 +66,7 @@ export function ConditionCard(props: ConditionCardProps): ReactNode {
       <ConditionRow {...props} checkKey={PRIMARY_KEY} />
       <Divider />
       <ListRow
-        icon="checklist"
+        icon={isNarrow ? undefined : "checklist"}
         title={t("summary.moreConditions")}
         details={[t("summary.moreConditionsDetail", { checkedCount, checkCount: SECONDARY_KEYS.length })]}
         trailing={<Icon name={isExpanded ? "expand-less" : "expand-more"} />}

@@ -6,6 +6,7 @@ import { getCurrencySymbol, type ParsedOffer } from "../../shared/domain/money";
 import type { Session } from "../../shared/domain/session";
 import type { AutosavedText } from "../../shared/hooks/useAutosavedText";
 import { getOfferErrorMessage } from "./offerMessages";
+import { useSummaryStyles } from "./summaryStyles";
 
 interface OfferCardProps {
   session: Session;
@@ -16,6 +17,7 @@ interface OfferCardProps {
 
 export function OfferCard({ session, offerInput, offer, onChooseGrade }: OfferCardProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const styles = useSummaryStyles();
   const { currency, currencyExponent } = session;
   const symbol = getCurrencySymbol(currency, i18n.language);
   const parseErrorMessage =
@@ -39,7 +41,7 @@ export function OfferCard({ session, offerInput, offer, onChooseGrade }: OfferCa
         value={session.grade}
         onChange={onChooseGrade}
       />
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={styles.offerHeading}>
         {t("summary.offer")}
       </AppText>
       <TextField

@@ -29,8 +29,12 @@ test("lists a failed sub-result first and an unmarked one last", () => {
   ]);
 });
 
+test("lists no sub-results for a step that was not reached", () => {
+  expect(buildRecord({ steps: [] }).steps.flatMap(({ subResultGroups }) => subResultGroups)).toEqual([]);
+});
+
 test("describes the readings of every step", () => {
-  expect(buildRecord().steps.map(({ readingsText }) => readingsText)).toEqual([
+  expect(buildRecord().steps.map(({ readings }) => readings.join(" · "))).toEqual([
     "6 of 6 colours viewed · Brightness 5–100%",
     "91 of 96 cells touched · Pinch 2.4× · 3 swipes",
     "Charge 76% · Not charging · Charging seen earlier",
@@ -44,12 +48,12 @@ test("describes the readings of every step", () => {
 
 test("describes no reading that was not taken", () => {
   const { steps } = buildRecord({ steps: STEP_KEYS.map((stepKey) => buildStep(stepKey)), photos: [] });
-  expect(steps.filter(({ readingsText }) => readingsText !== "")).toEqual([]);
+  expect(steps.flatMap(({ readings }) => readings)).toEqual([]);
 });
 
 test("describes a reading of zero", () => {
   const { steps } = buildRecord({ steps: [buildStep("battery", { readings: { levelPercent: 0 } })] });
-  expect(steps.map(({ readingsText }) => readingsText)).toContain("Charge 0%");
+  expect(steps.flatMap(({ readings }) => readings)).toContain("Charge 0%");
 });
 
 test("describes every condition check, also an unmarked one", () => {

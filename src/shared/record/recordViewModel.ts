@@ -5,6 +5,7 @@ import {
   SUB_RESULT_KEYS_BY_STEP,
   type ConditionCheckKey,
   type ConditionResult,
+  type Grade,
   type Result,
   type StepKey,
   type SubResult,
@@ -30,7 +31,8 @@ export interface StepViewModel {
   title: string;
   result: Result | null;
   note: string;
-  readingsText: string;
+  /** Such as "Charge 76%". */
+  readings: string[];
   subResultGroups: SubResultGroup[];
 }
 
@@ -44,6 +46,8 @@ interface RecordField {
 export interface RecordViewModel {
   session: Session;
   serials: string[];
+  /** Null unless the session is completed, because the grade of any other session is only a draft. */
+  finalGrade: Grade | null;
   offerText: string | null;
   reportingTimeText: string;
   resultCounts: Record<Result, number>;
@@ -56,7 +60,10 @@ export interface RecordViewModel {
 }
 
 function buildSubResultGroups(session: Session, stepKey: StepKey, t: TFunction): SubResultGroup[] {
-  const { subResults } = getStep(session, stepKey);
+  const { result, subResults } = getStep(session, stepKey);
+  if (result === null && Object.keys(subResults).length === 0) {
+    return [];
+  }
   const labelKind = stepKey === "buttons" ? "buttonResult" : "subResult";
   return SUB_RESULT_ORDER.flatMap((subResult) => {
     const names = (SUB_RESULT_KEYS_BY_STEP[stepKey] ?? [])
@@ -75,7 +82,7 @@ function buildStepViewModel(session: Session, stepKey: StepKey, t: TFunction): S
     title: t(`status.step.${stepKey}`),
     result,
     note: note.trim(),
-    readingsText: describeReadings(session, stepKey, t).join(" · "),
+    readings: describeReadings(session, stepKey, t),
     subResultGroups: buildSubResultGroups(session, stepKey, t),
   };
 }
@@ -107,6 +114,7 @@ export function buildRecordViewModel(
   return {
     session,
     serials: [session.serial, session.secondarySerial].filter((serial) => serial !== null),
+    finalGrade: session.status === "completed" ? session.grade : null,
     offerText: session.offerAmount === null ? null : formatMoney(session.offerAmount, session, language),
     reportingTimeText: formatTime(getReportingTime(session)),
     resultCounts: {

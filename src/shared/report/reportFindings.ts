@@ -12,11 +12,11 @@ function renderStatus(result: Result | null, text: string, t: TFunction): Html {
   return html`<p class="row ${tone}">${renderResultIcon(result)}<span class="grow">${text}</span></p>`;
 }
 
-function renderStepRow({ title, result, note, subResultGroups, readingsText }: StepViewModel, t: TFunction): Html {
+function renderStepRow({ title, result, note, subResultGroups, readings }: StepViewModel, t: TFunction): Html {
   const resultText = result === null ? t("record.noResult") : t(`status.result.${result}`);
   const subResults = subResultGroups.map(({ subResult, text }, index) => [
     index > 0 && " · ",
-    subResult === "fail" ? html`<b class="danger">${text}</b>` : text,
+    html`<span class="phrase ${subResult === "fail" && "danger"}">${text}</span>`,
   ]);
   return html`
     <tr>
@@ -25,7 +25,7 @@ function renderStepRow({ title, result, note, subResultGroups, readingsText }: S
       <td>
         ${renderUserText(note)}
         <p class="secondary">${subResults}</p>
-        <p class="secondary">${readingsText}</p>
+        <p class="secondary">${readings.join(" · ")}</p>
       </td>
     </tr>
   `;
@@ -67,7 +67,7 @@ function renderTouchFigure(cellMap: string, t: TFunction): Html {
   return html`
     <figure class="touch-map">
       ${renderTouchMap(cellMap, t("record.touchMap"))}
-      <figcaption class="caption">${t("record.touchMap")}<br />${t("report.touchMapLegend")}</figcaption>
+      <figcaption class="caption">${t("record.touchMap")}<br />${t("record.touchMapLegend")}</figcaption>
     </figure>
   `;
 }

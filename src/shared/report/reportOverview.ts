@@ -54,9 +54,7 @@ function renderCancelReason(cancelReason: string, t: TFunction): Html {
 
 /** The device, its grade and offer or its cancellation, and who evaluated it when. */
 export function renderOverview(record: RecordViewModel, timeZone: string, t: TFunction): Html {
-  const { session, resultCounts } = record;
-  // The grade of a session that was not completed is only a draft.
-  const grade = session.status === "completed" ? session.grade : null;
+  const { session, resultCounts, finalGrade: grade } = record;
   const countsText = RESULTS.map((result) =>
     t("record.labelledValue", { label: t(`record.resultCount.${result}`), value: resultCounts[result] }),
   ).join(" · ");

@@ -190,6 +190,9 @@ export const REPORT_STYLES = html`
     .result {
       font-weight: 700;
     }
+    .phrase {
+      display: inline-block;
+    }
     .user-text {
       text-align: left;
     }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "..";
+import { AppText, GRADE_TONES } from "..";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import type { RecordViewModel } from "../../record/recordViewModel";
 import { useRecordStyles } from "./recordStyles";
@@ -13,6 +14,7 @@ interface DeviceIdentityProps {
 
 /** The model, the serials and, once completed, the offer. */
 export function DeviceIdentity({ record, leading, trailing }: DeviceIdentityProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useRecordStyles();
   const { isNarrow } = useCompactLayout();
   return (
@@ -30,6 +32,12 @@ export function DeviceIdentity({ record, leading, trailing }: DeviceIdentityProp
         {record.offerText !== null && (
           <AppText variant={isNarrow ? "title" : "figure"} numberOfLines={1} adjustsFontSizeToFit>
             {record.offerText}
+          </AppText>
+        )}
+        {/* The badge of this grade is an icon, unlike the letters of the others. */}
+        {record.finalGrade === "parts" && (
+          <AppText aria-hidden variant="bodyStrong" color={GRADE_TONES.parts}>
+            {t("status.grade.parts")}
           </AppText>
         )}
       </View>

@@ -8,11 +8,38 @@ import { useTheme } from "../../theme";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { useRecordStyles } from "./recordStyles";
 
-/** The photos and the touch map. Renders nothing when the record has neither. */
-export function RecordMedia({ record: { photos, touchCellMap } }: { record: RecordViewModel }): ReactNode {
+interface TouchMapFigureProps {
+  cellMap: string;
+  /** Fills a row of its own, with the caption beside the map instead of below it. */
+  isFullWidth: boolean;
+}
+
+function TouchMapFigure({ cellMap, isFullWidth }: TouchMapFigureProps): ReactNode {
   const { t } = useTranslation();
   const styles = useRecordStyles();
   const { sizes } = useTheme();
+  return (
+    <View style={isFullWidth ? styles.touchMapRow : styles.touchMapColumn}>
+      <TouchMap cellMap={cellMap} label={t("record.touchMap")} width={sizes.thumbnail} />
+      {isFullWidth ? (
+        <View aria-hidden style={styles.touchMapText}>
+          <AppText variant="bodyStrong">{t("record.touchMap")}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t("record.touchMapLegend")}
+          </AppText>
+        </View>
+      ) : (
+        <AppText aria-hidden variant="caption" color="textSecondary">
+          {t("record.touchMap")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The photos and the touch map. Renders nothing when the record has neither. */
+export function RecordMedia({ record: { photos, touchCellMap } }: { record: RecordViewModel }): ReactNode {
+  const styles = useRecordStyles();
   const { isNarrow } = useCompactLayout();
   if (photos.length === 0 && touchCellMap === null) {
     return null;
@@ -22,19 +49,12 @@ export function RecordMedia({ record: { photos, touchCellMap } }: { record: Reco
       {photos.map(({ photo, title }) => (
         <View key={photo.id} style={[styles.photoItem, isNarrow && styles.halfWidth]}>
           <PhotoThumbnail photo={photo} title={title} style={styles.photo} />
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText aria-hidden variant="caption" color="textSecondary" align="center">
             {title}
           </AppText>
         </View>
       ))}
-      {touchCellMap !== null && (
-        <View style={styles.mediaItem}>
-          <TouchMap cellMap={touchCellMap} label={t("record.touchMap")} width={sizes.thumbnail} />
-          <AppText aria-hidden variant="caption" color="textSecondary">
-            {t("record.touchMap")}
-          </AppText>
-        </View>
-      )}
+      {touchCellMap !== null && <TouchMapFigure cellMap={touchCellMap} isFullWidth={isNarrow || photos.length === 0} />}
     </Card>
   );
 }

@@ -16,15 +16,22 @@ export function ResultCounts({ record }: { record: RecordViewModel }): ReactNode
   return (
     <View style={styles.counts}>
       {RESULTS.map((result) => {
-        const { tone } = getStatusAppearance({ kind: "result", value: result }, t);
+        const count = record.resultCounts[result];
+        // A count of zero is neutral, so that a record without a failure shows no red.
+        const tone = count === 0 ? "neutral" : getStatusAppearance({ kind: "result", value: result }, t).tone;
+        const regularWidth = result === "na" ? styles.longLabelCount : styles.shortLabelCount;
         return (
           <View
             key={result}
             accessible
-            style={[styles.count, !isNarrow && styles.equalWidth, { backgroundColor: tones[tone].background }]}
+            style={[
+              styles.count,
+              isNarrow ? styles.wrappingCount : regularWidth,
+              { backgroundColor: tones[tone].background },
+            ]}
           >
             <AppText isTabular variant="title" color={tone}>
-              {record.resultCounts[result]}
+              {count}
             </AppText>
             <AppText variant="caption" color={tone} align="center">
               {t(`record.resultCount.${result}`)}

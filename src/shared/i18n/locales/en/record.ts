@@ -3,9 +3,10 @@ export const record = {
   labelledValue: "{{label}}: {{value}}",
   noResult: "No result",
   touchMap: "Touch map",
+  touchMapLegend: "Filled = touched",
   conditionTitle: "Condition",
   openPhoto: "Open photo: {{title}}",
-  photoUnavailable: "Not loaded. Tap to retry.",
+  photoUnavailable: "Not loaded.\nTap to retry.",
   photoLost: "Photo lost or removed",
   status: {
     in_progress: "Not finished",

@@ -14,7 +14,6 @@ export const report = {
   },
   noPhoto: "No photo taken",
   photoUnavailable: "Photo taken, but not available for this copy",
-  touchMapLegend: "Filled = touched",
   disclaimer: {
     withOffer:
       "This report records a technician’s observations and an offer. It is not a receipt or proof of purchase.",

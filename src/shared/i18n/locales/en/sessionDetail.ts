@@ -1,6 +1,7 @@
 export const sessionDetail = {
   title: "Evaluation",
   sharePdf: "Share PDF",
+  sharePdfShort: "PDF",
   shareFailed: "Couldn’t share the PDF",
   wait: {
     title: "Don’t erase or hand back this device yet",
@@ -10,10 +11,11 @@ export const sessionDetail = {
     photoMissing:
       "The store has this record without a photo. Ask a manager to remove that photo in the portal, then sync.",
     otherRecords: "The store has this record, but another one on this device isn’t uploaded.",
+    outOfScopeRecords: "$t(sessionDetail.wait.otherRecords) $t(sync.outOfScopeMessage)",
   },
   saved: {
     title: "Record saved as No. {{recordNumber}}",
-    message: "The store has the record, and nothing is left to upload.",
+    message: "The store has the record, and nothing is left to upload. $t(sync.removeStoreDataHint)",
   },
   remote: {
     title: "From the store’s records",

@@ -12,15 +12,15 @@ export const summary = {
     screenGlass: "Cracks, chips",
     housing: "Frame and back",
     liquidDamage: "Indicator, corrosion",
-    batterySwelling: "Lifted screen or back",
+    batterySwelling: "Bulge, lifted glass",
   },
   hint: {
-    stepMissing: "{{stepTitle}} has no result. Tap its row to record one.",
+    stepMissing: "{{stepTitle}} has no result. Tap its row to finish.",
     bothMissing: "Choose a grade and enter an offer to finish.",
     gradeMissing: "Choose a grade to finish.",
     offerMissing: "Enter an offer to finish.",
     offerInvalid: "Correct the offer to finish.",
-    ready: "{{grade}} · {{offer}}. This can’t be changed later.",
+    ready: "{{grade}} · {{offer}}. Can’t be changed later.",
   },
   offerError: {
     empty: "Enter an offer",

@@ -5,10 +5,11 @@ export const record: Translations["record"] = {
   labelledValue: "{{label}}：{{value}}",
   noResult: "結果なし",
   touchMap: "タッチ範囲",
+  touchMapLegend: "色付き＝反応あり",
   conditionTitle: "状態",
   openPhoto: "写真を開く：{{title}}",
-  photoUnavailable: "読み込めません。タップで再試行",
-  photoLost: "写真は消失または削除済み",
+  photoUnavailable: "読み込めません\nタップで再試行",
+  photoLost: "写真なし\n消失・削除済み",
   status: {
     in_progress: "未完了",
     completed: "$t(status.session.completed)",
@@ -43,7 +44,7 @@ export const record: Translations["record"] = {
   },
   condition: {
     activationLock: {
-      title: "アクティベーションロック",
+      title: "アカウントロック",
       pass: "オフ",
       fail: "オン",
     },

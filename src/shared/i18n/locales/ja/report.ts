@@ -16,7 +16,6 @@ export const report: Translations["report"] = {
   },
   noPhoto: "撮影なし",
   photoUnavailable: "撮影済みですが、この控えには掲載できませんでした",
-  touchMapLegend: "色付き＝反応あり",
   disclaimer: {
     withOffer: "本書は担当者の所見と査定額を記録したものです。領収書や買取の証明書ではありません。",
     withoutOffer: "本書は担当者の所見を記録したものです。査定額の提示、領収書、買取の証明書ではありません。",

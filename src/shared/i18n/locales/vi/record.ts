@@ -5,9 +5,10 @@ export const record: Translations["record"] = {
   labelledValue: "{{label}}: {{value}}",
   noResult: "Chưa có kết quả",
   touchMap: "Cảm ứng",
+  touchMapLegend: "Ô đậm = đã chạm",
   conditionTitle: "Tình trạng",
   openPhoto: "Mở ảnh: {{title}}",
-  photoUnavailable: "Chưa tải được. Chạm để thử lại.",
+  photoUnavailable: "Chưa tải được.\nChạm để thử lại.",
   photoLost: "Ảnh đã mất hoặc bị xóa",
   status: {
     in_progress: "Chưa hoàn tất",

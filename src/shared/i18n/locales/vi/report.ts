@@ -16,7 +16,6 @@ export const report: Translations["report"] = {
   },
   noPhoto: "Không chụp ảnh",
   photoUnavailable: "Đã chụp ảnh nhưng không tải được cho bản này",
-  touchMapLegend: "Ô đậm = đã chạm",
   disclaimer: {
     withOffer:
       "Báo cáo ghi lại quan sát của kỹ thuật viên và giá đề nghị. Đây không phải biên nhận hay chứng từ mua bán.",

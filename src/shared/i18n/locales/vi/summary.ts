@@ -7,14 +7,14 @@ export const summary: Translations["summary"] = {
   complete: "Hoàn tất",
   notCompleted: "Chưa hoàn tất được",
   moreConditions: "Kiểm tra tình trạng khác",
-  moreConditionsDetail: "Không bắt buộc · đã kiểm {{checkedCount}}/{{checkCount}}",
+  moreConditionsDetail: "Không bắt buộc · {{checkedCount}}/{{checkCount}}",
   conditionHint: {
     activationLock: "Tài khoản chủ máy",
-    carrierLock: "Chỉ dùng một nhà mạng",
+    carrierLock: "Chỉ một nhà mạng",
     screenGlass: "Nứt, mẻ",
     housing: "Khung và mặt lưng",
     liquidDamage: "Giấy quỳ, ăn mòn",
-    batterySwelling: "Màn hình, lưng bị vênh",
+    batterySwelling: "Màn, lưng bị vênh",
   },
   hint: {
     stepMissing: "{{stepTitle}} chưa có kết quả. Chạm vào dòng đó để ghi.",
@@ -22,7 +22,7 @@ export const summary: Translations["summary"] = {
     gradeMissing: "Chọn hạng để hoàn tất.",
     offerMissing: "Nhập giá để hoàn tất.",
     offerInvalid: "Sửa giá để hoàn tất.",
-    ready: "{{grade}} · {{offer}}. Không thể thay đổi sau đó.",
+    ready: "{{grade}} · {{offer}}. Không thể sửa lại.",
   },
   offerError: {
     empty: "Nhập giá thu mua",

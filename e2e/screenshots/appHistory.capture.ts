@@ -21,6 +21,7 @@ test("a store unit with history that goes offline, fails to sync and is revoked"
     await app.enterGradeAndOffer();
     await app.pressButton("summary.complete");
     await app.waitForText("status.sync.synced");
+    await captureState("detail-store-unit", { isScrolled: true });
   });
 
   await test.step("History", async () => {

@@ -12,9 +12,7 @@ async function deletePhotoFiles(page: Page): Promise<void> {
   });
 }
 
-test.beforeEach("take both photos offline", async ({ app, store, consoleMonitor }) => {
-  // A thumbnail without a local file requests the server's copy, which does not exist.
-  consoleMonitor.allowFailedRequests(/\/photos\/[^/]+$/);
+test.beforeEach("take both photos offline", async ({ app, store }) => {
   await app.pairAndStartEvaluation(await store.issuePairingCode());
   await app.phone.setHardwareState({ isAirplaneMode: true });
   await app.passSteps("display", "camera");
@@ -49,8 +47,30 @@ test.describe("a completed evaluation", () => {
     await app.phone.launchApp();
     await app.phone.getText(inputs.deviceLabel).click();
     await app.waitForText("sessionDetail.wait.photoMissing");
-    await app.waitForText("record.photoUnavailable");
+    await app.waitForText("record.photoLost");
     await captureState("detail-photo-lost", { isScrolled: true });
+  });
+
+  test("a zoomed photo, an undecodable one and a failed download", async ({ app, page, inputs, captureState }) => {
+    const title = app.translateKey("status.lens.rear");
+    await app.pressButton("record.openPhoto", { title });
+    await app.waitForText("common.photoViewer.hint");
+    const { width, height } = page.viewportSize()!;
+    await page.mouse.dblclick(width / 2, height / 2);
+    await captureState("photo-viewer-zoomed");
+    await page.getByAltText(title).dispatchEvent("error");
+    await app.waitForText("common.photoViewer.unavailable");
+    await captureState("photo-viewer-unavailable");
+    await app.pressButton("common.close");
+
+    await app.phone.setHardwareState({ isAirplaneMode: false });
+    await app.waitForText("sessionDetail.saved.title", { recordNumber: 1 });
+    await deletePhotoFiles(page);
+    await app.phone.setHardwareState({ isAirplaneMode: true });
+    await app.phone.launchApp();
+    await app.phone.getText(inputs.deviceLabel).click();
+    await app.waitForText("record.photoUnavailable");
+    await captureState("detail-photo-not-loaded", { isScrolled: true });
   });
 
   test("upload progress, then a failed removal of store data", async ({ app, page, captureState }) => {

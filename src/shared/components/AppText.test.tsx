@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { renderComponent } from "../../../test/renderComponent";
 import { AppText } from "./AppText";
 import { ScreenHeader } from "./ScreenHeader";
@@ -13,4 +14,14 @@ test("text inside a header has a lower scaling limit", async () => {
   await renderComponent(<ScreenHeader content={<AppText>Harbor Street</AppText>} />);
 
   expect(screen.getByText("Harbor Street")).toHaveProp("maxFontSizeMultiplier", 1.3);
+});
+
+test.each([
+  ["Recent evaluations", { fontFamily: "Inter-SemiBold", fontWeight: undefined }],
+  ["最近の査定", { fontFamily: undefined, fontWeight: "600" }],
+])("the heading %s has the font %o", async (text, expectedFont) => {
+  await renderComponent(<AppText variant="heading">{text}</AppText>);
+
+  const { fontFamily, fontWeight } = StyleSheet.flatten(screen.getByText(text).props.style);
+  expect({ fontFamily, fontWeight }).toEqual(expectedFont);
 });

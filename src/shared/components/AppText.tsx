@@ -1,7 +1,7 @@
-import { createContext, use, type ReactNode } from "react";
+import { Children, createContext, use, type ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 import { useTheme, type ForegroundColor, type TextVariant } from "../theme";
-import { getMaxFontScale, TABULAR_FIGURES } from "../theme/textStyles";
+import { getMaxFontScale, getTextStyle, TABULAR_FIGURES } from "../theme/textStyles";
 
 /** Lowers the text scaling limit within an area that does not scroll. */
 export const MaxFontScaleContext = createContext(Infinity);
@@ -22,14 +22,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { textStyles, foregrounds } = useTheme();
+  const { foregrounds } = useTheme();
   const maxFontScale = Math.min(use(MaxFontScaleContext), getMaxFontScale(variant));
+  const text = Children.toArray(textProps.children)
+    .filter((child) => typeof child === "string")
+    .join("");
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        textStyles[variant],
+        getTextStyle(variant, text),
         { color: foregrounds[color], textAlign: align },
         isTabular && TABULAR_FIGURES,
         style,

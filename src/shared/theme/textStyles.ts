@@ -1,3 +1,5 @@
+import type { TextStyle } from "react-native";
+
 /** One family for each weight: Android does not apply `fontWeight` to a font that is loaded at runtime. */
 export const FONT_FAMILIES = {
   regular: "Inter-Regular",
@@ -32,6 +34,25 @@ export const TEXT_STYLES = {
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Kana and kanji. */
+const JAPANESE_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff]/;
+
+const INTER_WEIGHTS: Record<string, TextStyle["fontWeight"]> = {
+  [regular]: "400",
+  [medium]: "500",
+  [semiBold]: "600",
+  [bold]: "700",
+};
+
+/** Inter has no Japanese glyphs, and their fallback can ignore its weight, so Japanese `text` gets the system font. */
+export function getTextStyle(variant: TextVariant, text: string): TextStyle {
+  const style = TEXT_STYLES[variant];
+  const fontWeight = INTER_WEIGHTS[style.fontFamily];
+  return fontWeight !== undefined && JAPANESE_PATTERN.test(text)
+    ? { ...style, fontFamily: undefined, fontWeight, letterSpacing: 0 }
+    : style;
+}
 
 const MAX_SCALED_FONT_SIZE = 34;
 

@@ -5,16 +5,25 @@ import { Button } from "./Button";
 async function pressAsyncButton() {
   const { promise, resolve } = Promise.withResolvers<void>();
   const onPress = jest.fn(() => promise);
-  await renderComponent(<Button label="Complete" onPress={onPress} />);
+  const { dialog } = await renderComponent(<Button label="Complete" onPress={onPress} />);
   const button = screen.getByRole("button", { name: "Complete" });
   await fireEvent.press(button);
-  return { button, onPress, resolvePress: () => act(async () => resolve()) };
+  return { button, dialog, onPress, resolvePress: () => act(async () => resolve()) };
 }
 
 test("is busy while the promise from onPress is pending", async () => {
   const { button } = await pressAsyncButton();
 
   expect(button).toBeBusy();
+});
+
+test("hides its progress indicator while a dialog is open", async () => {
+  const { dialog } = await pressAsyncButton();
+  const indicator = screen.getByTestId("button-progress", { includeHiddenElements: true });
+
+  await act(() => void dialog.showDialog({ tone: "info", icon: "link", title: "Unpair?", actions: [] }));
+
+  expect(indicator).not.toBeOnTheScreen();
 });
 
 test("ignores a second press while the promise is pending", async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, type ViewProps } from "react-native";
 import { useAsyncPress } from "../hooks/useAsyncPress";
 import { useCompactLayout } from "../hooks/useCompactLayout";
+import { useActiveDialogRequest } from "../hooks/useDialog";
 import { createThemedStyles, useTheme, type ForegroundColor } from "../theme";
 import { AppText } from "./AppText";
 import { FadeInView } from "./FadeInView";
@@ -37,6 +38,21 @@ interface ButtonProps extends ButtonAction, Pick<ViewProps, "accessibilityLabel"
   grow?: number;
 }
 
+function BusyOverlay({ color, style }: { color: ForegroundColor } & Pick<ViewProps, "style">): ReactNode {
+  const styles = useStyles();
+  const { durations, foregrounds } = useTheme();
+  // An action that waits for the answer to a dialog makes no progress.
+  if (useActiveDialogRequest() !== undefined) {
+    return null;
+  }
+  return (
+    // The delay prevents a flash of the indicator during a fast local write.
+    <FadeInView aria-hidden delayMs={durations.short} style={[styles.progress, style]}>
+      <ActivityIndicator testID="button-progress" color={foregrounds[color]} />
+    </FadeInView>
+  );
+}
+
 export function Button({
   label,
   onPress,
@@ -52,7 +68,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const { durations, foregrounds, sizes } = useTheme();
+  const { sizes } = useTheme();
   const { isShort } = useCompactLayout();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isLoading || isPending;
@@ -87,16 +103,7 @@ export function Button({
       >
         {label}
       </AppText>
-      {isBusy && (
-        // The delay prevents a flash of the indicator during a fast local write.
-        <FadeInView
-          aria-hidden
-          delayMs={durations.short}
-          style={[styles.progress, styles[variant], isDisabled && styles.disabled]}
-        >
-          <ActivityIndicator color={foregrounds[color]} />
-        </FadeInView>
-      )}
+      {isBusy && <BusyOverlay color={color} style={[styles[variant], isDisabled && styles.disabled]} />}
     </Touchable>
   );
 }

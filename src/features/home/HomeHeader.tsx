@@ -22,22 +22,37 @@ interface CounterProps {
 function Counter({ icon, tone, count, label }: CounterProps): ReactNode {
   const styles = useHomeStyles();
   const { isNarrow } = useCompactLayout();
+  const { sizes } = useTheme();
   const countText = count ?? "–";
+  const groupProps = { accessible: true, role: "group", "aria-label": `${countText} ${label}` } as const;
+  const figure = (
+    <AppText isTabular variant="title">
+      {countText}
+    </AppText>
+  );
+  const caption = (
+    <AppText variant="caption" color="textSecondary">
+      {label}
+    </AppText>
+  );
+
+  if (isNarrow) {
+    return (
+      <Card {...groupProps} style={styles.narrowCounter}>
+        <View style={styles.narrowCount}>
+          <Icon name={icon} size={sizes.iconMedium} color={tone} />
+          {figure}
+        </View>
+        {caption}
+      </Card>
+    );
+  }
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${countText} ${label}`}
-      style={[styles.counter, isNarrow && styles.narrowCounter]}
-    >
-      {isNarrow ? <Icon name={icon} color={tone} /> : <IconTile icon={icon} tone={tone} />}
+    <Card {...groupProps} style={styles.counter}>
+      <IconTile icon={icon} tone={tone} />
       <View style={styles.fill}>
-        <AppText isTabular variant="title">
-          {countText}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {label}
-        </AppText>
+        {figure}
+        {caption}
       </View>
     </Card>
   );

@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, View } from "react-native";
 import { EmptyState, ErrorState, LoadingState } from "../../shared/components";
 import { useAnnouncement } from "../../shared/hooks/useAnnouncement";
 import { useAsyncPress } from "../../shared/hooks/useAsyncPress";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useCurrentTimestamp } from "../../shared/hooks/useCurrentTimestamp";
 import { useManualSync } from "../../shared/hooks/useManualSync";
 import { useTheme } from "../../shared/theme";
@@ -24,6 +25,7 @@ interface SessionHistoryProps {
 
 function EmptyHistory({ list, searchQuery, openSessionId }: SessionHistoryProps & { list: SessionList }): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useCompactLayout();
   useAnnouncement(list.status === "success" && searchQuery !== "" ? t("home.noMatchTitle") : undefined);
   if (list.status === "pending") {
     return <LoadingState />;
@@ -36,13 +38,17 @@ function EmptyHistory({ list, searchQuery, openSessionId }: SessionHistoryProps 
       <EmptyState illustration="noSearchMatch" title={t("home.noMatchTitle")} message={t("home.noMatchMessage")} />
     );
   }
-  return (
-    <EmptyState
-      illustration="noEvaluations"
-      title={t(openSessionId === undefined ? "home.emptyTitle" : "home.noneFinishedTitle")}
-      message={t("home.emptyMessage")}
-    />
-  );
+  if (openSessionId !== undefined) {
+    return (
+      // On a short screen, the open session's card leaves no room for the illustration.
+      <EmptyState
+        illustration={isShort ? undefined : "noEvaluations"}
+        title={t("home.noneFinishedTitle")}
+        message={t("home.noneFinishedMessage")}
+      />
+    );
+  }
+  return <EmptyState illustration="noEvaluations" title={t("home.emptyTitle")} message={t("home.emptyMessage")} />;
 }
 
 export function SessionHistory(props: SessionHistoryProps): ReactElement {

@@ -41,6 +41,7 @@ export const SessionRow = memo(function SessionRow(props: SessionRowProps): Reac
     <Card variant="listItem" style={styles.row}>
       <ListRow
         title={session.deviceLabel}
+        maxTitleLineCount={2}
         details={[`${t(`record.status.${session.status}`)} · ${timeText}`]}
         leading={<GradeBadge status={session.status} grade={session.grade} isFocusable={false} />}
         status={<StatusPill kind="sync" value={session.syncState} />}

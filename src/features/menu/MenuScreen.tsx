@@ -16,6 +16,7 @@ import {
   SegmentedControl,
 } from "../../shared/components";
 import { formatStoreTime } from "../../shared/domain/storeTime";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useDevice } from "../../shared/hooks/useDevice";
 import { usePairing } from "../../shared/hooks/usePairing";
 import { usePreferences } from "../../shared/hooks/usePreferences";
@@ -27,10 +28,11 @@ const FOOTER_PLACEMENTS = ["bottom", "top"] as const;
 function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useMenuStyles();
+  const { isNarrow } = useCompactLayout();
   const { storeName, isRevoked } = usePairing();
   return (
     <Card style={styles.profile}>
-      <IconTile isRound size="large" icon="storefront" tone="success" />
+      <IconTile isRound size={isNarrow ? undefined : "large"} icon="storefront" tone="success" />
       <View style={styles.profileText}>
         <AppText role="heading" variant="heading">
           {storeName}
@@ -47,22 +49,27 @@ function ProfileCard(): ReactNode {
 
 function PreferencesCard(): ReactNode {
   const { t } = useTranslation();
+  const styles = useMenuStyles();
   const { language, areControlsAtTop, updatePreferences } = usePreferences();
   return (
-    <Card>
-      <FieldLabel label={t("common.language")} />
-      <LanguageSwitch
-        variant="card"
-        value={language}
-        onChange={(selectedLanguage) => updatePreferences({ language: selectedLanguage })}
-      />
-      <FieldLabel label={t("menu.controls")} />
-      <SegmentedControl
-        label={t("menu.controls")}
-        options={FOOTER_PLACEMENTS.map((value) => ({ value, label: t(`menu.controlsPlacement.${value}`) }))}
-        value={areControlsAtTop ? "top" : "bottom"}
-        onChange={(placement) => updatePreferences({ areControlsAtTop: placement === "top" })}
-      />
+    <Card style={styles.preferences}>
+      <View style={styles.field}>
+        <FieldLabel label={t("common.language")} />
+        <LanguageSwitch
+          variant="card"
+          value={language}
+          onChange={(selectedLanguage) => updatePreferences({ language: selectedLanguage })}
+        />
+      </View>
+      <View style={styles.field}>
+        <FieldLabel label={t("menu.controls")} />
+        <SegmentedControl
+          label={t("menu.controls")}
+          options={FOOTER_PLACEMENTS.map((value) => ({ value, label: t(`menu.controlsPlacement.${value}`) }))}
+          value={areControlsAtTop ? "top" : "bottom"}
+          onChange={(placement) => updatePreferences({ areControlsAtTop: placement === "top" })}
+        />
+      </View>
     </Card>
   );
 }

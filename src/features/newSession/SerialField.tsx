@@ -22,6 +22,7 @@ export function SerialField({ control, name, autoFocus }: SerialFieldProps): Rea
       name={name}
       variant="mono"
       label={t(`newSession.${name}`)}
+      placeholder={t("newSession.serialPlaceholder")}
       warning={warning === null ? undefined : t(`newSession.serialWarning.${warning}`)}
       autoFocus={autoFocus}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { AppText, FieldLabel, FieldMessage, IDENTIFIER_INPUT_PROPS } from "../../shared/components";
 import { applyCodeInput, PAIRING_CODE_LENGTH } from "../../shared/domain/pairing";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { usePairingStyles } from "./pairingStyles";
 
 const CELL_INDEXES = Array.from({ length: PAIRING_CODE_LENGTH }, (_, index) => index);
@@ -21,6 +22,7 @@ interface CodeFieldProps {
 export function CodeField({ code, errorMessage, onChangeCode, onSubmit, ref }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = usePairingStyles();
+  const { isNarrow } = useCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, PAIRING_CODE_LENGTH - 1) : null;
 
@@ -28,12 +30,13 @@ export function CodeField({ code, errorMessage, onChangeCode, onSubmit, ref }: C
     <View style={styles.codeField}>
       <FieldLabel label={t("pairing.code")} />
       <View>
-        <View aria-hidden style={styles.codeCells}>
+        <View aria-hidden style={[styles.codeCells, isNarrow && styles.narrowCodeCells]}>
           {CELL_INDEXES.map((index) => (
             <View
               key={index}
               style={[
                 styles.codeCell,
+                isNarrow && styles.narrowCodeCell,
                 index === activeIndex && styles.activeCodeCell,
                 errorMessage !== undefined && styles.invalidCodeCell,
               ]}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { AppText, Banner, Button, Card, FormTextField } from "../../shared/components";
 import { MAX_LENGTHS } from "../../shared/domain/inputSchemas";
 import { useAsyncPress } from "../../shared/hooks/useAsyncPress";
+import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { getValidationMessage } from "../../shared/i18n/errorMessages";
 import { CodeField } from "./CodeField";
 import { usePairingStyles } from "./pairingStyles";
@@ -19,11 +20,12 @@ interface PairingCardProps {
 export function PairingCard({ title, message, onPaired }: PairingCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = usePairingStyles();
+  const { isShort } = useCompactLayout();
   const { form, failure, submitForm } = usePairingForm(onPaired);
   const { isPending, handlePress } = useAsyncPress(submitForm);
 
   return (
-    <Card style={styles.card}>
+    <Card style={isShort ? styles.compactCard : styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" variant="title">
           {title}

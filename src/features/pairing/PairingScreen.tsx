@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ScreenProps } from "../../navigation/routes";
-import { AppText, IconButton, LanguageSwitch, Logo, Screen } from "../../shared/components";
+import { IconButton, LanguageSwitch, Screen } from "../../shared/components";
 import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useGoBack } from "../../shared/hooks/useGoBack";
 import { usePreferences } from "../../shared/hooks/usePreferences";
 import { useTheme } from "../../shared/theme";
+import { PairingBrand } from "./PairingBrand";
 import { PairingCard } from "./PairingCard";
 import { usePairingStyles } from "./pairingStyles";
 
@@ -16,7 +17,7 @@ export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "Pa
   const styles = usePairingStyles();
   const { sizes, spacing } = useTheme();
   const goBack = useGoBack();
-  const { isShort, isNarrow } = useCompactLayout();
+  const { isShort } = useCompactLayout();
   const { language, updatePreferences } = usePreferences();
   const isRenewal = route.name === "PairingRenewal";
 
@@ -35,26 +36,20 @@ export function PairingScreen({ navigation, route }: ScreenProps<"Pairing" | "Pa
           <IconButton variant="header" icon="chevron-left" label={t("common.back")} onPress={goBack} />
         </View>
       )}
-      <View style={styles.brand}>
-        {!isShort && <Logo />}
-        <View style={styles.brandText}>
-          <AppText variant={isNarrow && isRenewal ? "title" : "figure"} color="onHeader" align="center">
-            {t("common.appName")}
-          </AppText>
-          <AppText color="onHeader" align="center">
-            {t("pairing.tagline")}
-          </AppText>
+      <View style={styles.content}>
+        <View style={[styles.brand, isShort && styles.shortBrand]}>
+          <PairingBrand />
+          <LanguageSwitch
+            value={language}
+            onChange={(selectedLanguage) => updatePreferences({ language: selectedLanguage })}
+          />
         </View>
-        <LanguageSwitch
-          value={language}
-          onChange={(selectedLanguage) => updatePreferences({ language: selectedLanguage })}
+        <PairingCard
+          title={t(isRenewal ? "pairing.renewalTitle" : "pairing.title")}
+          message={t(isRenewal ? "pairing.renewalMessage" : "pairing.message")}
+          onPaired={handlePaired}
         />
       </View>
-      <PairingCard
-        title={t(isRenewal ? "pairing.renewalTitle" : "pairing.title")}
-        message={t(isRenewal ? "pairing.renewalMessage" : "pairing.message")}
-        onPaired={handlePaired}
-      />
     </Screen>
   );
 }

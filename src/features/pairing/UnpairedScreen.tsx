@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import {
   Banner,
   Button,
@@ -11,11 +12,13 @@ import {
   ScreenHeader,
 } from "../../shared/components";
 import { useAnnouncement } from "../../shared/hooks/useAnnouncement";
+import { usePairingStyles } from "./pairingStyles";
 import { useUnpairingResult } from "./useUnpairingResult";
 
 /** Confirms that the store's data is gone. It never calls the device safe to erase: an account lock may still be on. */
 export function UnpairedScreen(): ReactNode {
   const { t } = useTranslation();
+  const styles = usePairingStyles();
   const { unpairing, retryDeletion, dismissResult } = useUnpairingResult();
   const header = <ScreenHeader title={t("common.appName")} />;
   useAnnouncement(unpairing?.status === "succeeded" ? t("pairing.unpaired.title") : undefined);
@@ -43,19 +46,21 @@ export function UnpairedScreen(): ReactNode {
   );
   return (
     <Screen header={header} footer={footer}>
-      <EmptyState
-        illustration="dataRemoved"
-        title={t("pairing.unpaired.title")}
-        message={t("pairing.unpaired.message")}
-      />
-      {unpairing.pairingKind === "customer_device" && (
-        <Banner
-          tone="warning"
-          icon="lock-person"
-          title={t("pairing.unpaired.reminderTitle")}
-          message={t("pairing.unpaired.reminderMessage")}
+      <View style={styles.result}>
+        <EmptyState
+          illustration="dataRemoved"
+          title={t("pairing.unpaired.title")}
+          message={t("pairing.unpaired.message")}
         />
-      )}
+        {unpairing.pairingKind === "customer_device" && (
+          <Banner
+            tone="warning"
+            icon="lock-person"
+            title={t("pairing.unpaired.reminderTitle")}
+            message={t("pairing.unpaired.reminderMessage")}
+          />
+        )}
+      </View>
     </Screen>
   );
 }

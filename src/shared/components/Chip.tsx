@@ -28,7 +28,7 @@ export function Chip({ label, onPress, icon, accessibilityLabel = label }: ChipP
   );
 }
 
-const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ borderWidths, colors, isDark, radii, sizes, spacing }) => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: "100%", justifyContent: "center" },
   chip: {
     minHeight: sizes.chip,
@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spac
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
     borderWidth: borderWidths.thin,
-    borderColor: colors.divider,
+    borderColor: isDark ? colors.outline : colors.divider,
     backgroundColor: colors.card,
   },
   label: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import type { DialogOptions } from "../../store/dialogStore";
+import { useCompactLayout } from "../hooks/useCompactLayout";
 import { createThemedStyles, useTheme } from "../theme";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
@@ -16,13 +17,17 @@ interface DialogProps extends DialogOptions {
 export function Dialog({ tone, icon, title, message, actions, onClose }: DialogProps): ReactNode {
   const styles = useStyles();
   const { spacing } = useTheme();
+  const { isNarrow } = useCompactLayout();
   return (
     <FadeInView initialOffsetY={spacing.md} style={styles.dialog}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
+      >
         <IconTile icon={icon} tone={tone} size="large" isRound />
         <CenteredMessage title={title} message={message} />
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isNarrow && styles.narrowActions]}>
         <DoubleTapGuard>
           <ButtonRow>
             {actions.map(({ value, label, variant }) => (
@@ -46,6 +51,14 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  content: { alignItems: "center", gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.sm },
-  actions: { padding: spacing.xl, paddingTop: spacing.md },
+  content: {
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  narrowContent: { paddingHorizontal: spacing.lg },
+  narrowActions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -6,7 +6,7 @@ import { CenteredMessage } from "./CenteredMessage";
 import { Illustration, type IllustrationName } from "./Illustration";
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   action?: ButtonAction;
@@ -16,13 +16,14 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      {illustration && <Illustration name={illustration} />}
       <CenteredMessage title={title} message={message} />
-      {action && <Button {...action} variant="tonal" />}
+      {action && <Button {...action} variant="tonal" style={styles.action} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg, padding: spacing.lg },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
 }));

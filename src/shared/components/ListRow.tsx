@@ -9,6 +9,8 @@ import { Touchable } from "./Touchable";
 
 interface ListRowProps {
   title: string;
+  /** Unlimited by default. */
+  maxTitleLineCount?: number;
   details?: readonly string[];
   icon?: IconName;
   tone?: Tone;
@@ -27,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   details = [],
   icon,
   tone,
@@ -53,13 +56,15 @@ export function ListRow({
         <View style={textStyle}>
           {isStatusBesideTitle ? (
             <View style={[styles.line, styles.titleLine]}>
-              <AppText variant="bodyStrong" style={[textStyle, styles.title]}>
+              <AppText variant="bodyStrong" numberOfLines={maxTitleLineCount} style={[textStyle, styles.title]}>
                 {title}
               </AppText>
               {status}
             </View>
           ) : (
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="bodyStrong" numberOfLines={maxTitleLineCount}>
+              {title}
+            </AppText>
           )}
           {details.map((detail, index) => (
             <AppText key={index} variant="caption" color="textSecondary">

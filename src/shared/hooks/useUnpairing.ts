@@ -14,7 +14,7 @@ export function useUnpairing(): () => Promise<unknown> {
   const runAction = useActionRunner();
 
   async function confirmUnpairing(lossCount: number): Promise<boolean> {
-    const cancelAction = { value: "cancel", label: t("common.cancel"), variant: "secondary" } as const;
+    const cancelAction = { value: "cancel", label: t("sync.unpair.cancel"), variant: "secondary" } as const;
     const choice = await showDialog(
       lossCount === 0
         ? {

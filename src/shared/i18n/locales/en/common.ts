@@ -17,7 +17,7 @@ export const common = {
   language: "Language",
   loadError: {
     title: "This didn’t load",
-    message: "Your records are still on this device. Try again.",
+    message: "Your records are still on this device.",
   },
   renderError: {
     title: "Something went wrong",

@@ -17,7 +17,7 @@ export const errors = {
     photo_missing: "A photo went missing before it was uploaded.",
     tokens_unreadable: "This device’s sign-in can’t be read. Unlock or restart the device.",
     storage_full: "This device’s storage is full. Free up some space, then try again.",
-    database_too_new: "A newer version of Gradebench saved these records. Update the app.",
+    database_too_new: "A newer version saved these records. Update the app.",
     not_paired: "This device isn’t paired with a store.",
     already_paired: "To use another code, first choose Unpair in the menu.",
     session_open: "An evaluation is still open. Complete or cancel it first.",
@@ -39,8 +39,8 @@ export const errors = {
   startup: {
     unconfiguredTitle: "This app isn’t set up",
     unconfiguredMessage:
-      "This build has no secure (HTTPS) server address, so it sends nothing. Ask your administrator for a new build.",
-    databaseTitle: "Your records can’t be opened",
+      "This build has no secure (HTTPS) server address, so it sends nothing. Ask your administrator for a new build of the app.",
+    databaseTitle: "Records can’t be opened",
     databaseMessage: "Nothing was deleted. Don’t uninstall the app or erase this device.",
   },
 };

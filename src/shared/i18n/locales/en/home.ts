@@ -11,6 +11,7 @@ export const home = {
   closeSearch: "Close search",
   emptyTitle: "No evaluations yet",
   noneFinishedTitle: "None finished yet",
+  noneFinishedMessage: "Finished evaluations appear here.",
   emptyMessage: "Eight guided checks, then your grade and offer. It works offline too.",
   noMatchTitle: "No matches",
   noMatchMessage: "Only this device’s evaluations are searched. Try the last digits of the IMEI, or the store portal.",
@@ -31,7 +32,7 @@ export const home = {
   },
   resume: {
     title: "Resume evaluation?",
-    message: "{{deviceLabel}} has {{recordedCount}} of {{stepCount}} steps recorded. Next up: {{nextTitle}}.",
+    message: "{{deviceLabel}} has {{recordedCount}} of {{stepCount}} steps recorded.\nNext up: {{nextTitle}}.",
     confirm: "Resume",
   },
 };

@@ -15,5 +15,5 @@ export const menu = {
     top: "Top",
   },
   unpair: "Unpair",
-  unpairHint: "Unpairing removes all store data from this device.",
+  unpairHint: "Removes all store data from this device.",
 };

@@ -3,11 +3,12 @@ export const newSession = {
   target: "Device being evaluated",
   hostDevice: "This device",
   otherDevice: "Another device",
-  otherDeviceHint: "For a device that can’t run the app. You check it by hand and record the results here.",
+  otherDeviceHint: "For a device that can’t run the app. Check it by hand and record here.",
   deviceLabel: "Make and model",
   deviceLabelPlaceholder: "Such as Galaxy S24 256 GB",
   reportedModel: "This device reports",
   serial: "IMEI or serial",
+  serialPlaceholder: "Dial *#06# to see it",
   secondarySerial: "Second IMEI",
   addSecondSerial: "Add second IMEI",
   serialWarning: {

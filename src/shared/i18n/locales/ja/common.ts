@@ -19,7 +19,7 @@ export const common: Translations["common"] = {
   language: "言語",
   loadError: {
     title: "読み込めませんでした",
-    message: "記録はこの端末に残っています。もう一度お試しください。",
+    message: "記録はこの端末に残っています。",
   },
   renderError: {
     title: "問題が発生しました",

@@ -10,7 +10,7 @@ export const errors: Translations["errors"] = {
     unexpected_response: "店舗のサーバー以外から応答がありました。このWi-Fiはログインが必要かもしれません。",
     code_invalid: "コードが無効か、期限切れです",
     unauthorized: "店舗のサーバーがこの端末のサインインを受け付けませんでした。",
-    revoked: "店舗がペアリングを解除しました – 同期するには再ペアリングしてください",
+    revoked: "店舗が解除したため、同期には再ペアリングが必要です",
     conflict: "店舗にこの記録の別の版があります。PDFを店長に共有してください。",
     photo_rejected:
       "店舗のサーバーが写真を読み取れませんでした。撮り直すか、店長にポータルでの削除を依頼してください。",
@@ -20,9 +20,9 @@ export const errors: Translations["errors"] = {
     photo_missing: "アップロード前に写真が失われました。",
     tokens_unreadable: "サインイン情報を読み取れません。端末のロックを解除するか、再起動してください。",
     storage_full: "端末のストレージがいっぱいです。空き容量を増やして、もう一度お試しください。",
-    database_too_new: "この記録は新しいバージョンのGradebenchで保存されています。アプリを更新してください。",
+    database_too_new: "新しいバージョンの記録です。アプリを更新してください。",
     not_paired: "この端末は店舗とペアリングされていません。",
-    already_paired: "別のコードを使うには、先にメニューでペアリングを解除してください。",
+    already_paired: "別のコードを使うには、メニューでペアリングを解除してください。",
     session_open: "進行中の査定があります。先に完了するか中止してください。",
     session_read_only: "この査定はもう変更できません。",
     session_incomplete: "8項目の結果、グレード、査定額が必要です。",
@@ -36,7 +36,7 @@ export const errors: Translations["errors"] = {
     name_required: "名前を入力してください",
     label_required: "メーカーと機種を入力してください",
     reason_required: "理由を入力してください",
-    serial_format: "15桁のIMEIか、8〜20文字の英数字を入力してください",
+    serial_format: "15桁のIMEIか8〜20文字の英数字を入力",
     too_long: "{{maxLength}}文字以内で入力してください",
   },
   startup: {
@@ -44,6 +44,6 @@ export const errors: Translations["errors"] = {
     unconfiguredMessage:
       "このビルドには安全な（HTTPS）サーバーアドレスがないため、何も送信しません。管理者に新しいビルドを依頼してください。",
     databaseTitle: "記録を開けません",
-    databaseMessage: "何も削除されていません。アプリの削除や端末の初期化はしないでください。",
+    databaseMessage: "記録は残っています。アプリの削除や端末の初期化はしないでください。",
   },
 };

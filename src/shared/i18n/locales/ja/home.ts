@@ -13,7 +13,8 @@ export const home: Translations["home"] = {
   closeSearch: "検索を閉じる",
   emptyTitle: "査定はまだありません",
   noneFinishedTitle: "完了した査定はありません",
-  emptyMessage: "8項目を確認して、グレードと査定額を決めます。オフラインでも使えます。",
+  noneFinishedMessage: "完了するとここに表示されます。",
+  emptyMessage: "8項目の確認から査定額の決定まで。\nオフラインでも使えます。",
   noMatchTitle: "見つかりません",
   noMatchMessage: "この端末の査定のみ検索します。IMEIの末尾の数字か、店舗ポータルをお試しください。",
   loadOlder: "以前の査定を読み込む",
@@ -21,10 +22,10 @@ export const home: Translations["home"] = {
   unsyncedTitle_one: "{{count}}件の査定が未アップロードです",
   unsyncedTitle_other: "{{count}}件の査定が未アップロードです",
   unsyncedMessage: {
-    customer_device: "まだ端末を初期化・返却しないでください。",
+    customer_device: "アップロードが終わるまで、端末を初期化・返却しないでください。",
     store_unit: "アプリを開いていてオンラインなら、自動でアップロードされます。",
   },
-  allSyncedTitle: "すべての記録が店舗に届いています",
+  allSyncedTitle: "すべての記録を同期しました",
   offlineTitle: "オフラインです",
   offlineMessage: "査定は続けられます。再接続すると記録がアップロードされます。",
   openSession: {
@@ -33,7 +34,7 @@ export const home: Translations["home"] = {
   },
   resume: {
     title: "査定を再開しますか？",
-    message: "{{deviceLabel}}は{{stepCount}}項目中{{recordedCount}}項目を記録済みです。次は{{nextTitle}}です。",
+    message: "{{deviceLabel}}\n{{stepCount}}項目中{{recordedCount}}項目を記録済みです。\n次：{{nextTitle}}",
     confirm: "再開",
   },
 };

@@ -5,7 +5,7 @@ export const menu: Translations["menu"] = {
   active: "ペアリング済み",
   revoked: "店舗が解除済み",
   pairedAs: "ペアリングの種類",
-  pairedOn: "ペアリング日時",
+  pairedOn: "登録日時",
   appVersion: "アプリのバージョン",
   pairingKind: {
     customer_device: "お客様の端末",
@@ -17,5 +17,5 @@ export const menu: Translations["menu"] = {
     top: "上",
   },
   unpair: "ペアリングを解除",
-  unpairHint: "解除すると、端末から店舗データがすべて削除されます。",
+  unpairHint: "端末の店舗データをすべて削除します。",
 };

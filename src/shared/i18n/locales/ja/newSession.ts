@@ -10,6 +10,7 @@ export const newSession: Translations["newSession"] = {
   deviceLabelPlaceholder: "例：Galaxy S24 256 GB",
   reportedModel: "端末の情報",
   serial: "IMEIまたはシリアル番号",
+  serialPlaceholder: "*#06#で表示",
   secondarySerial: "2つ目のIMEI",
   addSecondSerial: "2つ目のIMEIを追加",
   serialWarning: {
@@ -20,5 +21,5 @@ export const newSession: Translations["newSession"] = {
   customerRefPlaceholder: "受付番号やレシート番号",
   start: "査定を開始",
   discardTitle: "入力内容を破棄しますか？",
-  discardMessage: "この内容はまだ保存されていません。",
+  discardMessage: "まだ保存されていません。",
 };

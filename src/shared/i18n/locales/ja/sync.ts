@@ -11,8 +11,8 @@ export const sync: Translations["sync"] = {
   uploadingPhoto: "写真{{photoNumber}}/{{photoCount}}をアップロード中…",
   removeStoreData: "店舗データを削除",
   removeStoreDataHint: "端末を渡す前に店舗データを削除してください。",
-  outOfScopeTitle_one: "以前のペアリングの査定{{count}}件が未アップロードです",
-  outOfScopeTitle_other: "以前のペアリングの査定{{count}}件が未アップロードです",
+  outOfScopeTitle_one: "以前の店舗の査定{{count}}件が未同期です",
+  outOfScopeTitle_other: "以前の店舗の査定{{count}}件が未同期です",
   outOfScopeMessage:
     "アップロードするには、店長にポータルでこの端末を解除してもらい、以前の店舗と再ペアリングしてください。",
   revoked: {
@@ -32,6 +32,7 @@ export const sync: Translations["sync"] = {
       confirm: "解除",
     },
     message: "ペアリングを解除し、端末の記録と写真を削除します。{{storeName}}には記録が残ります。",
+    cancel: "キャンセル",
     lossTitle_one: "{{count}}件の査定が失われます",
     lossTitle_other: "{{count}}件の査定が失われます",
     lossMessage: "解除すると、未アップロードの内容は完全に削除されます。残すには先に同期してください。",

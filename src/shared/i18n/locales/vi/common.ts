@@ -19,7 +19,7 @@ export const common: Translations["common"] = {
   language: "Ngôn ngữ",
   loadError: {
     title: "Không tải được",
-    message: "Hồ sơ vẫn còn trên thiết bị này. Hãy thử lại.",
+    message: "Hồ sơ vẫn còn trên thiết bị này.",
   },
   renderError: {
     title: "Đã xảy ra lỗi",

@@ -41,7 +41,7 @@ export const errors: Translations["errors"] = {
   startup: {
     unconfiguredTitle: "Ứng dụng chưa được thiết lập",
     unconfiguredMessage:
-      "Bản này không có địa chỉ máy chủ an toàn (HTTPS) nên không gửi dữ liệu nào. Hãy xin quản trị viên bản mới.",
+      "Bản này không có địa chỉ máy chủ an toàn (HTTPS) nên không gửi dữ liệu nào. Hãy nhờ quản trị viên cung cấp bản mới.",
     databaseTitle: "Không mở được hồ sơ",
     databaseMessage: "Chưa có gì bị xóa. Đừng gỡ ứng dụng hay xóa thiết bị này.",
   },

@@ -13,7 +13,8 @@ export const home: Translations["home"] = {
   closeSearch: "Đóng tìm kiếm",
   emptyTitle: "Chưa có lượt đánh giá nào",
   noneFinishedTitle: "Chưa có lượt nào hoàn tất",
-  emptyMessage: "Tám bước kiểm tra, rồi bạn xếp hạng và ra giá. Dùng được cả khi ngoại tuyến.",
+  noneFinishedMessage: "Các lượt đã xong sẽ hiện ở đây.",
+  emptyMessage: "Tám bước kiểm tra, rồi bạn xếp hạng và ra giá. Không cần có mạng.",
   noMatchTitle: "Không có kết quả",
   noMatchMessage:
     "Chỉ tìm trong các lượt đánh giá của thiết bị này. Hãy thử các số cuối của IMEI hoặc dùng cổng quản lý.",
@@ -22,7 +23,7 @@ export const home: Translations["home"] = {
   unsyncedTitle_one: "{{count}} lượt đánh giá chưa tải lên",
   unsyncedTitle_other: "{{count}} lượt đánh giá chưa tải lên",
   unsyncedMessage: {
-    customer_device: "Đừng vội xóa máy hay trả lại cho khách.",
+    customer_device: "Đừng vội xóa hay trả máy.",
     store_unit: "Dữ liệu tự tải lên khi ứng dụng đang mở và có mạng.",
   },
   allSyncedTitle: "Cửa hàng đã có đủ hồ sơ",
@@ -34,7 +35,7 @@ export const home: Translations["home"] = {
   },
   resume: {
     title: "Tiếp tục đánh giá?",
-    message: "{{deviceLabel}} đã ghi {{recordedCount}}/{{stepCount}} bước. Tiếp theo: {{nextTitle}}.",
+    message: "{{deviceLabel}} đã ghi {{recordedCount}}/{{stepCount}} bước.\nTiếp theo: {{nextTitle}}.",
     confirm: "Tiếp tục",
   },
 };

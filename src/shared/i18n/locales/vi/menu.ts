@@ -17,5 +17,5 @@ export const menu: Translations["menu"] = {
     top: "Trên",
   },
   unpair: "Hủy ghép nối",
-  unpairHint: "Hủy ghép nối sẽ xóa mọi dữ liệu cửa hàng khỏi thiết bị.",
+  unpairHint: "Xóa mọi dữ liệu cửa hàng khỏi thiết bị.",
 };

@@ -5,7 +5,7 @@ export const pairing: Translations["pairing"] = {
   title: "Ghép nối với cửa hàng",
   message: "Nhập mã hiển thị trên cổng quản lý.",
   renewalTitle: "Ghép nối lại",
-  renewalMessage: "Nhập mã mới của cùng cửa hàng để tải lên các lượt đánh giá trên thiết bị này.",
+  renewalMessage: "Nhập mã mới của cùng cửa hàng để tải lên các lượt đánh giá.",
   code: "Mã ghép nối",
   technicianName: "Tên kỹ thuật viên",
   technicianNamePlaceholder: "Tên của bạn",
@@ -13,7 +13,7 @@ export const pairing: Translations["pairing"] = {
   noConnection: "Không có kết nối – cần internet để ghép nối",
   checkDate: "Ngày trên thiết bị đang ở năm {{deviceYear}}. Hãy sửa trong Cài đặt rồi thử lại.",
   failed: "Không ghép nối được",
-  alreadyPaired: "Đã ghép nối với {{storeName}}",
+  alreadyPaired: "Đã ghép nối với\n{{storeName}}",
   unpaired: {
     running: "Đang xóa dữ liệu cửa hàng…",
     title: "Đã xóa dữ liệu cửa hàng",

@@ -1,7 +1,7 @@
 import type { Translations } from "../en";
 
 export const sync: Translations["sync"] = {
-  syncNow: "Đồng bộ ngay",
+  syncNow: "Đồng bộ",
   failedTitle: "Không đồng bộ được",
   queued: "Đang chờ tải lên",
   waitingForConnection: "Sẽ tải lên khi có mạng",
@@ -31,7 +31,8 @@ export const sync: Translations["sync"] = {
       title: "Hủy ghép nối thiết bị này?",
       confirm: "Hủy ghép nối",
     },
-    message: "Thao tác này hủy ghép nối và xóa hồ sơ, ảnh trên thiết bị. {{storeName}} vẫn giữ bản của mình.",
+    message: "Thao tác này hủy ghép nối và xóa hồ sơ, ảnh trên thiết bị. {{storeName}} vẫn giữ bản lưu.",
+    cancel: "Để sau",
     lossTitle_one: "{{count}} lượt đánh giá sẽ bị mất",
     lossTitle_other: "{{count}} lượt đánh giá sẽ bị mất",
     lossMessage: "Hủy ghép nối sẽ xóa vĩnh viễn những gì chưa tải lên. Hãy đồng bộ trước để giữ lại.",

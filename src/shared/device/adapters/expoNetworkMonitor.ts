@@ -16,7 +16,7 @@ export function createExpoNetworkMonitor(): NetworkMonitor {
       // NetInfo also reports the initial state, and changes of other properties.
       return NetInfo.addEventListener((state) => {
         const isConnected = hasConnection(state);
-        const hasChanged = wasConnected === !isConnected;
+        const hasChanged = wasConnected !== undefined && wasConnected !== isConnected;
         wasConnected = isConnected;
         if (hasChanged) listener(isConnected);
       });

@@ -33,7 +33,7 @@ describe.each([
   test("does not subscribe when another device is evaluated", async () => {
     const { device } = await renderStep(stepKey, { evaluationTarget: "other_device" });
 
-    expect(screen.getByText(/Nothing is read from this device/)).toBeOnTheScreen();
+    expect(screen.getByText("Manual check, no readings")).toBeOnTheScreen();
     expect(device[capability].getListenerCount()).toBe(0);
   });
 });

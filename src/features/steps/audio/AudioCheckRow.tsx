@@ -21,10 +21,11 @@ export function AudioCheckRow({ session, buffer, checkKey, checks }: AudioCheckR
   const isPlayingBack = useStore(checks.recordingStore, (state) => state.isPlayingBack);
   const isMicrophone = checkKey === "microphone";
   const isRunning = checks.runningKey === checkKey;
+  const hasFailed = checks.failedKeys.includes(checkKey);
 
   function describeState(): string {
     if (!isRunning) {
-      return wasPlayed ? t("tools.audio.played") : t(`tools.audio.idle.${checkKey}`);
+      return wasPlayed && !hasFailed ? t("tools.audio.played") : t(`tools.audio.idle.${checkKey}`);
     }
     return isMicrophone && !isPlayingBack ? t("tools.audio.recording", { remainingSeconds }) : t("tools.audio.playing");
   }
@@ -48,9 +49,10 @@ export function AudioCheckRow({ session, buffer, checkKey, checks }: AudioCheckR
         stepKey="audio"
         subResultKey={checkKey}
         detail={describeState()}
+        isDetailHighlighted={isRunning}
         leading={button}
       />
-      {checks.failedKeys.includes(checkKey) && (
+      {hasFailed && (
         <View style={styles.section}>
           <FieldMessage
             tone="warning"

@@ -7,7 +7,7 @@ jest.useFakeTimers();
 describe.each([
   ["speaker", "Play speaker tone", "wasSpeakerTonePlayed", /tone didn’t play/],
   ["earpiece", "Play earpiece tone", "wasEarpieceTonePlayed", /tone didn’t play/],
-  ["microphone", "Record 5 seconds", "wasRecordingPlayed", /recording didn’t finish/],
+  ["microphone", "Record 5 seconds", "wasRecordingPlayed", /Recording failed/],
 ])("the %s check", (expectedAction, buttonName, readingKey, expectedError) => {
   test("saves a reading and no sub-result when it ends", async () => {
     const { device, expectSaved } = await renderStep("audio");
@@ -31,6 +31,15 @@ describe.each([
     await pressButton(buttonName);
     expect(screen.queryByText(expectedError)).toBeNull();
   });
+});
+
+test("does not show Played beside the failure of a repeated check", async () => {
+  const { device } = await renderStep("audio", { savedReadings: { wasSpeakerTonePlayed: true } });
+  await pressButton("Play speaker tone");
+
+  await act(() => device.audio.failAction(new Error("Audio session is busy")));
+
+  expect(screen.queryByText("Played")).toBeNull();
 });
 
 test("shows the level and the remaining time, and then the playback", async () => {

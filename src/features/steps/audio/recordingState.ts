@@ -1,6 +1,6 @@
 import { RECORDING_DURATION_MS, type RecordingProgress } from "../../../shared/device/audio";
 
-export const BAR_COUNT = 40;
+export const BAR_COUNT = 32;
 
 export interface RecordingState {
   /** The level, from 0 to 1, of each bar that the recording has reached. */

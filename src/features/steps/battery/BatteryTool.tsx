@@ -6,6 +6,7 @@ import { useCompactLayout } from "../../../shared/hooks/useCompactLayout";
 import { ReadingFigure } from "../ReadingFigure";
 import type { StepToolProps } from "../stepToolProps";
 import { useBatteryStyles } from "./batteryStyles";
+import { ChargeBar } from "./ChargeBar";
 import { ChargeGauge } from "./ChargeGauge";
 import { useBatteryStatus } from "./useBatteryStatus";
 
@@ -25,13 +26,14 @@ export function BatteryTool({ buffer }: StepToolProps<"battery">): ReactNode {
   const stateLabel = t(`tools.battery.state.${state}`);
   const levelPercent = status?.levelPercent ?? undefined;
   const isIncomplete = state === "unknown" || status?.levelPercent === null;
-  const figure = <ReadingFigure variant="display" label={t("tools.battery.level")} value={levelPercent} unit="%" />;
+  const Gauge = isShort ? ChargeBar : ChargeGauge;
   useAnnouncement(status && stateLabel);
 
   return (
     <Card style={[styles.card, isShort && styles.compactCard]}>
-      {/* On a short screen the ring would push the charging state behind the footer. */}
-      {isShort ? figure : <ChargeGauge levelPercent={levelPercent ?? 0}>{figure}</ChargeGauge>}
+      <Gauge levelPercent={levelPercent ?? 0}>
+        <ReadingFigure variant="display" label={t("tools.battery.level")} value={levelPercent} unit="%" />
+      </Gauge>
       <Pill
         size="large"
         tone={state === "charging" ? "info" : "neutral"}

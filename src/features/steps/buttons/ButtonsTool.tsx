@@ -11,16 +11,13 @@ export function ButtonsTool({ session, buffer }: StepToolProps<"buttons">): Reac
   const { isAvailable, getPressCount } = useButtonPresses(buffer);
 
   function describePresses(button: SubResultKey): string | undefined {
-    if (button === "volumeUp" || button === "volumeDown") {
-      const count = getPressCount(button);
-      if (count > 0) {
-        return t("tools.buttons.pressCount", { count });
-      }
-      return t(isAvailable ? "tools.buttons.waiting" : "tools.unknown");
+    const count = getPressCount(button);
+    if (count > 0) {
+      return t(button === "silentSwitch" ? "tools.buttons.toggleCount" : "tools.buttons.pressCount", { count });
     }
-    // Only iOS reports the switch, so its row has no waiting text.
-    if (button === "silentSwitch" && getPressCount(button) > 0) {
-      return t("tools.buttons.toggleCount", { count: getPressCount(button) });
+    // Only iOS reports the silent switch, so only the volume rows have a waiting text.
+    if (button === "volumeUp" || button === "volumeDown") {
+      return t(isAvailable ? "tools.buttons.waiting" : "tools.unknown");
     }
     return undefined;
   }
@@ -39,7 +36,13 @@ export function ButtonsTool({ session, buffer }: StepToolProps<"buttons">): Reac
         {BUTTON_SUB_RESULT_KEYS.map((button, index) => (
           <Fragment key={button}>
             {index > 0 && <Divider />}
-            <SubResultRow session={session} stepKey="buttons" subResultKey={button} detail={describePresses(button)} />
+            <SubResultRow
+              session={session}
+              stepKey="buttons"
+              subResultKey={button}
+              detail={describePresses(button)}
+              isDetailHighlighted={getPressCount(button) > 0}
+            />
           </Fragment>
         ))}
       </Card>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 import type { ReportedButton } from "../../../shared/device/hardwareButtons";
+import type { SubResultKey } from "../../../shared/domain/enums";
 import { useDevice } from "../../../shared/hooks/useDevice";
 import { useActiveEffect } from "../useActiveEffect";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
@@ -13,7 +14,12 @@ const COUNT_READING_KEYS = {
 
 interface ButtonPresses {
   isAvailable: boolean;
-  getPressCount(button: ReportedButton): number;
+  /** Returns 0 for a button that no system reports. */
+  getPressCount(button: SubResultKey): number;
+}
+
+function isReportedButton(button: SubResultKey): button is ReportedButton {
+  return button in COUNT_READING_KEYS;
 }
 
 export function useButtonPresses({ readingsStore, reportReadings }: ReadingsBuffer<"buttons">): ButtonPresses {
@@ -32,5 +38,8 @@ export function useButtonPresses({ readingsStore, reportReadings }: ReadingsBuff
     }),
   );
 
-  return { isAvailable, getPressCount: (button) => readings[COUNT_READING_KEYS[button]] ?? 0 };
+  return {
+    isAvailable,
+    getPressCount: (button) => (isReportedButton(button) ? (readings[COUNT_READING_KEYS[button]] ?? 0) : 0),
+  };
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { chooseOption, pressButton } from "../../../../test/renderApp";
 import { advanceTimers, renderStep, setInForeground } from "../../../../test/renderStep";
 
@@ -19,6 +19,33 @@ test("continues with the other lens and then shows both thumbnails", async () =>
   expect(await screen.findByLabelText("Open photo: Rear camera")).toBeOnTheScreen();
   expect(screen.getByLabelText("Open photo: Front camera")).toBeOnTheScreen();
   expect(device.camera.getMountedLenses()).toEqual([]);
+});
+
+test("confirms the first photo while the other lens is open", async () => {
+  await renderStep("camera");
+  await pressButton("Take photo: Front camera");
+
+  await takePhoto("Front camera");
+
+  expect(await screen.findByText("Front camera: saved")).toBeOnTheScreen();
+});
+
+test("plays a haptic when a photo is saved", async () => {
+  const { device } = await renderStep("camera");
+  await pressButton("Take photo: Front camera");
+
+  await takePhoto("Front camera");
+
+  await screen.findByRole("heading", { name: "Rear camera" });
+  expect(device.haptics.playedKinds).toEqual(["success"]);
+});
+
+test("opens the viewfinder on a tap in an empty frame", async () => {
+  const { device } = await renderStep("camera");
+
+  await userEvent.press(screen.getByTestId("rear-frame"));
+
+  expect(device.camera.getMountedLenses()).toEqual(["rear"]);
 });
 
 test("replaces one photo on a retake and closes", async () => {
@@ -45,7 +72,7 @@ test("opens a thumbnail in the photo viewer", async () => {
 test("offers a retake for a photo whose file was lost", async () => {
   await renderStep("camera", { hasPhotos: true, prepare: ({ device }) => device.photoStorage.photos.clear() });
 
-  expect(await screen.findAllByText("This photo was lost. Take it again.")).not.toHaveLength(0);
+  expect(await screen.findAllByText("Photo lost")).not.toHaveLength(0);
   expect(screen.getByRole("button", { name: "Retake: Front camera" })).toBeEnabled();
 });
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
-import { AppText, Button, FadeInView, IconButton, Touchable } from "../../../shared/components";
+import { AppText, Button, FadeInView, IconButton, Pill, Touchable } from "../../../shared/components";
 import type { Lens } from "../../../shared/domain/enums";
 import type { Session } from "../../../shared/domain/session";
 import { useDevice } from "../../../shared/hooks/useDevice";
@@ -15,13 +15,22 @@ import { useViewfinderStyles } from "./viewfinderStyles";
 interface LensCaptureProps {
   session: Session;
   lens: Lens;
+  /** Confirms the previous photo. Without it, the preview for the second photo can look unchanged. */
+  savedMessage: string | undefined;
   switchAction: { label: string; onPress(): void };
   onSaved(): void;
   onCancel(): void;
 }
 
 /** The camera preview and the controls for one photo. It holds the camera while mounted. */
-export function LensCapture({ session, lens, switchAction, onSaved, onCancel }: LensCaptureProps): ReactNode {
+export function LensCapture({
+  session,
+  lens,
+  savedMessage,
+  switchAction,
+  onSaved,
+  onCancel,
+}: LensCaptureProps): ReactNode {
   const { t } = useTranslation();
   const styles = useViewfinderStyles();
   const { fullScreenHint } = useStepStyles();
@@ -40,7 +49,7 @@ export function LensCapture({ session, lens, switchAction, onSaved, onCancel }: 
         {state.status === "failed" ? (
           <CameraFailureMessage failure={state.failure}>
             <Button label={t("common.retry")} onPress={restartCamera} />
-            {session.evaluationTarget === "host_device" && <Button {...switchAction} variant="surface" />}
+            {session.evaluationTarget === "host_device" && <Button {...switchAction} variant="tonal" />}
           </CameraFailureMessage>
         ) : (
           <camera.Viewfinder lens={hostLens} {...viewfinderCallbacks} />
@@ -51,6 +60,11 @@ export function LensCapture({ session, lens, switchAction, onSaved, onCancel }: 
             <AppText color="onHeader" style={styles.progressText}>
               {t(`tools.camera.progress.${state.status}`)}
             </AppText>
+          </FadeInView>
+        )}
+        {savedMessage !== undefined && state.status !== "failed" && (
+          <FadeInView style={styles.savedMessage}>
+            <Pill size="large" tone="success" icon="check" label={savedMessage} />
           </FadeInView>
         )}
       </View>

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Button, Icon } from "../../../shared/components";
+import { AppText, Button, Icon, Touchable } from "../../../shared/components";
 import { PhotoThumbnail } from "../../../shared/components/record/PhotoThumbnail";
 import type { Lens } from "../../../shared/domain/enums";
 import type { Session } from "../../../shared/domain/session";
 import { useCompactLayout } from "../../../shared/hooks/useCompactLayout";
 import { useTheme } from "../../../shared/theme";
+import { useToolScale } from "../useToolScale";
 import { useCameraToolStyles } from "./cameraToolStyles";
 
 interface LensColumnProps {
@@ -20,22 +21,32 @@ export function LensColumn({ session, lens, isDisabled, onOpenViewfinder }: Lens
   const { t } = useTranslation();
   const styles = useCameraToolStyles();
   const { sizes } = useTheme();
-  const { isShort } = useCompactLayout();
+  const { isNarrow, isShort } = useCompactLayout();
   const photo = session.photos.find((candidate) => candidate.lens === lens);
   const wasDropped = session.droppedPhotoLenses.includes(lens);
   const title = t(`record.photoTitle.${session.evaluationTarget}.${lens}`);
-  const actionLabel = t(photo || wasDropped ? "tools.camera.retake" : "tools.camera.capture");
-  const height = isShort || isDisabled ? sizes.thumbnail : sizes.lensPhoto;
+  const isRetake = photo !== undefined || wasDropped;
+  const actionLabel = t(isRetake ? "tools.camera.retake" : "tools.camera.capture");
+  const height = useToolScale() * (isShort || isDisabled ? sizes.thumbnail : sizes.lensPhoto);
 
   return (
     <View style={styles.column}>
       {photo ? (
         <PhotoThumbnail photo={photo} title={title} style={{ height }} />
       ) : (
-        <View style={[styles.emptyFrame, { minHeight: height }]}>
+        // Not a separate control for screen readers, which have the button below.
+        <Touchable
+          testID={`${lens}-frame`}
+          role="none"
+          accessible={false}
+          tabIndex={-1}
+          disabled={isDisabled}
+          onPress={() => void onOpenViewfinder()}
+          style={[styles.emptyFrame, { minHeight: height }]}
+        >
           <Icon
             name={wasDropped ? "broken-image" : "photo-camera"}
-            size={wasDropped && isShort ? sizes.iconSmall : sizes.iconLarge}
+            size={sizes.iconLarge}
             color={wasDropped ? "warning" : "textSecondary"}
           />
           {wasDropped && (
@@ -43,7 +54,7 @@ export function LensColumn({ session, lens, isDisabled, onOpenViewfinder }: Lens
               {t("tools.camera.photoDropped")}
             </AppText>
           )}
-        </View>
+        </Touchable>
       )}
       <AppText variant="bodyStrong" align="center" style={styles.title}>
         {title}
@@ -51,7 +62,8 @@ export function LensColumn({ session, lens, isDisabled, onOpenViewfinder }: Lens
       <Button
         isCompact
         variant={photo ? "secondary" : "tonal"}
-        icon={photo && "refresh"}
+        // Beside the icon, large text would break within a word.
+        icon={isRetake && !isNarrow ? "refresh" : undefined}
         label={actionLabel}
         accessibilityLabel={t("record.labelledValue", { label: actionLabel, value: title })}
         isDisabled={isDisabled}

@@ -8,16 +8,24 @@ import { SessionLoader } from "../../../shared/components/record/SessionLoader";
 import type { Lens } from "../../../shared/domain/enums";
 import type { Session } from "../../../shared/domain/session";
 import { useAnnouncement } from "../../../shared/hooks/useAnnouncement";
+import { useDevice } from "../../../shared/hooks/useDevice";
 import { useGoBack } from "../../../shared/hooks/useGoBack";
+import { DARK_THEME } from "../../../shared/theme/themes";
+import { ThemeContext } from "../../../shared/theme/useTheme";
 import { useIsActive } from "../useActiveEffect";
 import { LensCapture } from "./LensCapture";
 import { useViewfinderStyles } from "./viewfinderStyles";
 
+/** The viewfinder is black in both color schemes, so its controls always take the dark theme. */
 export function ViewfinderScreen({ route }: ScreenProps<"Viewfinder">): ReactNode {
   const { t } = useTranslation();
   return (
     <SessionLoader sessionId={route.params.sessionId} title={t("status.step.camera")}>
-      {(session) => <LensSequence session={session} initialLens={route.params.lens} />}
+      {(session) => (
+        <ThemeContext value={DARK_THEME}>
+          <LensSequence session={session} initialLens={route.params.lens} />
+        </ThemeContext>
+      )}
     </SessionLoader>
   );
 }
@@ -28,8 +36,10 @@ function LensSequence({ session, initialLens }: { session: Session; initialLens:
   const styles = useViewfinderStyles();
   const insets = useSafeAreaInsets();
   const closeTool = useGoBack();
+  const { haptics } = useDevice();
   const isActive = useIsActive();
   const [lens, setLens] = useState(initialLens);
+  const [savedTitle, setSavedTitle] = useState<string>();
   const otherLens = lens === "front" ? "rear" : "front";
   const hasOtherPhoto = session.photos.some((photo) => photo.lens === otherLens);
   const title = t(`record.photoTitle.${session.evaluationTarget}.${lens}`);
@@ -37,7 +47,18 @@ function LensSequence({ session, initialLens }: { session: Session; initialLens:
     label: t(`tools.camera.switchTo.${session.evaluationTarget}.${otherLens}`),
     onPress: () => setLens(otherLens),
   };
-  useAnnouncement(title);
+  const savedMessage = savedTitle && t("tools.camera.saved", { title: savedTitle });
+  useAnnouncement(savedMessage ? `${savedMessage}\n${title}` : title);
+
+  function handleSaved(): void {
+    haptics.playFeedback("success");
+    if (hasOtherPhoto) {
+      closeTool();
+    } else {
+      setSavedTitle(title);
+      setLens(otherLens);
+    }
+  }
 
   return (
     <View
@@ -55,8 +76,9 @@ function LensSequence({ session, initialLens }: { session: Session; initialLens:
           key={lens}
           session={session}
           lens={lens}
+          savedMessage={savedMessage}
           switchAction={switchAction}
-          onSaved={hasOtherPhoto ? closeTool : switchAction.onPress}
+          onSaved={handleSaved}
           onCancel={closeTool}
         />
       )}

@@ -13,6 +13,7 @@ export const useViewfinderStyles = createThemedStyles(({ opacities, radii, sizes
     borderRadius: radii.card,
     backgroundColor: toolColors.cellUntouched,
   },
+  savedMessage: { position: "absolute", top: 0, left: 0, right: 0, alignItems: "center", padding: spacing.md },
   progress: { alignSelf: "center", flexDirection: "row", alignItems: "center", gap: spacing.md },
   progressText: { flexShrink: 1 },
   failure: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg, padding: spacing.xl },

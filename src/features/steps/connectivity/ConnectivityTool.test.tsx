@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { chooseOption, pressButton } from "../../../../test/renderApp";
 import { renderStep, setInForeground } from "../../../../test/renderStep";
 
@@ -26,7 +27,7 @@ test.each([
   ["on", "On"],
   ["off", "Off"],
   ["unsupported", "Not supported"],
-  ["unknown", "Allow it in Settings and check again"],
+  ["unknown", "Allow access in Settings"],
 ] as const)("shows the Bluetooth state %s only after a tap", async (state, expectedText) => {
   const { device } = await renderStep("connectivity");
   device.radios.setBluetoothState(state);
@@ -35,6 +36,15 @@ test.each([
   await pressButton("Check Bluetooth");
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("announces the Bluetooth state with its name", async () => {
+  await renderStep("connectivity");
+
+  await pressButton("Check Bluetooth");
+
+  await screen.findByText("On");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Bluetooth: On");
 });
 
 test("saves the readings before the Bluetooth check returns", async () => {

@@ -4,7 +4,9 @@ import { Keyboard, View } from "react-native";
 import { useAppNavigation } from "../../../navigation/routes";
 import { Button, Card } from "../../../shared/components";
 import { useCompactLayout } from "../../../shared/hooks/useCompactLayout";
+import { useTheme } from "../../../shared/theme";
 import type { StepToolProps } from "../stepToolProps";
+import { useToolScale } from "../useToolScale";
 import { BrightnessSlider } from "./BrightnessSlider";
 import { COLOR_NAMES, ColorFill, type ColorName } from "./ColorFill";
 import { useDisplayStyles } from "./displayStyles";
@@ -17,6 +19,8 @@ export function DisplayTool({ session, buffer }: StepToolProps<"display">): Reac
   const styles = useDisplayStyles();
   const navigation = useAppNavigation();
   const { isShort } = useCompactLayout();
+  const { sizes } = useTheme();
+  const swatchHeight = useToolScale() * (isShort ? sizes.touchTarget : sizes.swatch);
 
   function openColors(): void {
     Keyboard.dismiss();
@@ -25,7 +29,7 @@ export function DisplayTool({ session, buffer }: StepToolProps<"display">): Reac
 
   return (
     <Card>
-      <View aria-hidden style={[styles.swatches, isShort && styles.compactSwatches]}>
+      <View aria-hidden style={[styles.swatches, { height: swatchHeight }]}>
         {COLOR_NAMES.map((colorName) => (
           <View
             key={colorName}

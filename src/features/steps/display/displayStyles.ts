@@ -1,8 +1,7 @@
 import { createThemedStyles } from "../../../shared/theme";
 
 export const useDisplayStyles = createThemedStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
-  swatches: { height: sizes.swatch, flexDirection: "row", gap: spacing.sm },
-  compactSwatches: { height: sizes.touchTarget },
+  swatches: { flexDirection: "row", gap: spacing.sm },
   swatch: { flex: 1, overflow: "hidden", borderRadius: radii.tile },
   swatchOutline: { borderWidth: borderWidths.thin, borderColor: colors.divider },
   brightnessHeading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },

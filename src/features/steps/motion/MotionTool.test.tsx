@@ -32,7 +32,7 @@ test("shows the tilt and moves the indicator towards the lowered edges", async (
   expect(screen.getByLabelText("Side tilt: 30°")).toBeOnTheScreen();
   expect(screen.getByLabelText("Forward tilt: 14°")).toBeOnTheScreen();
   const { transform } = getAnimatedStyle(screen.getByTestId("tilt-indicator", { includeHiddenElements: true }));
-  const { translateX, translateY } = Object.assign({}, ...(transform as object[]));
+  const { translateX, translateY } = Object.assign({}, ...transform);
   expect(translateX).toBeGreaterThan(0);
   expect(translateY).toBe(-translateX / 2);
 });
@@ -61,11 +61,11 @@ test("shows an unavailable sensor until a late sample arrives", async () => {
   const { device } = await renderStep("motion");
 
   await act(() => device.motion.setAvailable(false));
-  expect(screen.getByText("No data from the motion sensor")).toBeOnTheScreen();
+  expect(screen.getByText("No motion sensor data")).toBeOnTheScreen();
 
   device.motion.setAvailable(true);
   await emitSamples(device, { x: 0, y: 0, z: -1 });
-  expect(screen.queryByText("No data from the motion sensor")).toBeNull();
+  expect(screen.queryByText("No motion sensor data")).toBeNull();
 });
 
 test("does not render StepLayout during 10 s of samples", async () => {

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText, Banner, Card } from "../../../shared/components";
+import { useTheme } from "../../../shared/theme";
 import { ReadingFigure } from "../ReadingFigure";
 import type { StepToolProps } from "../stepToolProps";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
@@ -43,14 +44,18 @@ type MotionFiguresProps = Pick<MotionSensor, "sensorStore"> & Pick<ReadingsBuffe
 function MotionFigures({ sensorStore, readingsStore }: MotionFiguresProps): ReactNode {
   const { t } = useTranslation();
   const styles = useMotionStyles();
+  const { sizes } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Equal columns keep a changing value from shifting its neighbors. They wrap with large text.
+  const figureStyle = [styles.figure, { flexBasis: sizes.tileLarge * fontScale }];
   const forwardDegrees = useStore(sensorStore, (state) => state.forwardDegrees);
   const sideDegrees = useStore(sensorStore, (state) => state.sideDegrees);
   const shakeCount = useStore(readingsStore, (readings) => readings.shakeCount);
   return (
     <View style={styles.figures}>
-      <ReadingFigure label={t("tools.motion.forwardTilt")} value={forwardDegrees} unit="°" style={styles.figure} />
-      <ReadingFigure label={t("tools.motion.sideTilt")} value={sideDegrees} unit="°" style={styles.figure} />
-      <ReadingFigure label={t("tools.motion.shakes")} value={shakeCount} style={styles.figure} />
+      <ReadingFigure label={t("tools.motion.forwardTilt")} value={forwardDegrees} unit="°" style={figureStyle} />
+      <ReadingFigure label={t("tools.motion.sideTilt")} value={sideDegrees} unit="°" style={figureStyle} />
+      <ReadingFigure label={t("tools.motion.shakes")} value={shakeCount} style={figureStyle} />
     </View>
   );
 }

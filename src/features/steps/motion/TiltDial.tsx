@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { useCompactLayout } from "../../../shared/hooks/useCompactLayout";
 import { useTheme } from "../../../shared/theme";
+import { useToolScale } from "../useToolScale";
 import { useMotionStyles } from "./motionStyles";
 import type { MotionSensor } from "./useMotionSensor";
 
@@ -17,7 +18,8 @@ interface TiltDialProps extends Pick<MotionSensor, "gravity"> {
 export function TiltDial({ gravity, isIndicatorVisible }: TiltDialProps): ReactNode {
   const styles = useMotionStyles();
   const { borderWidths, colors, opacities, sizes } = useTheme();
-  const scale = useCompactLayout().isShort ? COMPACT_SCALE : 1;
+  const { isShort } = useCompactLayout();
+  const scale = useToolScale() * (isShort ? COMPACT_SCALE : 1);
   const diameter = sizes.tiltDial * scale;
   const radius = diameter / 2;
   const indicatorSize = sizes.tiltBubble * scale;

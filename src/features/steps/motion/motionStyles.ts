@@ -6,5 +6,5 @@ export const useMotionStyles = createThemedStyles(({ colors, opacities, radii, s
   indicatorOutline: { inset: -spacing.sm, opacity: opacities.faded },
   hidden: { display: "none" },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  figure: { flexGrow: 1, minWidth: "30%" },
+  figure: { flexGrow: 1 },
 }));

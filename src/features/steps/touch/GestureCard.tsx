@@ -9,6 +9,7 @@ import { Card, Icon } from "../../../shared/components";
 import { useTheme } from "../../../shared/theme";
 import { ReadingFigure } from "../ReadingFigure";
 import type { ReadingsBuffer } from "../useReadingsBuffer";
+import { useToolScale } from "../useToolScale";
 import { useTouchStyles } from "./touchStyles";
 
 /** Below the scroll view's touch slop, so that a vertical swipe reaches the target instead of scrolling. */
@@ -25,6 +26,7 @@ export function GestureCard({ buffer }: GestureCardProps): ReactNode {
   const styles = useTouchStyles();
   const { durations, sizes } = useTheme();
   const { readingsStore, reportReadings } = buffer;
+  const targetHeight = sizes.gestureTarget * useToolScale();
   const timing = { duration: durations.medium };
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -78,7 +80,13 @@ export function GestureCard({ buffer }: GestureCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={t("tools.touch.target")} collapsable={false} style={styles.target}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("tools.touch.target")}
+          collapsable={false}
+          style={[styles.target, { height: targetHeight }]}
+        >
           <Animated.View style={[styles.handle, handleStyle]}>
             <Icon name="pinch" size={sizes.iconLarge} color="success" />
           </Animated.View>

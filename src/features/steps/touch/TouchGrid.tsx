@@ -10,8 +10,8 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Session } from "../../../shared/domain/session";
-import { useTheme } from "../../../shared/theme";
 import { useGoBack } from "../../../shared/hooks/useGoBack";
+import { useTheme } from "../../../shared/theme";
 import { useStepStyles } from "../stepStyles";
 import { useActiveEffect } from "../useActiveEffect";
 import { useReadingsBuffer } from "../useReadingsBuffer";

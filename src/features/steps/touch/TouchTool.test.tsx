@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import type { GestureTouchEvent, PanGesture, PinchGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { chooseOption, pressButton } from "../../../../test/renderApp";
 import { advanceTimers, renderStep, setInForeground } from "../../../../test/renderStep";
@@ -19,15 +18,15 @@ async function openGrid() {
 async function touchCells(indexes: number[], callbackName: "onTouchesDown" | "onTouchesMove" = "onTouchesMove") {
   await act(async () => {
     for (const index of indexes) {
-      const event = { changedTouches: [{ x: (index % 8) + 0.5, y: Math.floor(index / 8) + 0.5 }] } as GestureTouchEvent;
-      (getByGestureTestId("grid-pan") as PanGesture).config[callbackName]!(event);
+      const event = { changedTouches: [{ x: (index % 8) + 0.5, y: Math.floor(index / 8) + 0.5 }] };
+      getByGestureTestId("grid-pan").config[callbackName](event);
     }
     await jest.advanceTimersByTimeAsync(0);
   });
 }
 
 async function fireGesture(testId: string, event: object = {}) {
-  await act(() => fireGestureHandler<PanGesture | PinchGesture>(getByGestureTestId(testId), [event, event, event]));
+  await act(() => fireGestureHandler(getByGestureTestId(testId), [event, event, event]));
   await advanceTimers(0);
 }
 
@@ -118,7 +117,7 @@ describe("a failed save as the grid closes", () => {
     await touchCells([0]);
     step.connection.setWriteError(new Error("database or disk is full"));
     await fireGesture("grid-long-press");
-    await screen.findByText("The step’s readings aren’t saved");
+    await screen.findByText("The readings aren’t saved");
     step.connection.setWriteError(null);
     return step;
   }

@@ -5,8 +5,11 @@ import { useStore } from "zustand";
 import { useAppNavigation } from "../../../navigation/routes";
 import { AppText, Button, Card, TouchMap } from "../../../shared/components";
 import { countTouchedCells, TOUCH_CELL_COUNT } from "../../../shared/domain/touchGrid";
+import { useCompactLayout } from "../../../shared/hooks/useCompactLayout";
 import { useDialog } from "../../../shared/hooks/useDialog";
+import { useTheme } from "../../../shared/theme";
 import type { StepToolProps } from "../stepToolProps";
+import { useToolScale } from "../useToolScale";
 import { EMPTY_CELL_MAP } from "./cellMap";
 import { GestureCard } from "./GestureCard";
 import { useTouchStyles } from "./touchStyles";
@@ -16,6 +19,9 @@ export function TouchTool({ session, buffer }: StepToolProps<"touch">): ReactNod
   const styles = useTouchStyles();
   const navigation = useAppNavigation();
   const { showDialog } = useDialog();
+  const { sizes } = useTheme();
+  const { isNarrow } = useCompactLayout();
+  const mapWidth = sizes.touchMap * useToolScale();
   const cellMap = useStore(buffer.readingsStore, (readings) => readings.cellMap ?? EMPTY_CELL_MAP);
   const touchedCount = countTouchedCells(cellMap);
   const isFull = touchedCount === TOUCH_CELL_COUNT;
@@ -44,11 +50,11 @@ export function TouchTool({ session, buffer }: StepToolProps<"touch">): ReactNod
   return (
     <>
       <Card style={styles.card}>
-        <TouchMap cellMap={cellMap} label={t("record.touchMap")} />
+        <TouchMap cellMap={cellMap} label={t("record.touchMap")} width={mapWidth} />
         <View style={styles.coverage}>
           <View accessible>
             <AppText variant="figure">{`${Math.round((touchedCount / TOUCH_CELL_COUNT) * 100)}%`}</AppText>
-            <AppText color="textSecondary">
+            <AppText variant={isNarrow ? "caption" : "body"} color="textSecondary">
               {t("record.readings.cellsTouched", { touchedCount, cellCount: TOUCH_CELL_COUNT })}
             </AppText>
           </View>

@@ -6,7 +6,6 @@ export const useTouchStyles = createThemedStyles(
     coverage: { flex: 1, gap: spacing.lg },
     target: {
       flex: 1,
-      height: sizes.gestureTarget,
       alignItems: "center",
       justifyContent: "center",
       overflow: "hidden",

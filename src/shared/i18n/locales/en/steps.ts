@@ -6,7 +6,7 @@ export const steps = {
   note: "Note",
   notePlaceholder: "Add a note",
   noteNotSaved: "Your last change to the note isn’t saved",
-  readingsNotSaved: "The step’s readings aren’t saved",
+  readingsNotSaved: "The readings aren’t saved",
   menu: {
     open: "More options",
     editDetails: "Edit device details",
@@ -16,23 +16,22 @@ export const steps = {
   instructions: {
     host_device: {
       display: "Look for dead pixels, lines, tint and burn-in on each colour.",
-      touch: "Sweep the whole grid, then pinch and swipe.",
+      touch: "Sweep the grid, then pinch and swipe.",
       battery: "Plug in a charger, then unplug it. The state below should follow.",
-      camera: "Photograph a card or the counter with each camera. Keep people out of the picture.",
-      audio: "Play each tone, then record and listen back.",
+      camera: "Photograph a card with each camera. Keep people out of the picture.",
+      audio: "Turn the volume up and remove headsets. Play each tone, then record and listen back.",
       motion: "Tilt the device in every direction, then shake it.",
       buttons: "Press each button and mark what you find. Power locks the phone: keep its owner nearby.",
-      connectivity: "Check what the system reports for each radio. Leave Wi-Fi on when you finish.",
+      connectivity: "Check the state of each connection. Leave Wi-Fi on when you finish.",
     },
     other_device: {
       display:
-        "On the other device, open a white and a dark screen. Look for dead pixels, lines, tint and burn-in, and change the brightness.",
+        "On the other device, look for burn-in, dead pixels, lines and tint on a white and a dark screen. Then turn the brightness down and up.",
       touch: "On the other device, drag an icon across the whole screen, then pinch and swipe.",
-      battery: "Plug a charger into the other device, then unplug it. Its charging sign should follow.",
+      battery: "Plug in the other device, then unplug it. Its battery icon should follow.",
       camera:
         "Try both cameras in the other device’s camera app. Then photograph its front and back with this one. Keep people out of the picture.",
-      audio:
-        "On the other device, play a ringtone, listen to a call through the earpiece, then record a voice memo and play it back.",
+      audio: "On the other device, play a ringtone, listen to a call, then record and play a voice memo.",
       motion: "On the other device, turn on auto-rotate and turn it in every direction. The screen should follow.",
       buttons: "Press each button on the other device and mark what you find.",
       connectivity: "In the other device’s settings, check that Wi-Fi, cellular and Bluetooth turn on and connect.",

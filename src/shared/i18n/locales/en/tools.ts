@@ -7,7 +7,7 @@ export const tools = {
     title: "This tool stopped working",
     message: "Try again, or check by hand and choose a result.",
   },
-  otherDevice: "Check it by hand. Nothing is read from this device.",
+  otherDevice: "Manual check, no readings",
   permission: {
     camera: {
       denied: "Camera access denied – open Settings",
@@ -40,7 +40,7 @@ export const tools = {
     gridProgress: "{{touchedCount}} of {{cellCount}}",
     restart: "Start over",
     restartTitle: "Sweep the grid again?",
-    restartMessage: "The new touch map replaces this one.",
+    restartMessage: "This replaces the touch map.",
     restartConfirm: "Clear map",
     target: "Pinch and swipe here",
     pinch: "Pinch",
@@ -54,13 +54,14 @@ export const tools = {
       not_charging: "$t(record.readings.chargingState.not_charging)",
       unknown: "$t(record.readings.chargingState.unknown)",
     },
-    disclaimer: "As this device reports it. Not battery health.",
+    disclaimer: "As reported. Not battery health.",
     unavailable: "Not reported. Watch the device’s own battery icon.",
   },
   camera: {
     capture: "Take photo",
     retake: "Retake",
-    photoDropped: "This photo was lost. Take it again.",
+    photoDropped: "Photo lost",
+    saved: "{{title}}: saved",
     saveFailed: "The photo isn’t saved",
     switchTo: {
       host_device: {
@@ -83,7 +84,7 @@ export const tools = {
       captureTimeout: "The camera took too long to take the photo",
       captureError: "The camera couldn’t take the photo",
     },
-    failureMessage: "Try again, or close the camera and choose a result.",
+    failureMessage: "Try again, or go back and choose a result for this step.",
   },
   audio: {
     start: {
@@ -102,26 +103,25 @@ export const tools = {
     recording: "{{remainingSeconds}} s left",
     levelMeter: "Microphone level, peak {{peakPercent}}%",
     toneFailed: "The tone didn’t play. End any call and try again.",
-    recordingFailed: "The recording didn’t finish. End any call and try again.",
-    routeHint:
-      "Turn the volume up and disconnect headsets. The earpiece is at the top edge. If a tone comes from somewhere else, leave its row unmarked.",
+    recordingFailed: "Recording failed. End any call and try again.",
+    routeHint: "The earpiece is at the top edge. If a tone comes from somewhere else, leave its row unmarked.",
   },
   motion: {
     forwardTilt: "Forward tilt",
     sideTilt: "Side tilt",
     shakes: "Shakes",
     waiting: "Waiting for the motion sensor…",
-    unavailableTitle: "No data from the motion sensor",
+    unavailableTitle: "No motion sensor data",
     unavailableMessage: "See whether the screen rotates in another app, then choose a result.",
   },
   buttons: {
     waiting: "No press yet",
     pressCount_one: "{{count}} press seen",
     pressCount_other: "{{count}} presses seen",
-    toggleCount_one: "{{count}} move seen",
-    toggleCount_other: "{{count}} moves seen",
-    unavailableTitle: "This device doesn’t report presses",
-    unavailableMessage: "Watch its own volume indicator instead.",
+    toggleCount_one: "Switched once",
+    toggleCount_other: "Switched {{count}} times",
+    unavailableTitle: "Presses aren’t reported",
+    unavailableMessage: "Watch the device’s own volume indicator instead.",
   },
   connectivity: {
     wifi: "Wi-Fi",
@@ -145,9 +145,9 @@ export const tools = {
       maskedByWifi: "Turn off Wi-Fi to see it",
     },
     bluetoothHint: {
-      unchecked: "State only, no scanning",
-      off: "Turn it on and check again",
-      unknown: "Allow it in Settings and check again",
+      default: "State only, no scanning",
+      off: "Turn it on in Settings",
+      unknown: "Allow access in Settings",
     },
   },
 };

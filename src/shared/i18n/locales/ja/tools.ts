@@ -9,7 +9,7 @@ export const tools: Translations["tools"] = {
     title: "このツールは停止しました",
     message: "もう一度試すか、手作業で確認して結果を選んでください。",
   },
-  otherDevice: "手作業で確認します。この端末からは何も読み取りません。",
+  otherDevice: "手作業で確認（測定値なし）",
   permission: {
     camera: {
       denied: "カメラが許可されていません。設定を開いてください",
@@ -56,13 +56,14 @@ export const tools: Translations["tools"] = {
       not_charging: "$t(record.readings.chargingState.not_charging)",
       unknown: "$t(record.readings.chargingState.unknown)",
     },
-    disclaimer: "端末が示す値です。劣化度ではありません。",
+    disclaimer: "表示値は劣化度ではありません。",
     unavailable: "取得できない値があります。端末の電池アイコンで確認してください。",
   },
   camera: {
     capture: "撮影",
     retake: "撮り直す",
-    photoDropped: "写真が失われました。撮り直してください。",
+    photoDropped: "写真が消失",
+    saved: "{{title}}：保存済み",
     saveFailed: "写真を保存できませんでした",
     switchTo: {
       host_device: {
@@ -81,11 +82,11 @@ export const tools: Translations["tools"] = {
     },
     failure: {
       unavailable: "このカメラは使用できません",
-      startTimeout: "カメラが時間内に起動しませんでした",
-      captureTimeout: "撮影が時間内に終わりませんでした",
+      startTimeout: "カメラが起動しませんでした",
+      captureTimeout: "撮影が完了しませんでした",
       captureError: "撮影できませんでした",
     },
-    failureMessage: "もう一度試すか、カメラを閉じて結果を選んでください。",
+    failureMessage: "もう一度試すか、前の画面に戻って結果を選んでください。",
   },
   audio: {
     start: {
@@ -105,8 +106,7 @@ export const tools: Translations["tools"] = {
     levelMeter: "マイクの入力レベル、最大{{peakPercent}}%",
     toneFailed: "再生できませんでした。通話中なら終了して、もう一度お試しください。",
     recordingFailed: "録音できませんでした。通話中なら終了して、もう一度お試しください。",
-    routeHint:
-      "音量を上げ、イヤホンは外してください。受話口は上端にあります。別の場所から音が出た場合、その項目は未選択のままにします。",
+    routeHint: "受話口は上端にあります。別の場所から音が出た場合、その項目は未選択のままにします。",
   },
   motion: {
     forwardTilt: "前後の傾き",
@@ -147,9 +147,9 @@ export const tools: Translations["tools"] = {
       maskedByWifi: "Wi-Fiオフで確認できます",
     },
     bluetoothHint: {
-      unchecked: "状態のみ。検索はしません",
-      off: "オンにして再確認します",
-      unknown: "設定で許可して再確認します",
+      default: "状態のみ取得",
+      off: "設定でオンにできます",
+      unknown: "設定で許可できます",
     },
   },
 };

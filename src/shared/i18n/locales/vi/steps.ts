@@ -20,10 +20,10 @@ export const steps: Translations["steps"] = {
       display: "Tìm điểm ảnh chết, sọc, ám màu và lưu ảnh trên từng màu.",
       touch: "Quét kín lưới, sau đó chụm và vuốt.",
       battery: "Cắm sạc rồi rút ra. Trạng thái bên dưới sẽ thay đổi theo.",
-      camera: "Chụp một tấm thẻ hoặc mặt quầy bằng từng camera. Tránh chụp vào người.",
-      audio: "Phát từng âm, sau đó ghi âm và nghe lại.",
+      camera: "Chụp một tấm thẻ bằng từng camera. Tránh chụp vào người.",
+      audio: "Tăng âm lượng và ngắt tai nghe. Phát từng âm, rồi ghi âm và nghe lại.",
       motion: "Nghiêng thiết bị theo mọi hướng rồi lắc.",
-      buttons: "Nhấn từng nút và đánh dấu kết quả. Nút nguồn sẽ khóa máy: hãy mời chủ máy ở gần.",
+      buttons: "Nhấn từng nút và đánh dấu. Nút nguồn sẽ khóa máy: cần chủ máy ở gần.",
       connectivity: "Xem hệ thống báo gì cho từng kết nối. Để Wi-Fi bật khi xong.",
     },
     other_device: {

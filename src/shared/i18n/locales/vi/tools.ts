@@ -9,7 +9,7 @@ export const tools: Translations["tools"] = {
     title: "Công cụ này bị lỗi",
     message: "Thử lại, hoặc kiểm tra bằng tay và chọn kết quả.",
   },
-  otherDevice: "Kiểm tra bằng tay. Máy này không lấy số liệu.",
+  otherDevice: "Kiểm tra bằng tay, không có số đo",
   permission: {
     camera: {
       denied: "Không có quyền dùng camera – hãy mở Cài đặt",
@@ -42,7 +42,7 @@ export const tools: Translations["tools"] = {
     gridProgress: "{{touchedCount}}/{{cellCount}}",
     restart: "Làm lại",
     restartTitle: "Quét lại lưới?",
-    restartMessage: "Bản đồ cảm ứng mới sẽ thay bản này.",
+    restartMessage: "Bản đồ hiện tại sẽ bị thay thế.",
     restartConfirm: "Xóa bản đồ",
     target: "Chụm và vuốt ở đây",
     pinch: "Chụm",
@@ -62,7 +62,8 @@ export const tools: Translations["tools"] = {
   camera: {
     capture: "Chụp ảnh",
     retake: "Chụp lại",
-    photoDropped: "Ảnh này đã mất. Hãy chụp lại.",
+    photoDropped: "Ảnh đã mất",
+    saved: "{{title}}: đã lưu",
     saveFailed: "Ảnh chưa được lưu",
     switchTo: {
       host_device: {
@@ -85,7 +86,7 @@ export const tools: Translations["tools"] = {
       captureTimeout: "Camera chụp quá lâu",
       captureError: "Camera không chụp được ảnh",
     },
-    failureMessage: "Thử lại, hoặc đóng camera và chọn kết quả.",
+    failureMessage: "Thử lại, hoặc quay lại và chọn kết quả cho bước này.",
   },
   audio: {
     start: {
@@ -105,12 +106,11 @@ export const tools: Translations["tools"] = {
     levelMeter: "Mức micrô, cao nhất {{peakPercent}}%",
     toneFailed: "Không phát được âm. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
     recordingFailed: "Ghi âm không hoàn tất. Hãy kết thúc cuộc gọi nếu có rồi thử lại.",
-    routeHint:
-      "Tăng âm lượng và ngắt tai nghe. Loa thoại nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
+    routeHint: "Loa thoại nằm ở cạnh trên. Nếu âm phát ra từ chỗ khác, đừng đánh dấu dòng đó.",
   },
   motion: {
-    forwardTilt: "Nghiêng dọc",
-    sideTilt: "Nghiêng bên",
+    forwardTilt: "Góc dọc",
+    sideTilt: "Góc ngang",
     shakes: "Lần lắc",
     waiting: "Đang chờ cảm biến chuyển động…",
     unavailableTitle: "Cảm biến chuyển động không có dữ liệu",
@@ -122,7 +122,7 @@ export const tools: Translations["tools"] = {
     pressCount_other: "{{count}} lần nhấn",
     toggleCount_one: "{{count}} lần gạt",
     toggleCount_other: "{{count}} lần gạt",
-    unavailableTitle: "Thiết bị không báo các lần nhấn",
+    unavailableTitle: "Máy không báo lần nhấn",
     unavailableMessage: "Hãy xem thanh âm lượng của máy.",
   },
   connectivity: {
@@ -147,9 +147,9 @@ export const tools: Translations["tools"] = {
       maskedByWifi: "Tắt Wi-Fi để xem",
     },
     bluetoothHint: {
-      unchecked: "Chỉ xem trạng thái, không quét",
-      off: "Bật lên rồi kiểm tra lại",
-      unknown: "Cho phép trong Cài đặt rồi kiểm tra lại",
+      default: "Chỉ xem trạng thái",
+      off: "Bật trong Cài đặt",
+      unknown: "Cho phép trong Cài đặt",
     },
   },
 };

@@ -90,6 +90,7 @@ test("an evaluation with every tool, from New session to the removal of store da
     await app.chooseOption("status.subResultName.silentSwitch", "status.buttonResult.fail");
     await app.chooseOption("status.subResultName.home", "status.buttonResult.absent");
     await page.evaluate(() => window.simulatedHardware!.pressButton("volumeUp"));
+    await page.evaluate(() => window.simulatedHardware!.pressButton("silentSwitch"));
     await captureState("step-7-buttons", { isScrolled: true });
     await app.finishStep("buttons");
   });

@@ -103,7 +103,7 @@ test("invalid input, failing hardware and a cancelled session", async ({ app, st
     await app.phone.setHardwareState({ isAirplaneMode: true });
     await app.pressButton("tools.connectivity.checkBluetooth");
     await app.waitForText("tools.connectivity.bluetoothHint.off");
-    await captureState("step-8-connectivity-offline");
+    await captureState("step-8-connectivity-offline", { isScrolled: true });
     await app.finishStep("connectivity", "fail");
   });
 

@@ -32,6 +32,7 @@ test("notes, failed saves and intermediate tool states", async ({ app, page, sto
     await app.waitForText("steps.noteNotSaved");
     await captureState("step-note-unsaved-dialog");
     await app.pressButton("common.keepEditing");
+    await app.phone.getText(app.translateKey("steps.noteNotSaved")).waitFor({ state: "hidden" });
     await captureState("step-note-too-long", { isScrolled: true });
     await app.fillField("steps.note", "");
     await app.finishStep("display");

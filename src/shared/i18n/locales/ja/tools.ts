@@ -19,7 +19,7 @@ export const tools: Translations["tools"] = {
       denied: "マイクが許可されていません。設定を開いてください",
       failed: "マイクの許可を確認できませんでした",
     },
-    message: "設定で許可してから戻るか、このまま結果を選びます。",
+    message: "設定で許可するか、このまま判定します。",
   },
   display: {
     showColors: "全画面で色を表示",
@@ -42,7 +42,7 @@ export const tools: Translations["tools"] = {
     gridProgress: "{{touchedCount}}/{{cellCount}}",
     restart: "やり直す",
     restartTitle: "もう一度なぞりますか？",
-    restartMessage: "今のタッチ範囲は新しい記録に置き換わります。",
+    restartMessage: "今の記録は消去されます。",
     restartConfirm: "消去する",
     target: "ここでピンチとスワイプ",
     pinch: "ピンチ",
@@ -106,7 +106,7 @@ export const tools: Translations["tools"] = {
     levelMeter: "マイクの入力レベル、最大{{peakPercent}}%",
     toneFailed: "再生できませんでした。通話中なら終了して、もう一度お試しください。",
     recordingFailed: "録音できませんでした。通話中なら終了して、もう一度お試しください。",
-    routeHint: "受話口は上端にあります。別の場所から音が出た場合、その項目は未選択のままにします。",
+    routeHint: "受話口は上端にあります。音が別の場所から出たら、未選択のままにします。",
   },
   motion: {
     forwardTilt: "前後の傾き",

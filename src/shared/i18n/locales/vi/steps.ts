@@ -8,7 +8,7 @@ export const steps: Translations["steps"] = {
   note: "Ghi chú",
   notePlaceholder: "Thêm ghi chú",
   noteNotSaved: "Thay đổi mới nhất của ghi chú chưa được lưu",
-  readingsNotSaved: "Số liệu của bước này chưa được lưu",
+  readingsNotSaved: "Số liệu chưa được lưu",
   menu: {
     open: "Tùy chọn khác",
     editDetails: "Sửa thông tin thiết bị",
@@ -19,7 +19,7 @@ export const steps: Translations["steps"] = {
     host_device: {
       display: "Tìm điểm ảnh chết, sọc, ám màu và lưu ảnh trên từng màu.",
       touch: "Quét kín lưới, sau đó chụm và vuốt.",
-      battery: "Cắm sạc rồi rút ra. Trạng thái bên dưới sẽ thay đổi theo.",
+      battery: "Cắm sạc rồi rút ra. Trạng thái sẽ đổi theo.",
       camera: "Chụp một tấm thẻ bằng từng camera. Tránh chụp vào người.",
       audio: "Tăng âm lượng và ngắt tai nghe. Phát từng âm, rồi ghi âm và nghe lại.",
       motion: "Nghiêng thiết bị theo mọi hướng rồi lắc.",
@@ -34,10 +34,9 @@ export const steps: Translations["steps"] = {
       camera:
         "Thử cả hai camera trên thiết bị kia, rồi dùng máy này chụp mặt trước và mặt sau của nó. Tránh chụp vào người.",
       audio: "Trên thiết bị kia, phát nhạc chuông, nghe cuộc gọi qua loa thoại, rồi ghi âm và phát lại.",
-      motion: "Trên thiết bị kia, bật tự động xoay và xoay theo mọi hướng. Màn hình sẽ xoay theo.",
-      buttons: "Nhấn từng nút trên thiết bị kia và đánh dấu kết quả.",
-      connectivity:
-        "Trong cài đặt của thiết bị kia, kiểm tra Wi-Fi, mạng di động và Bluetooth có bật và kết nối được không.",
+      motion: "Bật tự động xoay trên thiết bị kia rồi xoay máy. Màn hình sẽ xoay theo.",
+      buttons: "Nhấn từng nút trên thiết bị kia và đánh dấu.",
+      connectivity: "Trong cài đặt của thiết bị kia, kiểm tra Wi-Fi, mạng di động và Bluetooth có kết nối được không.",
     },
   },
   suggestions: {
@@ -53,8 +52,8 @@ export const steps: Translations["steps"] = {
       slowResponse: "Phản hồi chậm",
     },
     battery: {
-      notCharging: "Không sạc được",
-      loosePort: "Cổng sạc lỏng",
+      notCharging: "Không vào sạc",
+      loosePort: "Lỏng cổng",
       noCharger: "Không có sạc",
     },
     camera: {

@@ -7,9 +7,9 @@ export const tools: Translations["tools"] = {
   settingsFailed: "Không mở được Cài đặt",
   error: {
     title: "Công cụ này bị lỗi",
-    message: "Thử lại, hoặc kiểm tra bằng tay và chọn kết quả.",
+    message: "Hãy thử lại, hoặc tự kiểm tra bằng tay rồi chọn kết quả cho bước này.",
   },
-  otherDevice: "Kiểm tra bằng tay, không có số đo",
+  otherDevice: "Chỉ kiểm tra bằng tay",
   permission: {
     camera: {
       denied: "Không có quyền dùng camera – hãy mở Cài đặt",
@@ -57,7 +57,7 @@ export const tools: Translations["tools"] = {
       unknown: "$t(record.readings.chargingState.unknown)",
     },
     disclaimer: "Theo thiết bị báo. Không phải độ chai pin.",
-    unavailable: "Thiết bị không báo đủ. Hãy xem biểu tượng pin của máy.",
+    unavailable: "Thiếu số liệu. Hãy xem biểu tượng pin.",
   },
   camera: {
     capture: "Chụp ảnh",
@@ -147,7 +147,7 @@ export const tools: Translations["tools"] = {
       maskedByWifi: "Tắt Wi-Fi để xem",
     },
     bluetoothHint: {
-      default: "Chỉ xem trạng thái",
+      default: "Không dò quét",
       off: "Bật trong Cài đặt",
       unknown: "Cho phép trong Cài đặt",
     },

@@ -32,7 +32,7 @@ export const home = {
   },
   resume: {
     title: "Resume evaluation?",
-    message: "{{deviceLabel}} has {{recordedCount}} of {{stepCount}} steps recorded.\nNext up: {{nextTitle}}.",
+    message: "{{deviceLabel}} has {{recordedCount}} of {{stepCount}} steps recorded. Next up: {{nextTitle}}.",
     confirm: "Resume",
   },
 };

@@ -3,7 +3,7 @@ export const pairing = {
   title: "Pair with your store",
   message: "Enter the code from the store portal.",
   renewalTitle: "Pair again",
-  renewalMessage: "Enter a new code from the same store to upload these evaluations.",
+  renewalMessage: "Enter a new code from the same store to continue syncing.",
   code: "Pairing code",
   technicianName: "Technician name",
   technicianNamePlaceholder: "Your name",

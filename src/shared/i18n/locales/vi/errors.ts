@@ -39,7 +39,7 @@ export const errors: Translations["errors"] = {
     too_long: "Tối đa {{maxLength}} ký tự",
   },
   startup: {
-    unconfiguredTitle: "Ứng dụng chưa được thiết lập",
+    unconfiguredTitle: "Ứng dụng chưa thiết lập",
     unconfiguredMessage:
       "Bản này không có địa chỉ máy chủ an toàn (HTTPS) nên không gửi dữ liệu nào. Hãy nhờ quản trị viên cung cấp bản mới.",
     databaseTitle: "Không mở được hồ sơ",

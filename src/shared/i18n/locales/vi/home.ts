@@ -24,7 +24,7 @@ export const home: Translations["home"] = {
   unsyncedTitle_other: "{{count}} lượt đánh giá chưa tải lên",
   unsyncedMessage: {
     customer_device: "Đừng vội xóa hay trả máy.",
-    store_unit: "Dữ liệu tự tải lên khi ứng dụng đang mở và có mạng.",
+    store_unit: "Dữ liệu sẽ tự động tải lên khi ứng dụng đang mở và có kết nối mạng.",
   },
   allSyncedTitle: "Cửa hàng đã có đủ hồ sơ",
   offlineTitle: "Bạn đang ngoại tuyến",

@@ -17,9 +17,10 @@ export const pairing: Translations["pairing"] = {
   unpaired: {
     running: "Đang xóa dữ liệu cửa hàng…",
     title: "Đã xóa dữ liệu cửa hàng",
-    message: "Thiết bị không còn hồ sơ, ảnh hay thông tin đăng nhập nào. Bạn có thể gỡ Gradebench.",
+    message: "Máy không còn hồ sơ, ảnh hay thông tin đăng nhập. Có thể gỡ Gradebench.",
     reminderTitle: "Cửa hàng mua thiết bị này?",
-    reminderMessage: "Hãy nhờ khách đăng xuất tài khoản Apple hoặc Google trước khi xóa máy, nếu không máy sẽ bị khóa.",
+    reminderMessage:
+      "Hãy nhờ khách đăng xuất tài khoản Apple hoặc Google trước khi xóa máy, nếu không máy sẽ vẫn bị khóa.",
     failedTitle: "Vẫn còn dữ liệu cửa hàng",
     failedMessage: "Hồ sơ đã xóa nhưng còn vài tệp chưa xóa được. Hãy thử lại trước khi thiết bị rời quầy.",
   },

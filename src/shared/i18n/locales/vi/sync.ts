@@ -10,14 +10,14 @@ export const sync: Translations["sync"] = {
   uploadingRecord: "Đang tải hồ sơ lên…",
   uploadingPhoto: "Đang tải lên ảnh {{photoNumber}}/{{photoCount}}…",
   removeStoreData: "Xóa dữ liệu cửa hàng",
-  removeStoreDataHint: "Hãy xóa dữ liệu cửa hàng trước khi thiết bị rời quầy.",
+  removeStoreDataHint: "Hãy xóa dữ liệu cửa hàng trước khi thiết bị này rời khỏi quầy.",
   outOfScopeTitle_one: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeTitle_other: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeMessage:
     "Để tải lên, hãy nhờ quản lý thu hồi thiết bị này trên cổng quản lý rồi ghép nối lại với cửa hàng trước đó.",
   revoked: {
-    unsynced_one: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
-    unsynced_other: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa thiết bị này.",
+    unsynced_one: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa máy.",
+    unsynced_other: "{{count}} lượt đánh giá chưa tải lên. Đừng xóa máy.",
     allSynced: "Không còn gì chờ tải lên.",
     outOfScopeMessage: "Để tải lên, hãy ghép nối lại với cửa hàng trước đó.",
     pairAgain: "Ghép nối lại",

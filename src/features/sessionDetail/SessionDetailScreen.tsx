@@ -50,8 +50,8 @@ function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProp
   const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
   const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
   const isSharingOnlyAction = isRemote || (counts !== undefined && !canSync && !canRemoveStoreData);
-  // Keeps "Share PDF" on one row with the long label of "Remove store data".
-  const isShareButtonCompact = isNarrow && canRemoveStoreData;
+  // "Remove store data" is too long to share a narrow row with the full label.
+  const shareLabel = t(isNarrow && canRemoveStoreData ? "sessionDetail.sharePdfShort" : "sessionDetail.sharePdf");
   // Uploads and retry timers stop when the screen locks.
   useScreenWakeLock(canSync);
 
@@ -63,10 +63,10 @@ function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProp
             grow={1}
             variant={isSharingOnlyAction ? "primary" : "secondary"}
             icon="ios-share"
-            label={t(isShareButtonCompact ? "sessionDetail.sharePdfShort" : "sessionDetail.sharePdf")}
+            label={shareLabel}
             accessibilityLabel={t("sessionDetail.sharePdf")}
             onPress={shareReport}
-            style={isShareButtonCompact && styles.compactShareButton}
+            style={isNarrow && styles.compactShareButton}
           />
           {canSync && <Button grow={3} icon="sync" label={t("sync.syncNow")} onPress={syncNow} />}
           {canRemoveStoreData && <Button grow={3} label={t("sync.removeStoreData")} onPress={unpairDevice} />}

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
-import { pressButton } from "../../../test/renderApp";
+import { pressButton, renderApp } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
 import {
   createPhoneWithPendingSession,
@@ -46,6 +46,21 @@ describe("before the server has every record", () => {
     await expectUnpairingBlocked();
     expect(screen.getByText(/Connect to Wi-Fi and it uploads by itself/)).toBeOnTheScreen();
     expect(screen.getByText("Pending")).toBeOnTheScreen();
+  });
+
+  test("warns about a pending record while the other records cannot be counted", async () => {
+    const phone = await createPhoneWithPendingSession();
+    await renderApp(phone);
+    await screen.findByRole("button", { name: /Pixel 8/ });
+    const { executeStatement } = phone.connection;
+    phone.connection.executeStatement = (sql, parameters) =>
+      sql.includes("count(") ? Promise.reject(new Error("disk I/O error")) : executeStatement(sql, parameters);
+
+    await pressButton(/Pixel 8/);
+
+    await screen.findByRole("heading", { name: "Completed" });
+    expect(screen.getByText(/Connect to Wi-Fi and it uploads by itself/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Sync now" })).toBeEnabled();
   });
 
   test("shows the progress of an upload", async () => {

@@ -17,5 +17,5 @@ export const useSessionDetailStyles = createThemedStyles(({ colors, radii, spaci
     borderRadius: radii.tile,
     backgroundColor: colors.inset,
   },
-  compactShareButton: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  compactShareButton: { paddingHorizontal: spacing.sm },
 }));

@@ -14,7 +14,7 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
   longLabelCount: { minWidth: "32%" },
   shortLabelCount: { flex: 1 },
   wrappingCount: { flexGrow: 1, minWidth: "24%" },
-  stepStatus: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
+  stepStatus: { maxWidth: "100%", flexDirection: "row", alignItems: "center", marginBottom: spacing.xxs },
   readings: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   reading: { flexShrink: 1 },
   media: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.md },
@@ -23,7 +23,6 @@ export const useRecordStyles = createThemedStyles(({ colors, radii, sizes, spaci
   touchMapText: { flex: 1 },
   photoItem: { flex: 1, maxWidth: "50%", gap: spacing.xs },
   halfWidth: { minWidth: "40%" },
-  photo: { minHeight: sizes.recordPhoto },
   thumbnail: {
     alignItems: "center",
     justifyContent: "center",

@@ -44,7 +44,7 @@ export const record: Translations["record"] = {
   },
   condition: {
     activationLock: {
-      title: "アカウントロック",
+      title: "所有者ロック",
       pass: "オフ",
       fail: "オン",
     },

@@ -7,8 +7,8 @@ export const sessionDetail: Translations["sessionDetail"] = {
   shareFailed: "PDFを共有できませんでした",
   wait: {
     title: "まだ端末を初期化・返却しないでください",
-    offline: "この記録は店舗での受信が未確認です。Wi-Fiに接続すると自動でアップロードされます。",
-    uploading: "この記録はまだ店舗に届ききっていません。アップロード中はアプリを開いたままにしてください。",
+    offline: "店舗での受信が未確認です。Wi-Fiに接続すると自動でアップロードされます。",
+    uploading: "この記録はまだ店舗に届ききっていません。アプリを開いたままにしてください。",
     failed: "この記録は店舗に届ききっていません。理由は下に表示されています。",
     photoMissing: "記録は届いていますが写真が足りません。店長にポータルでその写真を削除してもらい、同期してください。",
     otherRecords: "この記録は届いていますが、端末に未アップロードの記録があります。",
@@ -20,6 +20,6 @@ export const sessionDetail: Translations["sessionDetail"] = {
   },
   remote: {
     title: "店舗の記録から表示",
-    message: "この査定は端末には保存されていません。",
+    message: "この査定は端末内にありません。",
   },
 };

@@ -9,15 +9,15 @@ export const summary: Translations["summary"] = {
   moreConditions: "その他の状態確認",
   moreConditionsDetail: "任意 · {{checkedCount}}/{{checkCount}}項目を確認",
   conditionHint: {
-    activationLock: "持ち主のアカウント",
-    carrierLock: "特定の通信会社のみ",
+    activationLock: "Apple・Google",
+    carrierLock: "通信会社の制限",
     screenGlass: "ひび、欠け",
     housing: "フレームと背面",
     liquidDamage: "水没シール、腐食",
     batterySwelling: "画面や背面の浮き",
   },
   hint: {
-    stepMissing: "{{stepTitle}}の結果がありません。行をタップして記録してください。",
+    stepMissing: "{{stepTitle}}の結果がありません。\n行をタップして記録してください。",
     bothMissing: "グレードを選び、査定額を入力してください。",
     gradeMissing: "グレードを選んでください。",
     offerMissing: "査定額を入力してください。",

@@ -3,13 +3,13 @@ import type { Translations } from "../en";
 export const record: Translations["record"] = {
   listSeparator: ", ",
   labelledValue: "{{label}}: {{value}}",
-  noResult: "Chưa có kết quả",
+  noResult: "Chưa ghi",
   touchMap: "Cảm ứng",
-  touchMapLegend: "Ô đậm = đã chạm",
+  touchMapLegend: "Ô xanh = đã chạm",
   conditionTitle: "Tình trạng",
   openPhoto: "Mở ảnh: {{title}}",
   photoUnavailable: "Chưa tải được.\nChạm để thử lại.",
-  photoLost: "Ảnh đã mất hoặc bị xóa",
+  photoLost: "Ảnh đã mất\nhoặc bị xóa",
   status: {
     in_progress: "Chưa hoàn tất",
     completed: "$t(status.session.completed)",

@@ -7,11 +7,11 @@ export const sessionDetail: Translations["sessionDetail"] = {
   shareFailed: "Không chia sẻ được PDF",
   wait: {
     title: "Đừng vội xóa máy hay trả lại cho khách",
-    offline: "Cửa hàng chưa xác nhận hồ sơ này. Kết nối Wi-Fi để tự tải lên.",
-    uploading: "Cửa hàng chưa có đủ hồ sơ này. Hãy để ứng dụng mở trong khi tải lên.",
+    offline: "Cửa hàng chưa xác nhận hồ sơ này. Hãy kết nối Wi-Fi để tự tải lên.",
+    uploading: "Cửa hàng chưa có đủ hồ sơ này. Hãy để ứng dụng mở khi tải lên.",
     failed: "Cửa hàng chưa có đủ hồ sơ này. Lý do ở bên dưới.",
     photoMissing: "Cửa hàng đã có hồ sơ nhưng thiếu ảnh. Hãy nhờ quản lý xóa ảnh đó trên cổng quản lý rồi đồng bộ.",
-    otherRecords: "Cửa hàng đã có hồ sơ này, nhưng còn hồ sơ khác trên thiết bị chưa tải lên.",
+    otherRecords: "Cửa hàng đã có hồ sơ này, nhưng còn hồ sơ khác chưa tải lên.",
     outOfScopeRecords: "$t(sessionDetail.wait.otherRecords) $t(sync.outOfScopeMessage)",
   },
   saved: {

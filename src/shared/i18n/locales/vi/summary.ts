@@ -9,15 +9,15 @@ export const summary: Translations["summary"] = {
   moreConditions: "Kiểm tra tình trạng khác",
   moreConditionsDetail: "Không bắt buộc · {{checkedCount}}/{{checkCount}}",
   conditionHint: {
-    activationLock: "Tài khoản chủ máy",
+    activationLock: "Tài khoản khách",
     carrierLock: "Chỉ một nhà mạng",
     screenGlass: "Nứt, mẻ",
-    housing: "Khung và mặt lưng",
+    housing: "Khung, mặt lưng",
     liquidDamage: "Giấy quỳ, ăn mòn",
     batterySwelling: "Màn, lưng bị vênh",
   },
   hint: {
-    stepMissing: "{{stepTitle}} chưa có kết quả. Chạm vào dòng đó để ghi.",
+    stepMissing: "{{stepTitle}} chưa ghi. Hãy chạm vào dòng đó.",
     bothMissing: "Chọn hạng và nhập giá để hoàn tất.",
     gradeMissing: "Chọn hạng để hoàn tất.",
     offerMissing: "Nhập giá để hoàn tất.",

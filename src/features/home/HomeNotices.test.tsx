@@ -99,6 +99,20 @@ describe("after a revocation", () => {
     expect(screen.getByRole("button", { name: "New evaluation" })).toBeDisabled();
   });
 
+  test("a record no longer shows its earlier connection error", async () => {
+    const services = await createTestServices();
+    services.syncApi.setFault("lost_request", "putSession");
+    await createCompletedSession(services);
+    await services.syncEngine.syncNow();
+    services.syncApi.setFault(null);
+    await revokePairing(services);
+
+    await renderApp(services);
+
+    await screen.findByText("Uploads after re-pairing");
+    expect(screen.queryByText(/Check the connection/)).toBeNull();
+  });
+
   test("pairing with the same store uploads the kept record", async () => {
     const { server, store } = await launchRevokedApp();
 

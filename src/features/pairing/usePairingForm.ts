@@ -3,13 +3,11 @@ import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { getErrorCode, type ErrorCode } from "../../shared/domain/appError";
+import { getErrorCode, isConnectionError, type ErrorCode } from "../../shared/domain/appError";
 import { pairingSchema } from "../../shared/domain/inputSchemas";
 import type { PairingInput } from "../../shared/domain/pairing";
 import { useStoredPairing } from "../../shared/hooks/usePairing";
 import { useRuntime } from "../../shared/hooks/useRuntime";
-
-const CONNECTION_ERROR_CODES: ErrorCode[] = ["offline", "no_response", "timeout"];
 
 interface PairingFailure {
   title: string;
@@ -58,7 +56,7 @@ export function usePairingForm(onPaired: () => void): PairingForm {
   }
 
   function describeFailure(code: ErrorCode): PairingFailure {
-    if (!CONNECTION_ERROR_CODES.includes(code)) {
+    if (!isConnectionError(code)) {
       return { title: t("pairing.failed"), message: t(`errors.code.${code}`) };
     }
     // With a date in the past, the server's certificate is not valid yet and the request gets no response.

@@ -54,3 +54,7 @@ export function getErrorCode(error: unknown): ErrorCode {
   }
   return STORAGE_FULL_PATTERN.test(getRootMessage(error)) ? "storage_full" : "unknown";
 }
+
+export function isConnectionError(code: ErrorCode): boolean {
+  return code === "offline" || code === "no_response" || code === "timeout";
+}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { isConnectionError } from "../domain/appError";
 import type { SessionListItem } from "../domain/session";
 import { formatStoreTime } from "../domain/storeTime";
 import { useIsConnected } from "./useIsConnected";
@@ -37,7 +38,8 @@ export function useUploadStatus(session: SessionListItem): UploadStatus {
     const text = photoNumber === 0 ? t("sync.uploadingRecord") : t("sync.uploadingPhoto", { photoNumber, photoCount });
     return { kind: "uploading", text, fraction };
   }
-  if (session.syncErrorCode !== null) {
+  // After a revocation, a better connection would not resume the upload.
+  if (session.syncErrorCode !== null && !(isRevoked && isConnectionError(session.syncErrorCode))) {
     const retryText = session.nextRetryAt === null ? null : describeNextAttempt();
     return { kind: "failed", text: t(`errors.code.${session.syncErrorCode}`), retryText };
   }

@@ -100,6 +100,18 @@ test("a technician records a decline and then a purchase, once for each double c
   await expect(events).toHaveText([/^Purchased for \$335\.50/, /^Declined/, /^Record received/, /^Device paired/]);
 });
 
+test("a click on the Seen before notice opens the record", async ({ page, request, store }) => {
+  await uploadEvaluation(request, store);
+  const recordPath = await uploadEvaluation(request, store);
+  await signInAs(page, store, "technician");
+  await page.goto("/portal/counter");
+
+  // Without `force`, Playwright refuses to click through the link's hit area.
+  await page.getByText("Seen before").click({ force: true });
+
+  await expect(page).toHaveURL(recordPath);
+});
+
 test("axe finds no violation on Counter", async ({ page, request, store }) => {
   await uploadEvaluation(request, store, { photos: [buildPhoto("front"), buildPhoto("rear")] });
   await uploadEvaluation(request, store, { status: "in_progress", completedAt: null });

@@ -17,6 +17,7 @@ test("filters stay in the URL and are removable, and an empty result states its 
   await uploadEvaluation(request, store, { grade: "C" });
   await page.goto("/portal/evaluations?status=unknown");
 
+  await getButton(page, "Filters").click();
   await page.getByRole("combobox", { name: "Grade" }).selectOption("A");
   await expect(page).toHaveURL(/grade=A/);
   await page.reload();
@@ -71,6 +72,7 @@ test("axe finds no violation on Evaluations", async ({ page, request, store }) =
   await uploadEvaluation(request, store, { status: "in_progress", completedAt: null });
 
   await page.goto("/portal/evaluations?search=pixel");
+  await getButton(page, "Filters").click();
 
   await expect(page.getByText("Seen before")).toBeVisible();
   await expectNoAxeViolations(page);

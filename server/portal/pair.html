@@ -28,7 +28,7 @@
       </section>
       <noscript>Open Gradebench and type the code shown on the store’s Counter page.</noscript>
       <section class="install">
-        <p id="install-hint">No app on this device? Ask the store to help you install it.</p>
+        <p id="install-hint">No app on this device? Ask the store for help.</p>
         <a id="ios-link" class="button" hidden>Install for iPhone</a>
         <a id="android-link" class="button" hidden>Install for Android</a>
       </section>

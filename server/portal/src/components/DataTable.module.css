@@ -27,20 +27,15 @@
     }
   }
 
-  th {
-    color: var(--color-text-secondary);
-    font-size: 0.75rem;
-    font-weight: 600;
-    letter-spacing: 0.03em;
-    text-transform: uppercase;
-  }
-
   td {
     min-width: 5.5rem;
     overflow-wrap: anywhere;
 
-    &[data-kind="actions"] {
+    &[data-kind] {
       min-width: 0;
+    }
+
+    &[data-kind="actions"] {
       padding-block: 0;
     }
   }
@@ -51,10 +46,25 @@
   }
 }
 
+.captionedValue {
+  display: flex;
+  flex-direction: column;
+}
+
+.caption {
+  color: var(--color-text-secondary);
+  font-size: var(--mantine-font-size-xs);
+}
+
 /* Otherwise one long first cell takes the free width, and every other column wraps. */
 @container (width >= 40rem) {
   .table td:first-child > * {
     max-width: 45cqi;
+  }
+
+  /* A table of three columns has width to spare. */
+  .table td:first-child:nth-last-child(3) > * {
+    max-width: 62cqi;
   }
 }
 
@@ -72,36 +82,66 @@
     }
 
     tbody tr {
-      display: grid;
-      grid-template-columns: minmax(0, 1fr) auto;
-      align-items: center;
-      row-gap: 0.5rem;
-      padding-block: 1rem;
+      display: flex;
+      flex-wrap: wrap;
+      align-items: start;
+      gap: 0.25rem 0.5rem;
+      padding-block: 0.875rem;
 
       &:first-child {
         border-top: none;
       }
+
+      /* A line break between the first line and the values below it. */
+      &::after {
+        content: "";
+        order: 1;
+        width: 100%;
+        margin-top: -0.25rem;
+      }
     }
 
     td {
+      min-width: 0;
       padding: 0;
+
+      &:first-child {
+        flex: 1 1 0;
+      }
+
+      &[data-label]::before {
+        content: attr(data-label) " ";
+        color: var(--color-text-secondary);
+        font-size: var(--mantine-font-size-xs);
+      }
     }
 
-    td[data-kind="actions"] {
-      grid-area: 1 / 2;
-    }
+    td[data-kind="figure"] {
+      order: 2;
+      text-align: start;
 
-    td:not(:first-child, :empty, [data-kind="actions"]) {
-      display: flex;
-      grid-column: 1 / -1;
-      justify-content: space-between;
-      gap: 1rem;
-      text-align: end;
+      &:last-child {
+        flex: auto;
+        text-align: end;
+      }
 
       &::before {
-        content: attr(data-header);
-        flex: none;
-        color: var(--color-text-secondary);
+        display: block;
+      }
+    }
+
+    td:not(:first-child, [data-kind]) {
+      order: 2;
+      width: 100%;
+      /* The width of SummaryCell's tile and gap. */
+      padding-inline-start: 3.25rem;
+      font-size: var(--mantine-font-size-xs);
+
+      .captionedValue {
+        display: inline-flex;
+        flex-flow: row wrap;
+        align-items: last baseline;
+        column-gap: 0.5rem;
       }
     }
   }

@@ -1,13 +1,19 @@
 import { VisuallyHidden } from "@mantine/core";
 import type { ReactNode } from "react";
+import textClasses from "../theme/text.module.css";
 import { Card } from "./Card.tsx";
 import classes from "./DataTable.module.css";
 
 export interface Column<Row> {
   header: string;
   renderCell: (row: Row) => ReactNode;
-  /** `number` aligns the column to the end. `actions` also hides its header. */
-  kind?: "number" | "actions";
+  /**
+   * Each kind aligns the column to the end, and `actions` hides its header. In the narrow layout, `amount` and
+   * `actions` are beside the first cell, and the `figure` cells share a line.
+   */
+  kind?: "figure" | "amount" | "actions";
+  /** Repeats `header` in the narrow layout, for a value that is unclear without it. */
+  isLabelled?: boolean;
 }
 
 interface DataTableProps<Row> {
@@ -19,7 +25,7 @@ interface DataTableProps<Row> {
   emptyState?: ReactNode;
 }
 
-/** A table in a card. In a narrow container each row becomes a block of labelled values under its first cell. */
+/** A table in a card. In a narrow container each row becomes a list item, with the values under its first cell. */
 export function DataTable<Row extends { id: string | number }>(props: DataTableProps<Row>): ReactNode {
   const { label, columns, rows, emptyState } = props;
   if (rows.length === 0) return <Card>{emptyState}</Card>;
@@ -29,7 +35,7 @@ export function DataTable<Row extends { id: string | number }>(props: DataTableP
         <thead>
           <tr>
             {columns.map(({ header, kind }) => (
-              <th key={header} scope="col" data-kind={kind}>
+              <th key={header} scope="col" className={textClasses.overline} data-kind={kind}>
                 {kind === "actions" ? <VisuallyHidden>{header}</VisuallyHidden> : header}
               </th>
             ))}
@@ -38,8 +44,8 @@ export function DataTable<Row extends { id: string | number }>(props: DataTableP
         <tbody>
           {rows.map((row) => (
             <tr key={row.id}>
-              {columns.map(({ header, kind, renderCell }) => (
-                <td key={header} data-header={header} data-kind={kind}>
+              {columns.map(({ header, kind, isLabelled, renderCell }) => (
+                <td key={header} data-label={isLabelled || kind === "figure" ? header : undefined} data-kind={kind}>
                   {renderCell(row)}
                 </td>
               ))}

@@ -1,5 +1,7 @@
 import { DatePickerInput } from "@mantine/dates";
+import { mdiCalendarOutline } from "@mdi/js";
 import type { ReactNode } from "react";
+import { Icon } from "./Icon.tsx";
 
 interface DayRangeFilterProps {
   /** The first and last day, as "YYYY-MM-DD". `to` is absent between the two clicks of a selection. */
@@ -15,6 +17,9 @@ export function DayRangeFilter({ from, to, onChange }: DayRangeFilterProps): Rea
       label="Dates"
       placeholder="All dates"
       valueFormat="MMM D"
+      // A range and its clear button need the whole width of a narrow field.
+      leftSection={from === undefined && <Icon path={mdiCalendarOutline} />}
+      leftSectionPointerEvents="none"
       allowSingleDateInRange
       clearable
       value={[from ?? null, to ?? null]}

@@ -23,11 +23,11 @@ export function Dialog({ title, width = 480, onClose, children }: DialogProps): 
       <Modal.Overlay />
       <Modal.Content radius="lg">
         {/* Without this role, the header element is a second banner landmark. */}
-        <Modal.Header role="presentation" pt="md" pb="xs">
-          <Modal.Title fz="xl" lh="xl" fw={700} style={{ overflowWrap: "anywhere" }}>
+        <Modal.Header role="presentation" pt="md" pb={6} style={{ alignItems: "start" }}>
+          <Modal.Title fz="xl" lh="xl" fw={700} py="xs" style={{ overflowWrap: "anywhere" }}>
             {title}
           </Modal.Title>
-          <Modal.CloseButton size="xl" iconSize={22} aria-label="Close" />
+          <Modal.CloseButton size="xl" iconSize={22} me={-6} aria-label="Close" />
         </Modal.Header>
         <Modal.Body>{children}</Modal.Body>
       </Modal.Content>

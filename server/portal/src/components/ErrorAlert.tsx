@@ -8,7 +8,7 @@ import { Icon } from "./Icon.tsx";
 export function ErrorAlert({ error }: { error: Error | null }): ReactNode {
   if (!error) return null;
   return (
-    <Alert color="danger" p="sm" icon={<Icon path={mdiAlertCircleOutline} />}>
+    <Alert color="danger" icon={<Icon path={mdiAlertCircleOutline} />}>
       {getErrorMessage(error)}
     </Alert>
   );

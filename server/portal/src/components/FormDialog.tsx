@@ -1,9 +1,10 @@
-import { Alert, Button, Stack } from "@mantine/core";
+import { Button, Stack } from "@mantine/core";
 import { useState, type ReactNode } from "react";
 import { hasErrorCode, type ErrorCode } from "../api/client.ts";
 import type { Tone } from "../theme/theme.ts";
 import { Dialog, DialogActions } from "./Dialog.tsx";
 import { ErrorAlert } from "./ErrorAlert.tsx";
+import { WarningAlert } from "./WarningAlert.tsx";
 
 export interface FormDialogProps {
   title: string;
@@ -37,11 +38,7 @@ export function FormDialog(props: FormDialogProps): ReactNode {
         <Stack>
           {children}
           {!isFieldError && <ErrorAlert error={mutation.error} />}
-          {isConfirmingDiscard && (
-            <Alert color="warning" p="sm">
-              Your changes aren’t saved. Discard them?
-            </Alert>
-          )}
+          {isConfirmingDiscard && <WarningAlert>Your changes aren’t saved. Discard them?</WarningAlert>}
           <DialogActions>
             {/* The key remounts the button, so that autoFocus scrolls the question into view. */}
             <Button

@@ -13,7 +13,12 @@ export function PageHeader({ title, description, actions }: PageHeaderProps): Re
   usePageTitle(title);
   return (
     <Group justify="space-between" gap="sm" mb="md">
-      <Box flex={{ base: "1 1 14rem", sm: "1 1 18rem" }} miw={0} style={{ overflowWrap: "anywhere" }}>
+      {/* The title takes the free width of a shared line. On a line of their own, the actions fill it. */}
+      <Box
+        flex={{ base: "999 1 14rem", sm: "999 1 auto", lg: "999 1 16rem" }}
+        miw={0}
+        style={{ overflowWrap: "anywhere" }}
+      >
         <Title lts="-0.02em">{title}</Title>
         {description && (
           <Text c="dimmed" size="sm">
@@ -21,7 +26,11 @@ export function PageHeader({ title, description, actions }: PageHeaderProps): Re
           </Text>
         )}
       </Box>
-      {actions && <Group gap="sm">{actions}</Group>}
+      {actions && (
+        <Group gap="sm" flex="1 1 auto" grow preventGrowOverflow={false}>
+          {actions}
+        </Group>
+      )}
     </Group>
   );
 }

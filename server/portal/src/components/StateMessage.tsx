@@ -1,7 +1,7 @@
-import { Stack, Text, ThemeIcon, Title } from "@mantine/core";
+import { Stack, Text, Title } from "@mantine/core";
 import type { ReactNode } from "react";
 import type { Tone } from "../theme/theme.ts";
-import { Icon } from "./Icon.tsx";
+import { Illustration } from "./Illustration.tsx";
 
 interface StateMessageProps {
   icon: string;
@@ -15,11 +15,11 @@ interface StateMessageProps {
 /** The layout of every empty, error, forbidden and not-found state. It has no background: put it in a Card. */
 export function StateMessage({ icon, tone = "success", title, description, action }: StateMessageProps): ReactNode {
   return (
-    <Stack align="center" ta="center" gap="xs" py={40} px="md">
-      <ThemeIcon variant="light" color={tone} size={72} radius="50%" mb="xs">
-        <Icon path={icon} size={34} />
-      </ThemeIcon>
-      <Title order={2}>{title}</Title>
+    <Stack align="center" ta="center" gap="xs" py={{ base: "sm", sm: "xl" }} px="xs">
+      <Illustration icon={icon} tone={tone} />
+      <Title order={2} mt={4}>
+        {title}
+      </Title>
       <Text c="dimmed" maw={420} mb={action ? "xs" : 0} style={{ overflowWrap: "anywhere", textWrap: "balance" }}>
         {description}
       </Text>

@@ -1,23 +1,19 @@
-import { Box, Group, Text, ThemeIcon } from "@mantine/core";
+import { Box, Group, Text } from "@mantine/core";
 import type { ReactNode } from "react";
-import type { Tone } from "../theme/theme.ts";
-import { Icon } from "./Icon.tsx";
 
 interface SummaryCellProps {
-  icon: string;
-  tone?: Tone;
+  /** An icon, grade or avatar of 40 by 40 pixels. */
+  tile: ReactNode;
   title: ReactNode;
   caption?: ReactNode;
 }
 
-/** An icon tile, a title and a caption: the start of a table or list row. */
-export function SummaryCell({ icon, tone = "neutral", title, caption }: SummaryCellProps): ReactNode {
+/** The first cell of a DataTable row. */
+export function SummaryCell({ tile, title, caption }: SummaryCellProps): ReactNode {
   return (
-    <Group gap="sm" wrap="nowrap">
-      <ThemeIcon variant="light" color={tone} size={40} radius="sm">
-        <Icon path={icon} />
-      </ThemeIcon>
-      <Box miw={0} style={{ overflowWrap: "anywhere" }}>
+    <Group gap="sm" wrap="nowrap" align="start" miw="9rem">
+      {tile}
+      <Box miw={0} my="auto" style={{ overflowWrap: "anywhere" }}>
         <Text fw={600}>{title}</Text>
         {caption && (
           <Text size="xs" c="dimmed">

@@ -15,6 +15,15 @@ const homeButton = (
   </Button>
 );
 
+/** The action of an empty state that a first evaluation ends. */
+export function CounterButton(): ReactNode {
+  return (
+    <Button component={Link} to="/counter">
+      Go to Counter
+    </Button>
+  );
+}
+
 export function LoadingState(): ReactNode {
   return (
     <Card>

@@ -5,7 +5,7 @@ import type { EvaluationFilter } from "../../../src/domain/evaluationFilter.ts";
 import { MAX_XLSX_ROW_COUNT, type ExportFormat } from "../../../src/domain/exportFormats.ts";
 import { joinPhrases } from "../../../src/domain/labels.ts";
 import { FormDialog } from "../components/FormDialog.tsx";
-import { showSuccess } from "../components/notifications.ts";
+import { showSuccess } from "../components/notifications.tsx";
 import { listActiveFilters } from "../pages/evaluations/filterLabels.ts";
 import { useSession } from "../session/useSession.ts";
 import { downloadExport } from "./downloadExport.ts";
@@ -23,7 +23,7 @@ export function ExportDialog({ filter, onClose }: ExportDialogProps): ReactNode 
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  const mutation = useMutation({
+  const exportRecords = useMutation({
     mutationFn: () => {
       abortController.current = new AbortController();
       return downloadExport({ format, filter: { ...filter, dateBasis } }, abortController.current.signal);
@@ -39,14 +39,14 @@ export function ExportDialog({ filter, onClose }: ExportDialogProps): ReactNode 
     <FormDialog
       title="Export"
       submitLabel="Download"
-      mutation={mutation}
-      onSubmit={() => mutation.mutate()}
+      mutation={exportRecords}
+      onSubmit={() => exportRecords.mutate()}
       onClose={onClose}
     >
       <Text c="dimmed" style={{ overflowWrap: "anywhere" }}>
         {joinPhrases([...filterLabels, !filter.from && !filter.to && "All dates"])}
       </Text>
-      <Radio.Group label="Records" value={dateBasis} onChange={setDateBasis} disabled={mutation.isPending}>
+      <Radio.Group label="Records" value={dateBasis} onChange={setDateBasis} disabled={exportRecords.isPending}>
         <Stack gap="sm" mt={4}>
           <Radio value="evaluation" label="By evaluation date" description="Everything evaluated on these dates." />
           <Radio
@@ -56,7 +56,7 @@ export function ExportDialog({ filter, onClose }: ExportDialogProps): ReactNode 
           />
         </Stack>
       </Radio.Group>
-      <Radio.Group label="Format" value={format} onChange={setFormat} disabled={mutation.isPending}>
+      <Radio.Group label="Format" value={format} onChange={setFormat} disabled={exportRecords.isPending}>
         <Stack gap="sm" mt={4}>
           <Radio
             value="xlsx"
@@ -70,8 +70,8 @@ export function ExportDialog({ filter, onClose }: ExportDialogProps): ReactNode 
           />
         </Stack>
       </Radio.Group>
-      {mutation.isPending && (
-        <Alert role="status" color="info" p="sm" icon={<Loader size={18} color="var(--color-info)" />}>
+      {exportRecords.isPending && (
+        <Alert role="status" color="info" icon={<Loader size={18} color="var(--color-info)" />}>
           Exporting… A large export can take a minute. Keep this window open.
         </Alert>
       )}

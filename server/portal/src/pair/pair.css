@@ -20,6 +20,7 @@ body {
   padding: 1rem;
   background: var(--gradient-brand);
   font: 0.9375rem / 1.4 var(--font-text);
+  text-wrap-style: pretty;
 }
 
 header {

@@ -13,7 +13,7 @@ import { Link } from "react-router";
 import { ROLE_LABELS } from "../../../src/domain/roles.ts";
 import { api, getResponseData } from "../api/client.ts";
 import { Icon } from "../components/Icon.tsx";
-import { showError } from "../components/notifications.ts";
+import { showError } from "../components/notifications.tsx";
 import { discardDrafts } from "../session/drafts.ts";
 import { useSession } from "../session/useSession.ts";
 import classes from "./Shell.module.css";

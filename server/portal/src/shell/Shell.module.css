@@ -73,13 +73,22 @@
   justify-content: space-between;
   gap: 0.25rem;
   padding: 0.7rem 0.625rem 0.7rem 0.75rem;
-  border: 1px solid var(--color-brand-outline);
+  border: 1px solid transparent;
   border-radius: var(--mantine-radius-md);
   background: var(--color-brand-control);
   font-size: var(--mantine-font-size-sm);
   font-weight: 600;
   line-height: var(--mantine-line-height-sm);
   overflow-wrap: anywhere;
+
+  &:is(button) {
+    border-color: var(--color-brand-outline);
+  }
+}
+
+/* The menu is as wide as its button, and an item needs more room than the button's text. */
+.topBar .storeSwitcher {
+  gap: 1.25rem;
 }
 
 .menu {

@@ -1,4 +1,4 @@
-import { Drawer, UnstyledButton, useMatches } from "@mantine/core";
+import { Box, Drawer, UnstyledButton, useMatches } from "@mantine/core";
 import { useDidUpdate, useDisclosure } from "@mantine/hooks";
 import { mdiMenu } from "@mdi/js";
 import { useRef, type ReactNode } from "react";
@@ -29,6 +29,9 @@ export function Shell(): ReactNode {
         <UnstyledButton className={classes.roundIcon} aria-label="Open menu" onClick={drawer.open}>
           <Icon path={mdiMenu} size={24} />
         </UnstyledButton>
+        <Box visibleFrom="xs" me="xs">
+          <Logo />
+        </Box>
         <StoreSwitcher />
       </header>
       <Drawer.Root opened={isDrawerOpen && !hasSidebar} onClose={drawer.close} size={288}>

@@ -1,10 +1,21 @@
+/* Mantine draws a blurred overlay on a loading button. */
+.button::before {
+  display: none;
+}
+
 .input {
+  text-overflow: ellipsis;
+
   &:not([data-error], :focus, :focus-within) {
     border-color: var(--color-outline);
   }
 
   &:not([data-disabled]) {
     background-color: var(--color-card);
+  }
+
+  &[readonly] {
+    background-color: var(--color-inset);
   }
 
   &:focus-within {
@@ -23,12 +34,16 @@
   font-weight: 600;
 }
 
+.inputLabel + .inputCaption {
+  margin-top: -0.25rem;
+}
+
 .inputCaption {
   font-size: var(--mantine-font-size-xs);
   line-height: var(--mantine-line-height-xs);
 }
 
-.selectionControl:not(:checked, [data-checked]) {
+.selectionControl:not(:checked, [data-checked], :disabled) {
   border-color: var(--color-outline);
 }
 

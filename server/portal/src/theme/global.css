@@ -15,6 +15,7 @@
 
 body {
   background: var(--color-page);
+  text-wrap-style: pretty;
 }
 
 time {

@@ -70,17 +70,30 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     ActionIcon: { defaultProps: { size: 44, variant: "subtle", color: "neutral" } },
-    Alert: { classNames: { message: classes.alertMessage } },
+    Alert: {
+      defaultProps: { p: "sm" },
+      classNames: { message: classes.alertMessage },
+      styles: { icon: { marginInlineEnd: 8, marginTop: 0 } },
+    },
+    Avatar: {
+      defaultProps: { size: 40, "aria-hidden": true },
+      styles: { placeholder: { fontSize: 14, fontWeight: 600 } },
+    },
     Button: {
       defaultProps: { size: "md" },
+      classNames: { root: classes.button },
       styles: { root: { "--button-height-md": "2.75rem", "--button-padding-x-md": "1.125rem" } },
     },
-    Checkbox: { defaultProps: { size: "md", radius: "xs" }, classNames: { input: classes.selectionControl } },
+    Checkbox: {
+      defaultProps: { size: "md", radius: "xs", iconColor: "var(--color-on-primary)" },
+      classNames: { input: classes.selectionControl },
+    },
     DatePickerInput: {
       defaultProps: {
         size: "md",
         hideOutsideDates: true,
         weekendDays: [],
+        styles: { input: { overflow: "hidden", whiteSpace: "nowrap" } },
         // The default padding makes the calendar wider than a 320px screen.
         popoverProps: { styles: { dropdown: { padding: 4 } } },
         clearButtonProps: { "aria-label": "Clear dates" },
@@ -103,11 +116,14 @@ export const theme = createTheme({
       styles: { item: { minHeight: 44 } },
     },
     NativeSelect: FIELD_DEFAULTS,
-    Notification: { defaultProps: { withBorder: true } },
+    Notification: {
+      defaultProps: { withBorder: true, p: "sm" },
+      styles: { icon: { color: "var(--color-on-primary)" } },
+    },
     PasswordInput: FIELD_DEFAULTS,
     Popover: { defaultProps: { shadow: "md" } },
     Radio: {
-      defaultProps: { size: "md" },
+      defaultProps: { size: "md", iconColor: "var(--color-on-primary)" },
       classNames: { radio: classes.selectionControl },
       styles: { description: { marginTop: 0 } },
     },
@@ -121,11 +137,11 @@ export const theme = createTheme({
         checkIconPosition: "right",
         allowDeselect: false,
         maxDropdownHeight: 180,
-        comboboxProps: { withinPortal: false },
+        comboboxProps: { withinPortal: false, shadow: "md" },
       },
       classNames: { option: classes.option },
     },
-    Textarea: FIELD_DEFAULTS,
+    Textarea: { ...FIELD_DEFAULTS, styles: { input: { paddingBlock: 10 } } },
     TextInput: FIELD_DEFAULTS,
   },
 });

@@ -10,6 +10,10 @@
   --color-primary: light-dark(#11745a, #4ccb9e);
   --color-on-primary: light-dark(#ffffff, #06231a);
   --color-accent: #d9822b;
+  --color-chart-other: light-dark(#b4e0cd, #2b5c4b);
+  --color-chart-pass: #2fa57f;
+  --color-chart-fail: light-dark(#d2443a, #f0776c);
+  --color-photo-backdrop: #0f1513;
 
   --color-success: light-dark(#065f46, #7fe3bc);
   --color-success-surface: light-dark(#ddf5ea, #12382b);

@@ -54,7 +54,7 @@ export function LabelDialog({ evaluation, onClose }: LabelDialogProps): ReactNod
           <div className={classes.preview}>
             <Label evaluation={evaluation} />
           </div>
-          <Text c="dimmed">Choose your label printer, 50 × 25 mm paper and 100% scale.</Text>
+          <Text c="dimmed">Print on 50 × 25 mm labels at 100% scale.</Text>
           <DialogActions>
             <Button variant="default" onClick={() => printPage()}>
               Print again

@@ -1,4 +1,4 @@
-import { Alert, SegmentedControl, Text, TextInput } from "@mantine/core";
+import { SegmentedControl, Text, TextInput } from "@mantine/core";
 import { useForm, type FormErrors } from "@mantine/form";
 import { useState, type ReactNode } from "react";
 import {
@@ -15,6 +15,7 @@ import type { Schemas } from "../../api/client.ts";
 import { useFormDraft } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { FormDialog } from "../FormDialog.tsx";
+import { WarningAlert } from "../WarningAlert.tsx";
 import { ReasonInput } from "./ReasonInput.tsx";
 import { useRecordOutcome } from "./useRecordOutcome.ts";
 
@@ -34,9 +35,9 @@ function PurchaseReversalWarning({ evaluation }: Pick<OutcomeDialogProps, "evalu
   const { amountPaid, purchaseDate, store } = evaluation;
   if (amountPaid === null || purchaseDate === null) return null;
   return (
-    <Alert color="warning" p="sm">
-      This takes {formatMoney(amountPaid, store)} off the amount paid out on {formatDay(purchaseDate)}.
-    </Alert>
+    <WarningAlert>
+      This takes {formatMoney(amountPaid, store)} off the payouts of {formatDay(purchaseDate)}.
+    </WarningAlert>
   );
 }
 

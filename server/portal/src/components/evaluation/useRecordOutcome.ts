@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import type { OutcomeInput } from "../../../../src/domain/annotationSchemas.ts";
 import { api, getResponseData } from "../../api/client.ts";
-import { showSuccess } from "../notifications.ts";
+import { showSuccess } from "../notifications.tsx";
 
 export function useRecordOutcome({
   id,

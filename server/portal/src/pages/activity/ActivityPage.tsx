@@ -4,6 +4,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { addDays, getDayStart, getTimeZoneName } from "../../../../src/domain/storeTime.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
+import { CaptionedValue } from "../../components/CaptionedValue.tsx";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { DateTimeCell } from "../../components/DateTimeCell.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
@@ -37,8 +38,12 @@ export function ActivityPage(): ReactNode {
 
   const columns: Column<Schemas["AuditEntry"]>[] = [
     { header: "Event", renderCell: (entry) => <AuditEntrySummary entry={entry} /> },
-    { header: "By", renderCell: ({ actorName }) => actorName },
-    { header: "Store", renderCell: ({ storeId }) => findStore(storeId)?.name },
+    {
+      header: "By",
+      renderCell: ({ actorName, storeId }) => (
+        <CaptionedValue caption={findStore(storeId)?.name}>{actorName}</CaptionedValue>
+      ),
+    },
     { header: "When", renderCell: ({ createdAt }) => <DateTimeCell instant={createdAt} timeZone={timeZone} /> },
   ];
 
@@ -66,6 +71,7 @@ export function ActivityPage(): ReactNode {
               emptyState={
                 <StateMessage
                   icon={mdiHistory}
+                  tone={hasFilters ? "neutral" : "success"}
                   title={hasFilters ? "Nothing matches these filters" : "No activity yet"}
                   description={
                     hasFilters

@@ -11,14 +11,15 @@ import type { ReactNode } from "react";
 import { Link } from "react-router";
 import { AUDIT_ACTION_LABELS } from "../../../../src/domain/auditActions.ts";
 import type { Schemas } from "../../api/client.ts";
+import { IconTile } from "../../components/IconTile.tsx";
 import { SummaryCell } from "../../components/SummaryCell.tsx";
 
-const SUBJECT_ICONS: Record<string, string> = {
-  pairing: mdiCellphoneLink,
-  staff: mdiAccountOutline,
-  store: mdiStorefrontOutline,
-  session: mdiClipboardCheckOutline,
-  export: mdiDownload,
+const SUBJECT_TILES: Record<string, ReactNode> = {
+  pairing: <IconTile icon={mdiCellphoneLink} tone="info" />,
+  staff: <IconTile icon={mdiAccountOutline} tone="warning" />,
+  store: <IconTile icon={mdiStorefrontOutline} tone="warning" />,
+  session: <IconTile icon={mdiClipboardCheckOutline} tone="success" />,
+  export: <IconTile icon={mdiDownload} tone="neutral" />,
 };
 
 export function AuditEntrySummary({ entry }: { entry: Schemas["AuditEntry"] }): ReactNode {
@@ -26,7 +27,7 @@ export function AuditEntrySummary({ entry }: { entry: Schemas["AuditEntry"] }): 
   const [subjectType = ""] = action.split(".");
   return (
     <SummaryCell
-      icon={SUBJECT_ICONS[subjectType] ?? mdiHistory}
+      tile={SUBJECT_TILES[subjectType] ?? <IconTile icon={mdiHistory} tone="neutral" />}
       title={AUDIT_ACTION_LABELS[action]}
       caption={
         <>

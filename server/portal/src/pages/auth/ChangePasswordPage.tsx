@@ -6,7 +6,7 @@ import { passwordChangeSchema } from "../../../../src/domain/staffSchemas.ts";
 import { api, getResponseData, hasErrorCode } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { ErrorAlert } from "../../components/ErrorAlert.tsx";
-import { showSuccess } from "../../components/notifications.ts";
+import { showSuccess } from "../../components/notifications.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { useSession } from "../../session/useSession.ts";
 import { NewPasswordInput } from "./NewPasswordInput.tsx";

@@ -49,7 +49,7 @@ export function SignInPage(): ReactNode {
             : "Use the email address you were invited with."
         }
         submitLabel="Sign in"
-        footnote="Forgot your password? Ask a manager for a reset link."
+        footnote="Forgot your password? Ask a manager."
         isSubmitting={signIn.isPending}
         error={signIn.error ?? currentUserError}
         onSubmit={form.onSubmit((values) => signIn.mutate(values))}

@@ -50,12 +50,16 @@
   font-variant-numeric: tabular-nums;
 }
 
-.listTitle {
-  margin-bottom: 0.75rem;
-  color: var(--color-text-secondary);
-  font-size: 0.75rem;
-  letter-spacing: 0.03em;
-  text-transform: uppercase;
+.list {
+  display: flex;
+  flex-direction: column;
+  align-self: stretch;
+}
+
+/* As tall as the pairing card beside it. */
+.emptyList {
+  flex: 1;
+  align-content: center;
 }
 
 .evaluationCard {
@@ -77,27 +81,16 @@
   }
 
   [data-result="pass"] {
-    background: var(--mantine-color-brand-5);
+    background: var(--color-chart-pass);
   }
 
   [data-result="fail"] {
-    background: light-dark(#d2443a, #f0776c);
+    background: var(--color-chart-fail);
   }
 
   [data-result="na"] {
     background: var(--color-outline);
   }
-}
-
-.notice {
-  display: flex;
-  align-items: center;
-  gap: 0.5rem;
-  padding: 0.625rem 0.75rem;
-  border-radius: var(--mantine-radius-sm);
-  background: var(--color-warning-surface);
-  color: var(--color-warning);
-  font-size: var(--mantine-font-size-xs);
 }
 
 .actions,
@@ -113,7 +106,8 @@
 
 @container (width < 33rem) {
   .actionGroup {
-    width: 100%;
+    flex: auto;
+    flex-wrap: nowrap;
 
     > * {
       flex: 1 1 0;

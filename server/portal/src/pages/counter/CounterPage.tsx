@@ -11,6 +11,7 @@ import { QueryState } from "../../components/QueryState.tsx";
 import { StateMessage } from "../../components/StateMessage.tsx";
 import { useCursorPaging } from "../../hooks/useCursorPaging.ts";
 import { useSession } from "../../session/useSession.ts";
+import textClasses from "../../theme/text.module.css";
 import classes from "./Counter.module.css";
 import { EvaluationCard } from "./EvaluationCard.tsx";
 import { PairingCard } from "./PairingCard.tsx";
@@ -42,8 +43,8 @@ function StoreCounter({ storeId }: { storeId: string }): ReactNode {
       />
       <div className={classes.columns}>
         <PairingCard pairing={pairing} />
-        <div>
-          <Title order={2} className={classes.listTitle}>
+        <div className={classes.list}>
+          <Title order={2} mb="sm" className={textClasses.overline}>
             Today at this store
           </Title>
           <QueryState query={evaluationsQuery}>
@@ -55,7 +56,7 @@ function StoreCounter({ storeId }: { storeId: string }): ReactNode {
                   ))}
                 </Stack>
                 {items.length === 0 && (
-                  <Card>
+                  <Card className={classes.emptyList}>
                     <StateMessage
                       icon={mdiClipboardCheckOutline}
                       tone="neutral"

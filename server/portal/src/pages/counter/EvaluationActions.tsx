@@ -7,7 +7,7 @@ import { LabelDialog } from "../../components/evaluation/LabelDialog.tsx";
 import { getOutcomeActionLabel, OutcomeDialog } from "../../components/evaluation/OutcomeDialog.tsx";
 import { useRecordOutcome } from "../../components/evaluation/useRecordOutcome.ts";
 import { Icon } from "../../components/Icon.tsx";
-import { showError } from "../../components/notifications.ts";
+import { showError } from "../../components/notifications.tsx";
 import { useDialogState } from "../../session/drafts.ts";
 import classes from "./Counter.module.css";
 import { EvaluationDialogLoader } from "./EvaluationDialogLoader.tsx";

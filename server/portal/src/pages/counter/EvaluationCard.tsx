@@ -7,9 +7,9 @@ import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { MissingPhotosPill } from "../../components/evaluation/MissingPhotosPill.tsx";
 import { RecordLink } from "../../components/evaluation/RecordLink.tsx";
-import { Icon } from "../../components/Icon.tsx";
 import { STATUSES } from "../../components/statuses.ts";
 import { StatusPill } from "../../components/StatusPill.tsx";
+import { WarningAlert } from "../../components/WarningAlert.tsx";
 import classes from "./Counter.module.css";
 import { EvaluationActions } from "./EvaluationActions.tsx";
 
@@ -34,7 +34,7 @@ export function EvaluationCard({ evaluation }: { evaluation: Schemas["CounterEva
             <Title order={3} fz="lg">
               <RecordLink sessionId={id}>{deviceLabel}</RecordLink>
             </Title>
-            <Text size="sm" c="dimmed" textWrap="pretty">
+            <Text size="sm" c="dimmed">
               {caption}
             </Text>
           </Box>
@@ -55,10 +55,10 @@ export function EvaluationCard({ evaluation }: { evaluation: Schemas["CounterEva
           ))}
         </div>
         {evaluation.hasPreviousEvaluations && (
-          <div className={classes.notice}>
-            <Icon path={STATUSES.previously_evaluated.icon} size={18} />
+          // A positioned alert would cover the link's hit area.
+          <WarningAlert pos="static" role="note" icon={STATUSES.previously_evaluated.icon} py="xs">
             Seen before. Open for details.
-          </div>
+          </WarningAlert>
         )}
         {!isInProgress && <EvaluationActions evaluation={evaluation} />}
       </Stack>

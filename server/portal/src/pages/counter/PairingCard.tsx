@@ -33,7 +33,7 @@ function PairingStatus({ pairing }: { pairing: PairingControl }): ReactNode {
       <StateMessage
         icon={mdiCheck}
         title="Device paired"
-        description="Start the evaluation in the app. It appears in today’s list."
+        description="Start the evaluation in the app, and follow it in today’s list."
       />
     );
   }

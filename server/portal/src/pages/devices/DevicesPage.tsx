@@ -2,17 +2,19 @@ import { Button, SegmentedControl } from "@mantine/core";
 import { mdiCellphone, mdiCellphoneCog, mdiDevices } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { Link } from "react-router";
 import { z } from "zod";
 import { joinPhrases } from "../../../../src/domain/labels.ts";
 import { formatDeviceName, PAIRING_KIND_LABELS } from "../../../../src/domain/pairingLabels.ts";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
+import { CaptionedValue } from "../../components/CaptionedValue.tsx";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { DateTimeCell } from "../../components/DateTimeCell.tsx";
+import { IconTile } from "../../components/IconTile.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { Pager } from "../../components/Pager.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
 import { StateMessage } from "../../components/StateMessage.tsx";
+import { CounterButton } from "../../components/states.tsx";
 import { StatusPill } from "../../components/StatusPill.tsx";
 import { SummaryCell } from "../../components/SummaryCell.tsx";
 import { useCursorPaging } from "../../hooks/useCursorPaging.ts";
@@ -35,8 +37,12 @@ function buildColumns(timeZone: string, onRevoke: (pairing: Pairing) => void): C
       header: "Device",
       renderCell: (pairing) => (
         <SummaryCell
-          icon={pairing.kind === "store_unit" ? mdiCellphoneCog : mdiCellphone}
-          tone={pairing.state === "paired" ? "success" : "neutral"}
+          tile={
+            <IconTile
+              icon={pairing.kind === "store_unit" ? mdiCellphoneCog : mdiCellphone}
+              tone={pairing.state === "paired" ? "success" : "neutral"}
+            />
+          }
           title={getDeviceName(pairing)}
           caption={joinPhrases([
             PAIRING_KIND_LABELS[pairing.kind],
@@ -45,13 +51,18 @@ function buildColumns(timeZone: string, onRevoke: (pairing: Pairing) => void): C
         />
       ),
     },
-    { header: "Technician", renderCell: ({ technicianName }) => technicianName },
-    { header: "Code issued by", renderCell: ({ issuerName }) => issuerName ?? "Server operator" },
+    {
+      header: "Technician",
+      renderCell: ({ technicianName, issuerName }) => (
+        <CaptionedValue caption={`Code from ${issuerName ?? "the server operator"}`}>{technicianName}</CaptionedValue>
+      ),
+    },
     {
       header: "Last contact",
+      isLabelled: true,
       renderCell: ({ lastContactAt }) => <DateTimeCell instant={lastContactAt} timeZone={timeZone} />,
     },
-    { header: "State", renderCell: ({ state }) => <StatusPill status={state} /> },
+    { header: "Status", renderCell: ({ state }) => <StatusPill status={state} /> },
     {
       header: "Actions",
       kind: "actions",
@@ -87,7 +98,7 @@ export function DevicesPage(): ReactNode {
     <>
       <PageHeader
         title="Devices"
-        description={`Phones that can send records to ${store.name}.`}
+        description="Phones that can send records to this store."
         actions={
           <SegmentedControl
             aria-label="Devices to show"
@@ -112,11 +123,7 @@ export function DevicesPage(): ReactNode {
                   icon={mdiDevices}
                   title={filters.scope === "active" ? "No device is paired now" : "No device has paired yet"}
                   description="Pair a customer’s phone or a store test unit with a code from the Counter."
-                  action={
-                    <Button component={Link} to="/counter">
-                      Go to Counter
-                    </Button>
-                  }
+                  action={<CounterButton />}
                 />
               }
             />

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { api, getResponseData } from "../../api/client.ts";
 import { ConfirmDialog } from "../../components/ConfirmDialog.tsx";
-import { showSuccess } from "../../components/notifications.ts";
+import { showSuccess } from "../../components/notifications.tsx";
 
 interface RevokeDialogProps {
   pairingId: string;

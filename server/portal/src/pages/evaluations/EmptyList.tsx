@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Link } from "react-router";
 import { buildEvaluationsPath } from "../../../../src/domain/evaluationFilter.ts";
 import { StateMessage } from "../../components/StateMessage.tsx";
+import { CounterButton } from "../../components/states.tsx";
 import { useSession } from "../../session/useSession.ts";
 import { describeScope } from "./filterLabels.ts";
 import { useEvaluationFilter } from "./useEvaluationFilter.ts";
@@ -14,6 +15,9 @@ export function EmptyList(): ReactNode {
   const { filter, filters, hasFilters } = useEvaluationFilter();
   const { search, ...otherFilters } = filters;
   const isNarrowed = Object.keys(otherFilters).length > 0;
+  const hint = isNarrowed
+    ? "The filters above narrow the list."
+    : "For an IMEI or serial, enter all of it or its last 4 or more characters.";
 
   if (!hasFilters) {
     return (
@@ -21,11 +25,7 @@ export function EmptyList(): ReactNode {
         icon={mdiClipboardCheckOutline}
         title="No evaluations yet"
         description={`Pair a device at the Counter to start the first one at ${store.name}.`}
-        action={
-          <Button component={Link} to="/counter">
-            Go to Counter
-          </Button>
-        }
+        action={<CounterButton />}
       />
     );
   }
@@ -34,14 +34,7 @@ export function EmptyList(): ReactNode {
       icon={mdiMagnify}
       tone="neutral"
       title="No evaluations match"
-      description={
-        <>
-          Searched: {describeScope(filter, user.stores)}.<br />
-          {isNarrowed
-            ? "The filters above narrow the list."
-            : "For an IMEI or serial, enter all of it or its last 4 or more characters."}
-        </>
-      }
+      description={`Searched: ${describeScope(filter, user.stores)}. ${hint}`}
       action={
         isNarrowed && (
           <Button component={Link} to={buildEvaluationsPath({ search })} replace variant="default">

@@ -7,6 +7,7 @@ import { ALL_STORES } from "../../../../src/domain/evaluationFilter.ts";
 import { GRADE_LABELS, SESSION_STATUS_LABELS, STEP_LABELS } from "../../../../src/domain/labels.ts";
 import { FLAG_FILTERS, OUTCOME_FILTER_LABELS } from "../../../../src/domain/labelsFilters.ts";
 import { api, getResponseData } from "../../api/client.ts";
+import { Card } from "../../components/Card.tsx";
 import { DayRangeFilter } from "../../components/DayRangeFilter.tsx";
 import { FilterSelect } from "../../components/FilterSelect.tsx";
 import { Icon } from "../../components/Icon.tsx";
@@ -40,58 +41,57 @@ export function EvaluationFilters(): ReactNode {
   return (
     <div role="search" aria-label="Evaluations" className={classes.filters}>
       <SearchInput className={classes.search} />
+      <DayRangeFilter from={filter.from} to={filter.to} onChange={updateFilters} />
       <Button
-        variant="default"
-        className={classes.toggle}
+        variant={isExpanded ? "light" : "default"}
         leftSection={<Icon path={mdiTuneVariant} />}
         aria-expanded={isExpanded}
         onClick={toggleExpanded}
       >
-        {isExpanded ? "Hide filters" : "Show filters"}
+        Filters
       </Button>
-      <div className={classes.fields} data-expanded={isExpanded}>
-        <NativeSelect
-          className={classes.wideField}
-          label="Store"
-          data={[
-            { value: ALL_STORES, label: "All your stores" },
-            ...user.stores.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={filter.storeId}
-          onChange={(event) => updateFilters({ storeId: event.currentTarget.value })}
-        />
-        <div className={classes.wideField}>
-          <DayRangeFilter from={filter.from} to={filter.to} onChange={updateFilters} />
-        </div>
-        <FilterSelect
-          label="Date of"
-          allLabel="Evaluation"
-          options={[{ value: "purchase", label: "Purchase" }]}
-          value={filter.dateBasis === "purchase" ? "purchase" : undefined}
-          onChange={(dateBasis) => updateFilters({ dateBasis })}
-        />
-        {selects.map(({ name, label, labelsByValue }) => (
-          <FilterSelect
-            key={name}
-            label={label}
-            allLabel="Any"
-            options={Object.entries(labelsByValue).map(([value, optionLabel]) => ({ value, label: optionLabel }))}
-            value={filter[name]}
-            onChange={(value) => updateFilters({ [name]: value })}
+      {isExpanded && (
+        <Card p="md" className={classes.panel}>
+          <NativeSelect
+            className={classes.storeField}
+            label="Store"
+            data={[
+              { value: ALL_STORES, label: "All your stores" },
+              ...user.stores.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={filter.storeId}
+            onChange={(event) => updateFilters({ storeId: event.currentTarget.value })}
           />
-        ))}
-        <div className={classes.flags}>
-          {FLAG_FILTERS.map(({ name, label }) => (
-            <Checkbox
+          <FilterSelect
+            label="Date of"
+            allLabel="Evaluation"
+            options={[{ value: "purchase", label: "Purchase" }]}
+            value={filter.dateBasis === "purchase" ? "purchase" : undefined}
+            onChange={(dateBasis) => updateFilters({ dateBasis })}
+          />
+          {selects.map(({ name, label, labelsByValue }) => (
+            <FilterSelect
               key={name}
-              size="sm"
               label={label}
-              checked={filter[name] !== undefined}
-              onChange={(event) => updateFilters({ [name]: event.currentTarget.checked ? "true" : null })}
+              allLabel="Any"
+              options={Object.entries(labelsByValue).map(([value, optionLabel]) => ({ value, label: optionLabel }))}
+              value={filter[name]}
+              onChange={(value) => updateFilters({ [name]: value })}
             />
           ))}
-        </div>
-      </div>
+          <div className={classes.flags}>
+            {FLAG_FILTERS.map(({ name, label }) => (
+              <Checkbox
+                key={name}
+                size="sm"
+                label={label}
+                checked={filter[name] !== undefined}
+                onChange={(event) => updateFilters({ [name]: event.currentTarget.checked ? "true" : null })}
+              />
+            ))}
+          </div>
+        </Card>
+      )}
     </div>
   );
 }

@@ -4,61 +4,46 @@
 
 .filters {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: end;
   gap: 0.75rem;
-  margin-bottom: 1rem;
-
-  input,
-  select {
-    text-overflow: ellipsis;
-  }
+  margin-bottom: 0.75rem;
 }
 
 .search,
-.toggle,
-.wideField,
+.panel,
 .flags {
   grid-column: 1 / -1;
 }
 
-.fields {
-  display: contents;
+.panel {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 0.75rem;
+}
+
+.storeField {
+  grid-column: span 2;
 }
 
 .flags {
   display: flex;
   flex-wrap: wrap;
   gap: 1.25rem 1.5rem;
-  padding-block: 0.25rem;
-}
-
-@container evaluations (width < 40rem) {
-  .fields[data-expanded="false"] {
-    display: none;
-  }
+  margin-top: 0.25rem;
 }
 
 @container evaluations (width >= 40rem) {
   .filters {
-    grid-template-columns: repeat(4, minmax(0, 1fr));
-  }
-
-  .toggle {
-    display: none;
-  }
-
-  .wideField {
-    grid-column: auto;
-  }
-}
-
-@container evaluations (width >= 58rem) {
-  .filters {
-    grid-template-columns: repeat(2, minmax(0, 1fr)) minmax(0, 1.25fr) repeat(2, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 1fr) 14rem auto;
   }
 
   .search {
-    grid-column: span 2;
+    grid-column: auto;
+  }
+
+  .panel {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 }
 
@@ -80,14 +65,25 @@
 }
 
 .serials {
+  display: inline-block;
   font-family: var(--font-code);
   font-size: var(--mantine-font-size-xs);
   min-width: 15.5ch;
   white-space: pre-line;
 }
 
-.time span {
-  white-space: nowrap;
+.time {
+  span {
+    white-space: nowrap;
+  }
+
+  @container (width < 56rem) {
+    font-size: var(--mantine-font-size-xs);
+  }
+
+  @container (width >= 45rem) {
+    white-space: nowrap;
+  }
 }
 
 .pills {
@@ -97,6 +93,6 @@
   gap: 0.25rem;
 
   @container (width < 40rem) {
-    align-items: end;
+    flex-flow: row wrap;
   }
 }

@@ -2,6 +2,7 @@ import { ColorSwatch, Group, SegmentedControl, Skeleton, Table, Text } from "@ma
 import { lazy, Suspense, useState, type ReactNode } from "react";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
+import textClasses from "../../theme/text.module.css";
 import { FigureLink } from "./FigureLink.tsx";
 import { formatShortDay } from "./formatting.ts";
 import classes from "./Overview.module.css";
@@ -28,11 +29,15 @@ function DailyTable({ days }: DailyProps): ReactNode {
       borderColor="var(--color-divider)"
       aria-label="Evaluations by day"
     >
-      <Table.Thead>
+      <Table.Thead className={textClasses.overline}>
         <Table.Tr>
-          <Table.Th>Day</Table.Th>
-          <Table.Th ta="end">Evaluated</Table.Th>
-          <Table.Th ta="end">Purchased</Table.Th>
+          <Table.Th fw={600}>Day</Table.Th>
+          <Table.Th ta="end" fw={600}>
+            Evaluated
+          </Table.Th>
+          <Table.Th ta="end" fw={600}>
+            Purchased
+          </Table.Th>
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
@@ -58,14 +63,14 @@ export function DailyCard({ days }: DailyProps): ReactNode {
   const [view, setView] = useState("Chart");
   const isChart = view === "Chart";
   const actions = (
-    <Group gap="md">
+    <Group gap="md" w={{ base: "100%", xs: "auto" }}>
       {isChart && <LegendItem label="Purchased" color="var(--color-primary)" />}
       {isChart && <LegendItem label="Other" color="var(--color-chart-other)" />}
-      <SegmentedControl aria-label="View" data={["Chart", "Table"]} value={view} onChange={setView} />
+      <SegmentedControl aria-label="View" ms="auto" data={["Chart", "Table"]} value={view} onChange={setView} />
     </Group>
   );
   return (
-    <Card title="Evaluations by day" actions={actions} className={classes.dailyCard}>
+    <Card title="Evaluations by day" actions={actions}>
       {isChart ? (
         <div className={classes.chart}>
           <Suspense fallback={<Skeleton h="100%" />}>

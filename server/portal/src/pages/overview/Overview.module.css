@@ -36,14 +36,6 @@
   box-shadow: var(--shadow-card);
 }
 
-.totalLabel {
-  color: var(--color-text-secondary);
-  font-size: 0.75rem;
-  font-weight: 600;
-  letter-spacing: 0.03em;
-  text-transform: uppercase;
-}
-
 .totalValue {
   /* All four values shrink until the longest one fits its card. */
   font-size: clamp(0.875rem, 165cqi / var(--value-length), 2rem);
@@ -58,16 +50,14 @@
   font-size: var(--mantine-font-size-xs);
 }
 
-.dailyCard {
-  --color-chart-other: light-dark(#b4e0cd, #2b5c4b);
-}
-
 .chart {
   height: 14rem;
 }
 
 .dailyTable {
-  max-height: 24rem;
+  /* Ends within a row, which shows that the table scrolls. */
+  max-height: 23.5rem;
+  margin-inline: -0.5rem;
   overflow: auto;
 }
 
@@ -95,7 +85,7 @@
 
 .shares {
   display: grid;
-  grid-template-columns: auto minmax(2rem, 1fr) auto auto;
+  grid-template-columns: minmax(4.25rem, auto) minmax(2rem, 1fr) minmax(3ch, auto) auto;
   column-gap: 0.75rem;
   margin-inline: -0.5rem;
 }

@@ -1,12 +1,12 @@
-import { Button, Stack } from "@mantine/core";
+import { Stack } from "@mantine/core";
 import { mdiChartBar } from "@mdi/js";
 import type { ReactNode } from "react";
-import { Link } from "react-router";
 import { describeGrade, STEP_LABELS } from "../../../../src/domain/labels.ts";
 import type { CurrencyFormat } from "../../../../src/domain/money.ts";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { StateMessage } from "../../components/StateMessage.tsx";
+import { CounterButton } from "../../components/states.tsx";
 import { AlertsCard } from "./AlertsCard.tsx";
 import { DailyCard } from "./DailyCard.tsx";
 import classes from "./Overview.module.css";
@@ -30,12 +30,8 @@ export function OverviewFigures({
         <StateMessage
           icon={mdiChartBar}
           title="No evaluations on these dates"
-          description="Choose other dates, or pair a device at the counter to start an evaluation."
-          action={
-            <Button component={Link} to="/counter">
-              Go to Counter
-            </Button>
-          }
+          description="Choose other dates, or pair a device at the Counter to start an evaluation."
+          action={<CounterButton />}
         />
       </Card>
     );

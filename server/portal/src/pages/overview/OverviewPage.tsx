@@ -2,8 +2,9 @@ import { mdiCalendarAlertOutline } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { joinPhrases } from "../../../../src/domain/labels.ts";
+import { describeDays } from "../../../../src/domain/labelsFilters.ts";
 import { resolveRangePreset } from "../../../../src/domain/rangePresets.ts";
-import { getStoreDay } from "../../../../src/domain/storeTime.ts";
+import { getStoreDay, getTimeZoneName } from "../../../../src/domain/storeTime.ts";
 import { api, getResponseData } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
@@ -12,8 +13,8 @@ import { StateMessage } from "../../components/StateMessage.tsx";
 import { ExportButton } from "../../export/ExportButton.tsx";
 import { useUrlFilters } from "../../hooks/useUrlFilters.ts";
 import { useSession } from "../../session/useSession.ts";
-import { describeScope } from "../evaluations/filterLabels.ts";
 import { OverviewFigures } from "./OverviewFigures.tsx";
+import { OverviewSkeleton } from "./OverviewSkeleton.tsx";
 import { RangeMenu } from "./RangeMenu.tsx";
 import { rangeFilterSchema, validateRange } from "./ranges.ts";
 
@@ -40,7 +41,7 @@ export function OverviewPage(): ReactNode {
     <>
       <PageHeader
         title="Overview"
-        description={joinPhrases([describeScope(scope, [store]), store.timeZone])}
+        description={joinPhrases([describeDays(range), getTimeZoneName(store.timeZone)])}
         actions={
           <>
             <RangeMenu
@@ -54,7 +55,7 @@ export function OverviewPage(): ReactNode {
         }
       />
       {rangeError === undefined ? (
-        <QueryState query={overviewQuery}>
+        <QueryState query={overviewQuery} loadingState={<OverviewSkeleton />}>
           {(overview) => <OverviewFigures overview={overview} store={store} />}
         </QueryState>
       ) : (
@@ -62,7 +63,7 @@ export function OverviewPage(): ReactNode {
           <StateMessage
             icon={mdiCalendarAlertOutline}
             tone="warning"
-            title="Choose other dates"
+            title="These dates can’t be shown"
             description={rangeError}
           />
         </Card>

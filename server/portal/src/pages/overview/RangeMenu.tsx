@@ -1,12 +1,12 @@
 import { Button, Menu, SimpleGrid, TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
-import { useDisclosure } from "@mantine/hooks";
 import { mdiCalendarOutline, mdiCheck } from "@mdi/js";
 import type { ReactNode } from "react";
 import type { DayRange } from "../../../../src/domain/dayRange.ts";
 import { RANGE_PRESET_LABELS, RANGE_PRESETS, type RangePreset } from "../../../../src/domain/rangePresets.ts";
 import { FormDialog } from "../../components/FormDialog.tsx";
 import { Icon } from "../../components/Icon.tsx";
+import { useDialogState, useFormDraft } from "../../session/drafts.ts";
 import { validateRange } from "./ranges.ts";
 
 interface CustomRangeProps {
@@ -22,6 +22,7 @@ interface RangeMenuProps extends CustomRangeProps {
 
 function CustomRangeDialog({ range, onSelectRange, onClose }: CustomRangeProps & { onClose: () => void }): ReactNode {
   const form = useForm<DayRange>({ initialValues: range, validate: validateRange });
+  useFormDraft("custom-range", form);
   const submitForm = form.onSubmit((values) => {
     onSelectRange(values);
     onClose();
@@ -43,7 +44,7 @@ function CustomRangeDialog({ range, onSelectRange, onClose }: CustomRangeProps &
 }
 
 export function RangeMenu({ preset, range, onSelectPreset, onSelectRange }: RangeMenuProps): ReactNode {
-  const [isDialogOpen, dialog] = useDisclosure();
+  const [isDialogOpen, setIsDialogOpen] = useDialogState("custom-range", false);
   const label = preset ? RANGE_PRESET_LABELS[preset] : "Custom dates";
   return (
     <>
@@ -65,10 +66,12 @@ export function RangeMenu({ preset, range, onSelectPreset, onSelectRange }: Rang
             </Menu.Item>
           ))}
           <Menu.Divider />
-          <Menu.Item onClick={dialog.open}>Custom dates…</Menu.Item>
+          <Menu.Item onClick={() => setIsDialogOpen(true)}>Custom dates…</Menu.Item>
         </Menu.Dropdown>
       </Menu>
-      {isDialogOpen && <CustomRangeDialog range={range} onSelectRange={onSelectRange} onClose={dialog.close} />}
+      {isDialogOpen && (
+        <CustomRangeDialog range={range} onSelectRange={onSelectRange} onClose={() => setIsDialogOpen(false)} />
+      )}
     </>
   );
 }

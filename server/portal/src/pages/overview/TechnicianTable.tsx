@@ -1,8 +1,9 @@
-import { Avatar, Group, Text } from "@mantine/core";
+import { Avatar } from "@mantine/core";
 import type { ReactNode } from "react";
 import { formatMoney, type CurrencyFormat } from "../../../../src/domain/money.ts";
 import type { Schemas } from "../../api/client.ts";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
+import { SummaryCell } from "../../components/SummaryCell.tsx";
 import { FigureLink } from "./FigureLink.tsx";
 
 type Technician = Schemas["Overview"]["technicians"][number];
@@ -17,21 +18,14 @@ export function TechnicianTable({
   const columns: Column<Technician>[] = [
     {
       header: "Technician",
-      renderCell: ({ name }) => (
-        <Group gap="sm" wrap="nowrap">
-          <Avatar name={name} color="success" size={32} aria-hidden />
-          <Text size="sm" fw={600}>
-            {name}
-          </Text>
-        </Group>
-      ),
+      renderCell: ({ name }) => <SummaryCell tile={<Avatar name={name} color="success" />} title={name} />,
     },
-    { header: "Evaluations", kind: "number", renderCell: ({ evaluations }) => <FigureLink figure={evaluations} /> },
-    { header: "Completed", kind: "number", renderCell: ({ completed }) => <FigureLink figure={completed} /> },
-    { header: "Purchased", kind: "number", renderCell: ({ purchases }) => <FigureLink figure={purchases} /> },
+    { header: "Evaluations", kind: "figure", renderCell: ({ evaluations }) => <FigureLink figure={evaluations} /> },
+    { header: "Completed", kind: "figure", renderCell: ({ completed }) => <FigureLink figure={completed} /> },
+    { header: "Purchased", kind: "figure", renderCell: ({ purchases }) => <FigureLink figure={purchases} /> },
     {
       header: "Paid out",
-      kind: "number",
+      kind: "figure",
       renderCell: ({ purchases, amountPaid }) => (
         <FigureLink figure={purchases}>{formatMoney(amountPaid, store)}</FigureLink>
       ),

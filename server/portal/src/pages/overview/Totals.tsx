@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { formatDuration } from "../../../../src/domain/labels.ts";
 import { formatMoney, type CurrencyFormat } from "../../../../src/domain/money.ts";
 import type { Schemas } from "../../api/client.ts";
+import textClasses from "../../theme/text.module.css";
 import { FigureLink } from "./FigureLink.tsx";
 import { formatCount, formatShare } from "./formatting.ts";
 import classes from "./Overview.module.css";
@@ -25,10 +26,7 @@ export function Totals({ overview, store }: { overview: Schemas["Overview"]; sto
       label: "Purchased",
       figure: purchases,
       value: formatCount(purchases.count),
-      caption:
-        completed.count === 0
-          ? "no offers on these dates"
-          : `${formatShare(acceptedOfferCount, completed.count)} of offers accepted`,
+      caption: completed.count === 0 ? "no offers" : `${formatShare(acceptedOfferCount, completed.count)} of offers`,
     },
     {
       label: "Paid out",
@@ -50,7 +48,7 @@ export function Totals({ overview, store }: { overview: Schemas["Overview"]; sto
     <Box className={classes.totals} style={{ "--value-length": Math.max(...totals.map(({ value }) => value.length)) }}>
       {totals.map(({ label, figure, value, caption }) => (
         <FigureLink key={label} figure={figure} className={classes.total}>
-          <div className={classes.totalLabel}>{label}</div>
+          <div className={textClasses.overline}>{label}</div>
           <div className={classes.totalValue}>{value}</div>
           <div className={classes.caption}>{caption}</div>
         </FigureLink>

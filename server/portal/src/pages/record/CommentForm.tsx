@@ -37,7 +37,6 @@ export function CommentForm({ sessionId }: { sessionId: string }): ReactNode {
             placeholder="Add a comment"
             autosize
             maxRows={10}
-            styles={{ input: { paddingBlock: 10 } }}
             readOnly={addComment.isPending}
             value={text}
             error={hasText && validation.error?.issues[0]?.message}

@@ -38,7 +38,7 @@ export function HistoryCard({ evaluation }: { evaluation: Schemas["Evaluation"] 
           </li>
         ))}
       </ol>
-      <Stack gap="sm" mt="sm" className={printClasses.screenOnly}>
+      <Stack gap="sm" mt="md" className={printClasses.screenOnly}>
         <CommentForm sessionId={id} />
         {history.some(({ kind }) => kind === "comment") && (
           <Checkbox

@@ -1,6 +1,6 @@
 import { Button, Stack } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { mdiMagnifyMinusOutline, mdiMagnifyPlusOutline, mdiSwapHorizontal } from "@mdi/js";
+import { mdiDeleteOutline, mdiMagnifyMinusOutline, mdiMagnifyPlusOutline, mdiSwapHorizontal } from "@mdi/js";
 import type { ReactNode } from "react";
 import { Dialog, DialogActions } from "../../components/Dialog.tsx";
 import { Icon } from "../../components/Icon.tsx";
@@ -28,7 +28,13 @@ export function PhotoViewer({ photo, photos, onSelect, onRemove, onClose }: Phot
         </div>
         <DialogActions>
           {onRemove && (
-            <Button variant="subtle" color="danger" me={{ xs: "auto" }} onClick={() => onRemove(photo)}>
+            <Button
+              variant="subtle"
+              color="danger"
+              me={{ xs: "auto" }}
+              leftSection={<Icon path={mdiDeleteOutline} />}
+              onClick={() => onRemove(photo)}
+            >
               Remove photo
             </Button>
           )}

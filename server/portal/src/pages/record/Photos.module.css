@@ -71,7 +71,8 @@
   place-content: center;
   justify-items: center;
   gap: 0.25rem;
-  padding: 0.25rem;
+  padding: 0.5rem;
+  text-wrap: balance;
   color: var(--color-text-secondary);
   font-size: 0.75rem;
   text-align: center;
@@ -84,16 +85,17 @@
   stroke-width: 0.08;
 
   [data-touched="true"] {
-    fill: var(--mantine-color-brand-5);
-    stroke: var(--mantine-color-brand-5);
+    fill: var(--color-chart-pass);
+    stroke: var(--color-chart-pass);
   }
 }
 
 .viewport {
-  height: min(62dvh, 100vw);
+  /* On a phone, a 3:4 photo fills the dialog's width. */
+  height: min(62dvh, 120vw - 4rem);
   overflow: auto;
   border-radius: var(--mantine-radius-md);
-  background: var(--color-inset);
+  background: var(--color-photo-backdrop);
 
   .full {
     display: block;

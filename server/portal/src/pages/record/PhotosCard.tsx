@@ -76,6 +76,7 @@ export function PhotosCard({ evaluation }: { evaluation: Schemas["Evaluation"] }
                       color="danger"
                       fullWidth
                       px={0}
+                      mb={-12}
                       fz="xs"
                       className={printClasses.screenOnly}
                       aria-label={`Remove photo: ${photo.title}`}

@@ -35,16 +35,8 @@
   display: flex;
   flex-wrap: wrap;
   align-self: center;
-  gap: 0.5rem 2rem;
+  gap: 0.5rem clamp(1rem, 4vw, 2rem);
   margin: 0;
-
-  dt {
-    color: var(--color-text-secondary);
-    font-size: 0.75rem;
-    font-weight: 600;
-    letter-spacing: 0.03em;
-    text-transform: uppercase;
-  }
 
   dd {
     margin: 0;
@@ -108,6 +100,24 @@
   align-items: center;
   justify-content: space-between;
   column-gap: 0.5rem;
+  margin-bottom: 0.125rem;
+}
+
+/* With room to spare, the result pill has its own column, level with the step's icon. */
+@media screen and (width >= 75em) {
+  .step {
+    position: relative;
+    padding-inline-end: 8rem;
+  }
+
+  .stepHeading {
+    margin-bottom: 0;
+
+    > :last-child {
+      position: absolute;
+      inset: 1.1875rem 0 auto auto;
+    }
+  }
 }
 
 .subResults {
@@ -147,6 +157,13 @@
       height: 0.5625rem;
       border-radius: 50%;
       background: var(--color-primary);
+    }
+
+    &:not(:last-child)::after {
+      content: "";
+      position: absolute;
+      inset: 1.125rem auto -0.8125rem 0.25rem;
+      border-inline-start: 1px solid var(--color-divider);
     }
 
     &[data-kind="comment"]::before {

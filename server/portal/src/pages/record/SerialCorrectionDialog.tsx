@@ -1,4 +1,4 @@
-import { Alert, Text, TextInput } from "@mantine/core";
+import { Text, TextInput } from "@mantine/core";
 import { schemaResolver, useForm } from "@mantine/form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -12,6 +12,7 @@ import { isSuspectImei, normalizeSerialInput } from "../../../../src/domain/seri
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { ReasonInput } from "../../components/evaluation/ReasonInput.tsx";
 import { FormDialog } from "../../components/FormDialog.tsx";
+import { WarningAlert } from "../../components/WarningAlert.tsx";
 import { useFormDraft } from "../../session/drafts.ts";
 import classes from "./Record.module.css";
 
@@ -62,9 +63,7 @@ export function SerialCorrectionDialog({ evaluation, field, onClose }: SerialCor
         {...form.getInputProps("serial")}
       />
       {isSuspectImei(normalizeSerialInput(form.values.serial)) && (
-        <Alert color="warning" p="sm">
-          This doesn’t look like a valid IMEI. Check the digits; you can still save it.
-        </Alert>
+        <WarningAlert>This doesn’t look like a valid IMEI. Check the digits; you can still save it.</WarningAlert>
       )}
       <ReasonInput {...form.getInputProps("reason")} />
     </FormDialog>

@@ -1,4 +1,4 @@
-import { Text, ThemeIcon } from "@mantine/core";
+import { Text } from "@mantine/core";
 import {
   mdiAxisArrow,
   mdiBattery70,
@@ -16,7 +16,7 @@ import { describeSubResults } from "../../../../src/domain/labelsSteps.ts";
 import { STEP_KEYS, type StepKey } from "../../../../src/domain/session.ts";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
-import { Icon } from "../../components/Icon.tsx";
+import { IconTile } from "../../components/IconTile.tsx";
 import { StatusPill } from "../../components/StatusPill.tsx";
 import printClasses from "./print.module.css";
 import classes from "./Record.module.css";
@@ -47,10 +47,8 @@ function StepRow({ stepKey, evaluation }: { stepKey: StepKey; evaluation: Schema
     subResults = {},
   } = evaluation.steps.find((step) => step.stepKey === stepKey) ?? {};
   return (
-    <li>
-      <ThemeIcon variant="light" color="neutral" size={40} radius="sm">
-        <Icon path={STEP_ICONS[stepKey]} />
-      </ThemeIcon>
+    <li className={classes.step}>
+      <IconTile icon={STEP_ICONS[stepKey]} tone={result === "fail" ? "danger" : "neutral"} />
       <div className={classes.stepBody}>
         <div className={classes.stepHeading}>
           <Text fw={600}>{STEP_LABELS[stepKey]}</Text>

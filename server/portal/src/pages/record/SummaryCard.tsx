@@ -1,4 +1,5 @@
 import { Alert, Group, Stack } from "@mantine/core";
+import { mdiInformationOutline } from "@mdi/js";
 import type { ReactNode } from "react";
 import { describeGrade, describeOutcome, SESSION_STATUS_LABELS } from "../../../../src/domain/labels.ts";
 import { describeResultCounts } from "../../../../src/domain/labelsSteps.ts";
@@ -6,6 +7,8 @@ import { formatMoney } from "../../../../src/domain/money.ts";
 import type { Schemas } from "../../api/client.ts";
 import { Card } from "../../components/Card.tsx";
 import { GradeTile } from "../../components/evaluation/GradeTile.tsx";
+import { Icon } from "../../components/Icon.tsx";
+import textClasses from "../../theme/text.module.css";
 import { Field } from "./Field.tsx";
 import printClasses from "./print.module.css";
 import classes from "./Record.module.css";
@@ -31,9 +34,9 @@ export function SummaryCard({ evaluation }: { evaluation: Schemas["Evaluation"] 
   return (
     <Card>
       <Stack gap="sm">
-        <Group gap="xl" wrap="nowrap" align="start">
+        <Group gap="md" wrap="nowrap" align="start">
           <GradeTile evaluation={evaluation} size={64} />
-          <dl className={classes.figures}>
+          <dl className={`${classes.figures} ${textClasses.overlineTerms}`}>
             {grade && (
               <Field label="Assessment" className={printClasses.printOnly}>
                 {describeGrade(grade)}
@@ -51,7 +54,13 @@ export function SummaryCard({ evaluation }: { evaluation: Schemas["Evaluation"] 
           </dl>
         </Group>
         {listNotices(evaluation).map((notice) => (
-          <Alert key={notice} role="note" color="neutral" p="sm" className={classes.userText}>
+          <Alert
+            key={notice}
+            role="note"
+            color="neutral"
+            icon={<Icon path={mdiInformationOutline} />}
+            className={classes.userText}
+          >
             {notice}
           </Alert>
         ))}

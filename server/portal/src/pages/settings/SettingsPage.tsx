@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { Icon } from "../../components/Icon.tsx";
+import { IconTile } from "../../components/IconTile.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
 import { QueryState } from "../../components/QueryState.tsx";
 import { SummaryCell } from "../../components/SummaryCell.tsx";
@@ -23,7 +24,9 @@ export function SettingsPage(): ReactNode {
   const columns: Column<Store>[] = [
     {
       header: "Store",
-      renderCell: ({ name }) => <SummaryCell icon={mdiStorefrontOutline} tone="success" title={name} />,
+      renderCell: ({ name }) => (
+        <SummaryCell tile={<IconTile icon={mdiStorefrontOutline} tone="success" />} title={name} />
+      ),
     },
     { header: "Currency", renderCell: ({ currency }) => formatCurrencyName(currency) },
     { header: "Time zone", renderCell: ({ timeZone }) => formatTimeZoneName(timeZone) },

@@ -10,7 +10,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef, type ReactNode } from "react";
 import { api, getResponseData, type Schemas } from "../../api/client.ts";
 import { Icon } from "../../components/Icon.tsx";
-import { showError } from "../../components/notifications.ts";
+import { showError } from "../../components/notifications.tsx";
 import { useDialogState } from "../../session/drafts.ts";
 import { useSession } from "../../session/useSession.ts";
 import { DeactivateDialog } from "./DeactivateDialog.tsx";

@@ -1,9 +1,10 @@
-import { Button } from "@mantine/core";
-import { mdiAccountOutline, mdiAccountTieOutline, mdiPlus, mdiShieldAccountOutline } from "@mdi/js";
+import { Avatar, Button } from "@mantine/core";
+import { mdiPlus } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { ROLE_LABELS, type Role } from "../../../../src/domain/roles.ts";
+import { ROLE_LABELS } from "../../../../src/domain/roles.ts";
 import type { Schemas } from "../../api/client.ts";
+import { CaptionedValue } from "../../components/CaptionedValue.tsx";
 import { DataTable, type Column } from "../../components/DataTable.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { PageHeader } from "../../components/PageHeader.tsx";
@@ -18,12 +19,6 @@ import { MemberMenu } from "./MemberMenu.tsx";
 import { staffQuery } from "./staffQuery.ts";
 
 type Member = Schemas["StaffMember"];
-
-const ROLE_ICONS: Record<Role, string> = {
-  technician: mdiAccountOutline,
-  manager: mdiAccountTieOutline,
-  owner: mdiShieldAccountOutline,
-};
 
 function describeStores({ role, storeIds }: Member, permittedStores: Schemas["Store"][]): string {
   if (role === "owner") return "All stores";
@@ -47,17 +42,20 @@ export function StaffPage(): ReactNode {
   const columns: Column<Member>[] = [
     {
       header: "Name",
-      renderCell: ({ id, name, email, role, status }) => (
+      renderCell: ({ id, name, email, status }) => (
         <SummaryCell
-          icon={ROLE_ICONS[role]}
-          tone={status === "active" ? "success" : "neutral"}
+          tile={<Avatar name={name} color={status === "active" ? "success" : "neutral"} />}
           title={id === user.id ? `${name} (you)` : name}
           caption={email}
         />
       ),
     },
-    { header: "Role", renderCell: ({ role }) => ROLE_LABELS[role] },
-    { header: "Stores", renderCell: (member) => describeStores(member, user.stores) },
+    {
+      header: "Access",
+      renderCell: (member) => (
+        <CaptionedValue caption={describeStores(member, user.stores)}>{ROLE_LABELS[member.role]}</CaptionedValue>
+      ),
+    },
     { header: "Status", renderCell: ({ status }) => <StatusPill status={status} /> },
     {
       header: "Actions",

@@ -70,8 +70,8 @@ test("a record's unsaved input, failed requests and an expired sign-in", async (
   await page.getByRole("dialog").waitFor();
   await captureState("record-comment-discard-dialog");
   await page.keyboard.press("Escape");
+  // The record polls for its missing photo, so the next poll gets a 401.
   await page.context().clearCookies();
-  await clickButton(page, "Save comment");
   await page.getByLabel("Email").waitFor();
   await captureState("sign-in-expired");
 });

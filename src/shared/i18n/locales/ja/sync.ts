@@ -11,8 +11,8 @@ export const sync: Translations["sync"] = {
   uploadingPhoto: "写真{{photoNumber}}/{{photoCount}}をアップロード中…",
   removeStoreData: "店舗データを削除",
   removeStoreDataHint: "端末を渡す前に店舗データを削除してください。",
-  outOfScopeTitle_one: "以前の店舗の査定{{count}}件が未同期です",
-  outOfScopeTitle_other: "以前の店舗の査定{{count}}件が未同期です",
+  outOfScopeTitle_one: "以前の店舗の査定{{count}}件が未同期",
+  outOfScopeTitle_other: "以前の店舗の査定{{count}}件が未同期",
   outOfScopeMessage:
     "アップロードするには、店長にポータルでこの端末を解除してもらい、以前の店舗と再ペアリングしてください。",
   revoked: {

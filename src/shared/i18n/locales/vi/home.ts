@@ -35,7 +35,7 @@ export const home: Translations["home"] = {
   },
   resume: {
     title: "Tiếp tục đánh giá?",
-    message: "{{deviceLabel}} đã ghi {{recordedCount}}/{{stepCount}} bước.\nTiếp theo: {{nextTitle}}.",
+    message: "{{deviceLabel}} đã ghi {{recordedCount}}/{{stepCount}} bước. Tiếp theo: {{nextTitle}}.",
     confirm: "Tiếp tục",
   },
 };

@@ -5,7 +5,7 @@ export const tools = {
   settingsFailed: "Settings didn’t open",
   error: {
     title: "This tool stopped working",
-    message: "Try again, or check by hand and choose a result.",
+    message: "Try again, or check the device by hand and choose a result for this step.",
   },
   otherDevice: "Manual check, no readings",
   permission: {
@@ -104,7 +104,7 @@ export const tools = {
     levelMeter: "Microphone level, peak {{peakPercent}}%",
     toneFailed: "The tone didn’t play. End any call and try again.",
     recordingFailed: "Recording failed. End any call and try again.",
-    routeHint: "The earpiece is at the top edge. If a tone comes from somewhere else, leave its row unmarked.",
+    routeHint: "The earpiece is at the top edge. If a tone plays elsewhere, leave its row unmarked.",
   },
   motion: {
     forwardTilt: "Forward tilt",
@@ -121,7 +121,7 @@ export const tools = {
     toggleCount_one: "Switched once",
     toggleCount_other: "Switched {{count}} times",
     unavailableTitle: "Presses aren’t reported",
-    unavailableMessage: "Watch the device’s own volume indicator instead.",
+    unavailableMessage: "Watch the device’s own volume indicator.",
   },
   connectivity: {
     wifi: "Wi-Fi",

@@ -7,7 +7,7 @@ export const sessionDetail: Translations["sessionDetail"] = {
   shareFailed: "PDFを共有できませんでした",
   wait: {
     title: "まだ端末を初期化・返却しないでください",
-    offline: "店舗での受信が未確認です。Wi-Fiに接続すると自動でアップロードされます。",
+    offline: "店舗での受信が未確認です。Wi-Fiに接続すると自動で送信されます。",
     uploading: "この記録はまだ店舗に届ききっていません。アプリを開いたままにしてください。",
     failed: "この記録は店舗に届ききっていません。理由は下に表示されています。",
     photoMissing: "記録は届いていますが写真が足りません。店長にポータルでその写真を削除してもらい、同期してください。",

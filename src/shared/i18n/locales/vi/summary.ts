@@ -9,7 +9,7 @@ export const summary: Translations["summary"] = {
   moreConditions: "Kiểm tra tình trạng khác",
   moreConditionsDetail: "Không bắt buộc · {{checkedCount}}/{{checkCount}}",
   conditionHint: {
-    activationLock: "Tài khoản khách",
+    activationLock: "Apple, Google",
     carrierLock: "Chỉ một nhà mạng",
     screenGlass: "Nứt, mẻ",
     housing: "Khung, mặt lưng",

@@ -32,7 +32,8 @@ test("notes, failed saves and intermediate tool states", async ({ app, page, sto
     await app.waitForText("steps.noteNotSaved");
     await captureState("step-note-unsaved-dialog");
     await app.pressButton("common.keepEditing");
-    await app.phone.getText(app.translateKey("steps.noteNotSaved")).waitFor({ state: "hidden" });
+    // The dialog's tap guard covers the scroll view until the trial click succeeds.
+    await app.phone.getButton(app.translateKey("steps.saveAndExit")).click({ trial: true });
     await captureState("step-note-too-long", { isScrolled: true });
     await app.fillField("steps.note", "");
     await app.finishStep("display");

@@ -10,7 +10,7 @@ import type { AuthenticatedPairing } from "../../src/modules/pairing/authenticat
 import { endPairing, getPairingExpiry } from "../../src/modules/pairing/lifecycle.ts";
 import { savePhoto } from "../../src/modules/photos/service.ts";
 import { assertDocumentRules } from "../../src/modules/sessions/rules.ts";
-import { saveSession } from "../../src/modules/sessions/saveSession.ts";
+import { createSessionSaver } from "../../src/modules/sessions/saveSession.ts";
 import type { SessionDocument } from "../../src/modules/sessions/schemas.ts";
 import type { SampleEvaluation } from "./history.ts";
 import { renderSamplePhoto } from "./photos.ts";
@@ -52,7 +52,8 @@ export async function saveEvaluation(
 
   const pairing = await insertPairing(dependencies, actor, document);
   assertDocumentRules(document, sessionId, pairing);
-  await saveSession(database, { document, pairing, receivedAt: time });
+  const saveSession = createSessionSaver(database);
+  await saveSession({ document, pairing, receivedAt: time });
 
   const pastDependencies = { ...dependencies, clock: { getCurrentTime: () => time } };
   for (const { id, lens } of document.photos) {

@@ -132,6 +132,20 @@ test.for([
   expect(lastContactAt.getTime() - pairedAt.getTime()).toBe(expectedMs);
 });
 
+test("concurrent requests are each authorized by their own token", async () => {
+  const { device: revokedDevice, pairingId, ...testApp } = await setUpPairing();
+  const activeDevice = await pairTestDevice(testApp);
+  await revokePairing(testApp.database, pairingId, testApp.clock.getCurrentTime());
+
+  const responses = await Promise.all([
+    testApp.sendRequest("GET", "/sessions", { headers: { Authorization: "Bearer unknown" } }),
+    revokedDevice.sendRequest("GET", "/sessions"),
+    activeDevice.sendRequest("GET", "/sessions"),
+  ]);
+
+  expect(responses.map(({ status }) => status)).toEqual([401, 403, 200]);
+});
+
 test("limits each pairing to 600 requests a minute", async () => {
   const testApp = createTestApp();
   const device = await pairTestDevice(testApp);

@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 import type { MiddlewareHandler } from "hono";
 import { RateLimiterMemory } from "rate-limiter-flexible";
+import { createBatchLoader } from "../../db/batchLoader.ts";
 import { stores } from "../../db/schema/organizations.ts";
 import { accessTokens, pairings, refreshTokens } from "../../db/schema/pairings.ts";
 import type { AppDependencies } from "../../dependencies.ts";
@@ -55,13 +56,18 @@ export function createDeviceAuthentication({ database, clock }: AppDependencies)
       firstPairedAt: pairings.firstPairedAt,
       organizationId: stores.organizationId,
       currency: stores.currency,
+      tokenHash: accessTokens.tokenHash,
       tokenExpiresAt: accessTokens.expiresAt,
     })
     .from(accessTokens)
     .innerJoin(pairings, eq(pairings.id, accessTokens.pairingId))
     .innerJoin(stores, eq(stores.id, pairings.storeId))
-    .where(eq(accessTokens.tokenHash, sql.placeholder("tokenHash")))
+    .where(sql`${accessTokens.tokenHash} IN (${sql.placeholder("tokenHashes")})`)
     .prepare();
+  const findPairingByTokenHash = createBatchLoader(async (tokenHashes: readonly string[]) => {
+    const rows = await accessTokenQuery.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
 
   async function authorizeRequest(pairing: PairingState, now: Date): Promise<void> {
     if (!isPairingActive(pairing, now)) throw new ApiError("revoked");
@@ -74,7 +80,7 @@ export function createDeviceAuthentication({ database, clock }: AppDependencies)
       const now = clock.getCurrentTime();
       const accessToken = context.req.header("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
       if (!accessToken) throw new ApiError("unauthorized");
-      const [pairing] = await accessTokenQuery.execute({ tokenHash: hashToken(accessToken) });
+      const pairing = await findPairingByTokenHash(hashToken(accessToken));
       if (!pairing || pairing.tokenExpiresAt <= now) throw new ApiError("unauthorized");
       await authorizeRequest(pairing, now);
       context.set("pairing", pairing);

@@ -4,7 +4,7 @@ import { createRowInserter } from "../../db/rowInserter.ts";
 import { photos, sessions } from "../../db/schema/sessions.ts";
 import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
-import type { DeclaredPhoto } from "../sessions/schemas.ts";
+import type { SessionDocument } from "../sessions/schemas.ts";
 
 export type PhotoRow = typeof photos.$inferSelect;
 
@@ -52,27 +52,21 @@ export async function updatePhotoState(
 }
 
 /** Upserts the declarations. A photo that is already declared keeps its upload and removal state. */
-export async function declarePhotos(
-  transaction: Transaction,
-  sessionId: string,
-  declaredPhotos: DeclaredPhoto[],
-): Promise<void> {
-  const photoRows = declaredPhotos.map((photo) => ({ ...photo, sessionId, takenAt: new Date(photo.takenAt) }));
+export async function declarePhotos(transaction: Transaction, documents: SessionDocument[]): Promise<void> {
+  const photoRows = documents.flatMap((document) =>
+    document.photos.map((photo) => ({ ...photo, sessionId: document.id, takenAt: new Date(photo.takenAt) })),
+  );
   await upsertPhotoRows(transaction, photoRows);
 }
 
-/** Makes `declaredPhotos` the session's only photos and returns the ids of the deleted declarations. */
-export async function replaceDeclaredPhotos(
-  transaction: Transaction,
-  sessionId: string,
-  declaredPhotos: DeclaredPhoto[],
-): Promise<string[]> {
-  const undeclaredIds = (await listPhotos(transaction, [sessionId]))
+/** Makes the photos of `document` the session's only ones and returns the ids of the deleted declarations. */
+export async function replaceDeclaredPhotos(transaction: Transaction, document: SessionDocument): Promise<string[]> {
+  const undeclaredIds = (await listPhotos(transaction, [document.id]))
     .map((photo) => photo.id)
-    .filter((photoId) => !declaredPhotos.some((photo) => isSameId(photo.id, photoId)));
+    .filter((photoId) => !document.photos.some((photo) => isSameId(photo.id, photoId)));
   if (undeclaredIds.length > 0) {
-    await transaction.delete(photos).where(and(eq(photos.sessionId, sessionId), inArray(photos.id, undeclaredIds)));
+    await transaction.delete(photos).where(and(eq(photos.sessionId, document.id), inArray(photos.id, undeclaredIds)));
   }
-  await declarePhotos(transaction, sessionId, declaredPhotos);
+  await declarePhotos(transaction, [document]);
   return undeclaredIds;
 }

@@ -1,17 +1,15 @@
 import { createRoute, z, type OpenAPIHono } from "@hono/zod-openapi";
 import type { AppDependencies } from "../../dependencies.ts";
 import { describeProblems } from "../../http/problem.ts";
-import { createRouter, describeJsonBody, describeJsonResponse, parseJsonBody } from "../../http/router.ts";
+import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { BEARER_ERROR_CODES, BEARER_SECURITY, type DeviceEnv } from "../pairing/authentication.ts";
 import { deletePhotoFiles } from "../photos/storage.ts";
 import { registerReadingsSchemas } from "./readings.ts";
 import { listDeviceSessions } from "./readSessions.ts";
 import { assertDocumentRules } from "./rules.ts";
-import { saveSession } from "./saveSession.ts";
+import { createSessionSaver } from "./saveSession.ts";
 import { pageQuerySchema, sessionDocumentSchema, sessionPageSchema, sessionReceiptSchema } from "./schemas.ts";
-
-const compiledDocumentSchema = z.compile(sessionDocumentSchema, { strict: true });
 
 const putSessionRoute = createRoute({
   method: "put",
@@ -49,17 +47,16 @@ const listSessionsRoute = createRoute({
 
 export function createSessionsRouter({ config, database, logger, clock }: AppDependencies): OpenAPIHono<DeviceEnv> {
   const router = createRouter<DeviceEnv>();
+  const saveSession = createSessionSaver(database);
   registerReadingsSchemas(router.openAPIRegistry);
 
-  // This is the busiest route, so it validates with a compiled schema instead of through `router.openapi`.
-  router.openAPIRegistry.registerPath(putSessionRoute);
-  router.put("/sessions/:id", async (context) => {
+  router.openapi(putSessionRoute, async (context) => {
     const pairing = context.get("pairing");
-    const document = await parseJsonBody(context.req, compiledDocumentSchema);
-    assertDocumentRules(document, context.req.param("id"), pairing);
+    const document = context.req.valid("json");
+    assertDocumentRules(document, context.req.valid("param").id, pairing);
 
     const receivedAt = clock.getCurrentTime();
-    const { receipt, undeclaredPhotoIds } = await saveSession(database, { document, pairing, receivedAt });
+    const { receipt, undeclaredPhotoIds } = await saveSession({ document, pairing, receivedAt });
     for (const photoId of undeclaredPhotoIds) {
       try {
         await deletePhotoFiles(config.photoDirectory, { storeId: pairing.storeId, sessionId: receipt.id, photoId });

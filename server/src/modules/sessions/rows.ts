@@ -53,6 +53,6 @@ export function buildRevisionColumns(
   };
 }
 
-export function buildStepRows(sessionId: string, document: SessionDocument): (typeof stepResults.$inferInsert)[] {
-  return document.steps.map((step) => ({ ...step, sessionId, recordedAt: new Date(step.recordedAt) }));
+export function buildStepRows({ id, steps }: SessionDocument): (typeof stepResults.$inferInsert)[] {
+  return steps.map((step) => ({ ...step, sessionId: id, recordedAt: new Date(step.recordedAt) }));
 }

@@ -1,10 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { pairTestDevice } from "../../../test/support/devices.ts";
 import { buildCompletedDocument, buildDocument, buildPhoto, buildStep } from "../../../test/support/documents.ts";
 import { expectProblem } from "../../../test/support/problems.ts";
 import { createTestApp } from "../../../test/support/testApp.ts";
+import { pairings } from "../../db/schema/pairings.ts";
 import { sessions } from "../../db/schema/sessions.ts";
+import { createSessionSaver } from "./saveSession.ts";
 
 test("stores a completed document and returns its receipt", async () => {
   const device = await pairTestDevice(createTestApp());
@@ -150,6 +153,37 @@ describe("concurrent requests", () => {
       const recordNumbers = (await device.listSessions()).items.map((item) => item.recordNumber);
       expect(recordNumbers).toEqual(Array.from({ length: 20 }, (_, index) => 20 - index));
     }
+  });
+
+  test("each receipt has the record number that its session is stored with", async () => {
+    const testApp = createTestApp();
+    const devices = await Promise.all(Array.from({ length: 4 }, () => pairTestDevice(testApp)));
+    const senders = [...devices, ...devices, ...devices];
+
+    const responses = await Promise.all(senders.map((device) => device.putSession(buildCompletedDocument(device))));
+
+    for (const [index, device] of senders.entries()) {
+      const receipt = await responses[index].json();
+      expect((await device.listSessions()).items).toContainEqual(expect.objectContaining(receipt));
+    }
+  });
+
+  test("a session that MySQL refuses fails alone and uses no record number", async () => {
+    const testApp = createTestApp();
+    const device = await pairTestDevice(testApp);
+    const [pairingRow] = await testApp.database.select().from(pairings).where(eq(pairings.storeId, device.storeId));
+    const saveSession = createSessionSaver(testApp.database);
+    const saveWithPairingId = (id) =>
+      saveSession({
+        document: buildCompletedDocument(device),
+        pairing: { ...pairingRow, id, organizationId: randomUUID() },
+        receivedAt: new Date(),
+      });
+
+    const results = await Promise.allSettled([pairingRow.id, "unknown", pairingRow.id].map(saveWithPairingId));
+
+    expect(results.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
+    expect((await device.listSessions()).items).toMatchObject([{ recordNumber: 2 }, { recordNumber: 1 }]);
   });
 
   test("the highest revision is stored whole, in any order of arrival", async () => {

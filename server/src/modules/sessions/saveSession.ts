@@ -1,109 +1,63 @@
-import { eq, sql } from "drizzle-orm";
-import type { Database, Transaction } from "../../db/database.ts";
-import { isDuplicateKeyError } from "../../db/errors.ts";
-import { createRowInserter } from "../../db/rowInserter.ts";
-import { recordCounters, sessions, stepResults, type SessionRow } from "../../db/schema/sessions.ts";
+import { crc32 } from "node:zlib";
+import { sql } from "drizzle-orm";
+import { createBatchLoader } from "../../db/batchLoader.ts";
+import type { Database } from "../../db/database.ts";
+import { sessions } from "../../db/schema/sessions.ts";
 import { runTransaction } from "../../db/transaction.ts";
-import { ApiError } from "../../http/errors.ts";
 import { isSameId } from "../../http/schemas.ts";
-import { declarePhotos, getMissingPhotoIds, listPhotos, replaceDeclaredPhotos } from "../photos/declarations.ts";
-import { hashDocument } from "./contentHash.ts";
-import { lockSession } from "./lockSession.ts";
-import { buildRevisionColumns, buildStepRows, type SessionUpload } from "./rows.ts";
-import type { SessionDocument, SessionReceipt } from "./schemas.ts";
+import { insertSessions } from "./insertSessions.ts";
+import type { SessionUpload } from "./rows.ts";
+import type { SessionReceipt } from "./schemas.ts";
+import { updateSession, type SaveResult } from "./updateSession.ts";
 
-interface SaveResult {
-  receipt: SessionReceipt;
-  /** Photos that this revision no longer declares. The caller deletes their files. */
-  undeclaredPhotoIds: string[];
+function createExistenceCheck(database: Database): (sessionId: string) => Promise<boolean> {
+  const storedIdQuery = database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(sql`${sessions.id} IN (${sql.placeholder("sessionIds")})`)
+    .prepare();
+  return createBatchLoader(async (sessionIds: readonly string[]) => {
+    const rows = await storedIdQuery.execute({ sessionIds });
+    return sessionIds.map((sessionId) => rows.some(({ id }) => isSameId(id, sessionId)));
+  });
 }
 
-const insertSessionRows = createRowInserter(sessions);
-const insertStepRows = createRowInserter(stepResults);
+/** Creates a function whose concurrent calls share a transaction. Each call resolves after the commit. */
+function createSessionInserter(database: Database): (upload: SessionUpload) => Promise<SessionReceipt> {
+  function insertBatch(uploads: readonly SessionUpload[]): Promise<(SessionReceipt | Error)[]> {
+    return runTransaction(database, (transaction) => insertSessions(transaction, uploads)).catch(
+      async (error: Error) => {
+        if (uploads.length === 1) return [error];
+        // Each upload is retried separately, so that only the faulty one fails.
+        return (await Promise.all(uploads.map((upload) => insertBatch([upload])))).flat();
+      },
+    );
+  }
+
+  // Node prepares one batch while MySQL commits the other. They have no store in common, and so no record counter.
+  const insertInEvenBatch = createBatchLoader(insertBatch);
+  const insertInOddBatch = createBatchLoader(insertBatch);
+  return (upload) => (crc32(upload.pairing.storeId) % 2 === 0 ? insertInEvenBatch(upload) : insertInOddBatch(upload));
+}
 
 /**
- * Returns the store's next record number, or null if the session already exists, in one round trip.
- * The counter stays locked until the commit and a rollback restores it, so the numbers have no gaps.
+ * Creates a function that stores a validated document if its revision is the highest so far. That function throws
+ * not_found or session_conflict.
  */
-async function allocateRecordNumber(
-  transaction: Transaction,
-  { document, pairing }: SessionUpload,
-): Promise<number | null> {
-  // LAST_INSERT_ID(value) returns the value as the statement's insertId.
-  const [result] = await transaction.execute(sql`
-    INSERT INTO ${recordCounters} (store_id, last_record_number)
-    SELECT ${pairing.storeId}, LAST_INSERT_ID(1) FROM DUAL
-    WHERE NOT EXISTS (SELECT 1 FROM ${sessions} WHERE ${sessions.id} = ${document.id})
-    ON DUPLICATE KEY UPDATE last_record_number = LAST_INSERT_ID(last_record_number + 1)`);
-  return result.affectedRows === 0 ? null : result.insertId;
-}
+export function createSessionSaver(database: Database): (upload: SessionUpload) => Promise<SaveResult> {
+  const isSessionStored = createExistenceCheck(database);
+  const insertSession = createSessionInserter(database);
 
-async function insertSession(
-  transaction: Transaction,
-  upload: SessionUpload,
-  recordNumber: number,
-): Promise<SaveResult> {
-  const { document, receivedAt } = upload;
-  const { id, revision } = document;
-  const { organizationId, storeId, deviceId } = upload.pairing;
-  const columns = { id, organizationId, storeId, deviceId, receivedAt, ...buildRevisionColumns(upload, receivedAt) };
-  const missingPhotoIds = document.photos.map((photo) => photo.id);
-
-  await insertSessionRows(transaction, [{ ...columns, recordNumber, hasMissingPhotos: missingPhotoIds.length > 0 }]);
-  await insertStepRows(transaction, buildStepRows(id, document));
-  await declarePhotos(transaction, id, document.photos);
-
-  return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds: [] };
-}
-
-function assertNoConflict(stored: SessionRow, document: SessionDocument): void {
-  if (document.revision === stored.revision && hashDocument(document) !== stored.contentHash) {
-    throw new ApiError("session_conflict", `Revision ${stored.revision} is already stored with other content`);
-  }
-  if (document.revision > stored.revision && stored.status !== "in_progress") {
-    throw new ApiError("session_conflict", `The session is read-only: its status is "${stored.status}"`);
-  }
-}
-
-async function updateSession(transaction: Transaction, upload: SessionUpload): Promise<SaveResult> {
-  const { document, pairing } = upload;
-  const stored = await lockSession(transaction, document.id);
-  if (stored?.storeId !== pairing.storeId || !isSameId(stored.deviceId, pairing.deviceId)) {
-    throw new ApiError("not_found");
-  }
-  assertNoConflict(stored, document);
-
-  const { id, recordNumber } = stored;
-  const isNewRevision = document.revision > stored.revision;
-  const undeclaredPhotoIds = isNewRevision ? await replaceDeclaredPhotos(transaction, id, document.photos) : [];
-  const missingPhotoIds = getMissingPhotoIds(await listPhotos(transaction, [id]));
-  if (isNewRevision) {
-    await transaction
-      .update(sessions)
-      .set({ ...buildRevisionColumns(upload, stored.receivedAt), hasMissingPhotos: missingPhotoIds.length > 0 })
-      .where(eq(sessions.id, id));
-    await transaction.delete(stepResults).where(eq(stepResults.sessionId, id));
-    await insertStepRows(transaction, buildStepRows(id, document));
-  }
-
-  const revision = Math.max(document.revision, stored.revision);
-  return { receipt: { id, revision, recordNumber, missingPhotoIds }, undeclaredPhotoIds };
-}
-
-/** Stores a validated document if its revision is the highest so far. Throws not_found or session_conflict. */
-export async function saveSession(database: Database, upload: SessionUpload): Promise<SaveResult> {
-  async function writeSession(transaction: Transaction): Promise<SaveResult> {
-    const recordNumber = await allocateRecordNumber(transaction, upload);
-    return recordNumber === null
-      ? updateSession(transaction, upload)
-      : insertSession(transaction, upload, recordNumber);
-  }
-
-  try {
-    return await runTransaction(database, writeSession);
-  } catch (error) {
-    if (!isDuplicateKeyError(error)) throw error;
-    // A concurrent request inserted the session first, so the second attempt is an update.
-    return runTransaction(database, writeSession);
-  }
+  return async (upload) => {
+    const sessionId = upload.document.id;
+    if (!(await isSessionStored(sessionId))) {
+      try {
+        return { receipt: await insertSession(upload), undeclaredPhotoIds: [] };
+      } catch (error) {
+        // If a concurrent request inserted the session first, this upload is an update.
+        if (!(await isSessionStored(sessionId))) throw error;
+      }
+    }
+    return runTransaction(database, (transaction) => updateSession(transaction, upload));
+  };
 }

@@ -1,0 +1,30 @@
+import { setTimeout } from "node:timers/promises";
+import DataLoader from "dataloader";
+
+const MAX_BATCH_SIZE = 32;
+/** A batch that waits for a lock or a dead connection delays the next one by no more than this. */
+const MAX_DELAY_MS = 50;
+
+/**
+ * Creates a function whose concurrent calls share one call of `runBatch`, which returns a result or an Error for each
+ * input, in order. A call starts at once unless a batch is running; it then joins the next batch. Nothing is cached.
+ */
+export function createBatchLoader<Input, Result>(
+  runBatch: (inputs: readonly Input[]) => Promise<(Result | Error)[]>,
+): (input: Input) => Promise<Result> {
+  let latestBatch: Promise<(Result | Error)[]> = Promise.resolve([]);
+
+  function startBatch(inputs: readonly Input[]): Promise<(Result | Error)[]> {
+    latestBatch = runBatch(inputs);
+    return latestBatch;
+  }
+
+  const loader = new DataLoader<Input, Result>(startBatch, {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: (dispatchBatch) => {
+      void Promise.race([latestBatch, setTimeout(MAX_DELAY_MS)]).then(dispatchBatch, dispatchBatch);
+    },
+  });
+  return (input) => loader.load(input);
+}

@@ -83,7 +83,7 @@ async function listPairings(
 ) {
   const rows = await database
     .select({ pairing: pairings, issuerName: users.name })
-    .from(pairings)
+    .from(pairings, { forceIndex: scope === "active" ? "pairings_store_active" : "pairings_store_paired_at" })
     .leftJoin(users, eq(users.id, pairings.issuedByUserId))
     .where(
       and(

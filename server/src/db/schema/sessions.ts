@@ -90,8 +90,10 @@ export const sessions = mysqlTable(
     /** The number of steps with a result. Derived from step_results, as is `failedStepKeys`. */
     recordedStepCount: tinyint("recorded_step_count").notNull(),
     failedStepKeys: json("failed_step_keys").$type<StepKey[]>().notNull(),
-    /** `failedStepKeys` in a form that an index can hold, so that the filter reads no rows. */
-    failedStepMask: tinyint("failed_step_mask", { unsigned: true }).generatedAlwaysAs(FAILED_STEP_MASK_SQL),
+    /** `failedStepKeys` in a form that an index can hold. Stored, because MySQL cannot skip-scan a virtual column. */
+    failedStepMask: tinyint("failed_step_mask", { unsigned: true }).generatedAlwaysAs(FAILED_STEP_MASK_SQL, {
+      mode: "stored",
+    }),
     // The next three times come from the device's clock.
     startedAt: defineTimeColumn("started_at").notNull(),
     completedAt: defineTimeColumn("completed_at"),
@@ -140,8 +142,22 @@ export const sessions = mysqlTable(
     ),
     index("sessions_store_missing_photos").on(table.storeId, table.hasMissingPhotos, table.reportingTime),
     index("sessions_store_purchase_date").on(table.storeId, table.purchaseDate, table.reportingTime),
+    // Not in list order: it serves only a failed-step filter with few matches, which are then sorted.
+    index("sessions_store_failed_steps").on(
+      table.storeId,
+      table.failedStepMask,
+      table.grade,
+      table.status,
+      table.reportingTime,
+    ),
     // Search.
-    index("sessions_device_label").on(table.organizationId, table.deviceLabel),
+    index("sessions_device_label").on(
+      table.organizationId,
+      table.deviceLabel,
+      table.reportingTime,
+      table.id,
+      table.storeId,
+    ),
     index("sessions_customer_ref").on(table.organizationId, table.customerRef),
     index("sessions_reversed_customer_ref").on(table.organizationId, table.reversedCustomerRef),
     index("sessions_reversed_serial").on(table.organizationId, table.reversedSerial),

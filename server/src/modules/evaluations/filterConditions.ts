@@ -1,23 +1,22 @@
-import { and, eq, gte, isNotNull, isNull, lt, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, isNotNull, isNull, lt, lte, type SQL } from "drizzle-orm";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
-import { getStepBit, sessions } from "../../db/schema/sessions.ts";
+import { sessions } from "../../db/schema/sessions.ts";
 import { OUTCOME_FILTER_VALUES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { SESSION_STATUSES } from "../../domain/session.ts";
 import { addDays, getDayStart } from "../../domain/storeTime.ts";
 import type { PermittedStore } from "../auth/actor.ts";
-import type { IndexedCondition } from "./search.ts";
+import type { IndexedCondition } from "./indexedCondition.ts";
 
 const MAX_OPEN_DURATION_MS = 60 * MINUTE_MS;
 
 export function buildFieldConditions(filter: EvaluationFilter, now: Date): IndexedCondition[] {
-  const { grade, technician, failedStep } = filter;
+  const { grade, technician } = filter;
   const conditions: (IndexedCondition | "" | undefined)[] = [
     grade && {
       condition: and(eq(sessions.grade, grade), eq(sessions.status, "completed")),
       indexName: "sessions_store_grade",
     },
     technician && { condition: eq(sessions.technicianName, technician), indexName: "sessions_store_technician" },
-    failedStep && { condition: sql`(${sessions.failedStepMask} & ${getStepBit(failedStep)}) <> 0` },
     filter.missingSerial && {
       condition: eq(sessions.isSerialMissing, true),
       indexName: "sessions_store_missing_serial",

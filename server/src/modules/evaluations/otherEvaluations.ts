@@ -6,8 +6,9 @@ import { getStoreDay } from "../../domain/storeTime.ts";
 import type { Actor } from "../auth/actor.ts";
 import { canOpenEvaluation } from "./access.ts";
 import { getCurrentSerials, getFinalAssessment } from "./currentValues.ts";
+import { buildSerialConditions, getEquivalentSerials } from "./identifierConditions.ts";
+import { findSessionIds } from "./indexedCondition.ts";
 import type { OtherEvaluation } from "./schemas.ts";
-import { buildSerialConditions, findSessionIds, getEquivalentSerials } from "./search.ts";
 
 /** Bounds the work for a dummy serial that staff enter for many devices. */
 const MAX_MATCH_COUNT = 1000;

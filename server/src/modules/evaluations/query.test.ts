@@ -37,6 +37,23 @@ test.for<[EvaluationFilter, Partial<SessionDocument>]>([
   expect(await listEvaluations(owner, filter)).toMatchObject({ items: [{ id }], totalCount: 1, isCountCapped: false });
 });
 
+test.for([0, 1000])("lists a step that failed alone or with others, beside %i older matches", async (copyCount) => {
+  const { portal, owner } = await createPortalWithOwner();
+  const failure = { result: "fail" };
+  const time = "2027-01-01T20:00:00Z";
+  const oldest = await createTestEvaluation(portal, { steps: buildSteps({ touch: failure }) }, { time });
+  if (copyCount > 0) await copyEvaluation(portal, oldest.id, copyCount);
+  const withOthers = await createTestEvaluation(portal, {
+    steps: buildSteps({ touch: failure, connectivity: failure }),
+  });
+  const alone = await createTestEvaluation(portal, { steps: buildSteps({ touch: failure }) });
+  await createTestEvaluation(portal, { steps: buildSteps({ connectivity: failure }) });
+
+  const ids = await listEvaluationIds(owner, { failedStep: "touch" });
+
+  expect(ids.slice(0, 2)).toEqual([alone.id, withOthers.id]);
+});
+
 test("filters by the latest outcome, or by having none", async () => {
   const { portal, owner } = await createPortalWithOwner();
   const withoutOutcome = await createTestEvaluation(portal);

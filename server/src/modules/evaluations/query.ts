@@ -1,17 +1,20 @@
-import { and, count, desc, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { sessions, type SessionRow } from "../../db/schema/sessions.ts";
 import { ALL_STORES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
 import { buildCursorCondition, buildPage, PAGE_SIZE, type Cursor } from "../portal/paging.ts";
+import { buildFailedStepConditions, FAILED_STEP_INDEX_NAME } from "./failedStepCondition.ts";
 import { buildFieldConditions, buildStateConditions, buildStoreCondition } from "./filterConditions.ts";
+import { countMatches } from "./indexedCondition.ts";
+import { MODEL_INDEX_NAME } from "./models.ts";
 import { buildSearchCondition } from "./search.ts";
 
 /** Without a first day, an exact count would read the whole history. */
 const MAX_UNBOUNDED_COUNT = 100;
 const STATE_INDEX_NAME = "sessions_store_state";
 /** These ranges do not grow with the history, so their matches are read whole and sorted. */
-const BOUNDED_INDEX_NAMES = ["PRIMARY", "sessions_store_purchase_date"];
+const BOUNDED_INDEX_NAMES = ["PRIMARY", "sessions_store_purchase_date", FAILED_STEP_INDEX_NAME];
 
 /** An EvaluationFilter as SQL on `sessions`, within the actor's stores. */
 export interface EvaluationQuery {
@@ -19,13 +22,19 @@ export interface EvaluationQuery {
   /** The whole WHERE clause. */
   condition: SQL;
   /** `condition` is one of `storeConditions`, one of `stateConditions` if there are any, and `fieldCondition`. */
-  parts: { storeConditions: (SQL | undefined)[]; stateConditions: (SQL | undefined)[]; fieldCondition?: SQL };
+  parts: {
+    storeConditions: (SQL | undefined)[];
+    stateConditions: (SQL | undefined)[];
+    fieldCondition?: SQL;
+    /** `fieldCondition` split by model, when it is only a search for models. */
+    modelConditions?: (SQL | undefined)[];
+  };
   /** For `forceIndex`. Unaided, MySQL prefers the index in list order even when it must scan all of it. */
   indexNames: string[];
   hasFirstDay: boolean;
 }
 
-/** Throws not_found unless `filter.storeId` is permitted. Reads the database only to resolve `filter.search`. */
+/** Throws not_found unless `filter.storeId` is permitted. Reads the database for a search or a failed step. */
 export async function buildEvaluationQuery(
   executor: Executor,
   actor: Actor,
@@ -36,9 +45,15 @@ export async function buildEvaluationQuery(
   const stores = storeId === ALL_STORES ? actor.stores : [getPermittedStore(actor, storeId)];
   const storeConditions =
     stores.length === 0 ? [sql`FALSE`] : stores.map((store) => buildStoreCondition(store, filter));
-  const terms = [await buildSearchCondition(executor, actor, search), ...buildFieldConditions(filter, now)];
-  const fieldCondition = and(...terms.map((term) => term.condition));
   const stateConditions = buildStateConditions(filter);
+  const fieldTerms = [
+    ...buildFieldConditions(filter, now),
+    ...(await buildFailedStepConditions(executor, stores, filter)),
+  ];
+  const hasOtherFilters = stateConditions.length > 0 || fieldTerms.length > 0;
+  const searchTerm = await buildSearchCondition(executor, actor, { search, hasOtherFilters });
+  const terms = [searchTerm, ...fieldTerms];
+  const fieldCondition = and(...terms.map((term) => term.condition));
   const indexNames = terms.flatMap((term) => term.indexName ?? []);
   if (stateConditions.length > 0) indexNames.push(STATE_INDEX_NAME);
   if (indexNames.length === 0) indexNames.push("sessions_store_time");
@@ -46,7 +61,7 @@ export async function buildEvaluationQuery(
   return {
     stores,
     condition: sql`${and(or(...storeConditions), or(...stateConditions), fieldCondition)}`,
-    parts: { storeConditions, stateConditions, fieldCondition },
+    parts: { storeConditions, stateConditions, fieldCondition, modelConditions: searchTerm.modelConditions },
     indexNames: boundedIndexName ? [boundedIndexName] : indexNames,
     hasFirstDay: filter.from !== undefined,
   };
@@ -55,7 +70,10 @@ export async function buildEvaluationQuery(
 /** Splits `condition` into disjoint conditions, each of which one index range serves. */
 function listPartitions({ condition, parts, indexNames }: EvaluationQuery): (SQL | undefined)[] {
   if (indexNames.some((name) => BOUNDED_INDEX_NAMES.includes(name))) return [condition];
-  const { storeConditions, stateConditions, fieldCondition } = parts;
+  const { storeConditions, stateConditions, fieldCondition, modelConditions } = parts;
+  if (modelConditions && indexNames.includes(MODEL_INDEX_NAME)) {
+    return modelConditions.map((modelCondition) => and(modelCondition, or(...storeConditions)));
+  }
   const stateRanges = indexNames.includes(STATE_INDEX_NAME) ? stateConditions : [or(...stateConditions)];
   return storeConditions.flatMap((storeCondition) =>
     stateRanges.map((stateCondition) => and(storeCondition, stateCondition, fieldCondition)),
@@ -97,13 +115,13 @@ export async function listEvaluationPage(
 /** The count is exact when the filter has a first day. Otherwise `isCountCapped` means "more than `totalCount`". */
 export async function countEvaluations(
   executor: Executor,
-  { condition, indexNames, hasFirstDay }: EvaluationQuery,
+  query: EvaluationQuery,
 ): Promise<{ totalCount: number; isCountCapped: boolean }> {
-  const matches = executor.select({ id: sessions.id }).from(sessions, { forceIndex: indexNames }).where(condition);
-  const [row] = await executor
-    .select({ matchCount: count() })
-    .from((hasFirstDay ? matches : matches.limit(MAX_UNBOUNDED_COUNT + 1)).as("matches"));
-  const matchCount = row?.matchCount ?? 0;
+  const { condition, parts, indexNames, hasFirstDay } = query;
+  // Given all models of a frequent search at once, MySQL scans the model index from its start.
+  const conditions = parts.modelConditions ? listPartitions(query) : [condition];
+  const limit = hasFirstDay ? undefined : MAX_UNBOUNDED_COUNT + 1;
+  const matchCount = await countMatches(executor, conditions, indexNames, limit);
   const isCountCapped = !hasFirstDay && matchCount > MAX_UNBOUNDED_COUNT;
   return { totalCount: isCountCapped ? MAX_UNBOUNDED_COUNT : matchCount, isCountCapped };
 }

@@ -5,6 +5,7 @@ import {
   createPortalWithOwner,
   createTestEvaluation,
   listEvaluationIds,
+  listEvaluations,
   postSerialCorrection,
 } from "../../../test/support/evaluations.ts";
 
@@ -93,6 +94,44 @@ test("covers all permitted stores and dates unless narrowed", async () => {
   expect(await listEvaluationIds(owner, { search })).toEqual([newer.id, older.id]);
   expect(await listEvaluationIds(owner, { search, storeId: portal.storeId })).toEqual([newer.id]);
   expect(await listEvaluationIds(owner, { search, to: "2020-12-31" })).toEqual([older.id]);
+});
+
+test("pages through several matching models in list order", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const ids = [];
+  for (let index = 0; index < 30; index++) {
+    const deviceLabel = ["Pixel 8", "pixel 8", "Pixel 8 Pro"][index % 3];
+    ids.unshift((await createTestEvaluation(portal, { deviceLabel })).id);
+  }
+
+  const firstPage = await listEvaluations(owner, { search: "pixel" });
+  const secondPage = await listEvaluations(owner, { search: "pixel", cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(ids);
+});
+
+test("narrows a search for a model by store, date and filter", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const options = { storeId: portal.otherStoreId, time: "2020-03-01T18:00:00Z" };
+  const older = await createTestEvaluation(portal, { deviceLabel: "Pixel 8", grade: "A" }, options);
+  const newer = await createTestEvaluation(
+    portal,
+    { deviceLabel: "Pixel 8", grade: "C" },
+    { time: "2027-06-01T18:00:00Z" },
+  );
+  const search = "pixel";
+
+  expect(await listEvaluationIds(owner, { search, storeId: portal.storeId })).toEqual([newer.id]);
+  expect(await listEvaluationIds(owner, { search, to: "2020-12-31" })).toEqual([older.id]);
+  expect(await listEvaluationIds(owner, { search, grade: "A" })).toEqual([older.id]);
+});
+
+test("keeps every match of a search that matches more than 40 models", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  await createTestEvaluation(portal, { deviceLabel: "Moto G" });
+  for (let index = 0; index < 41; index++) await createTestEvaluation(portal, { deviceLabel: `Pixel ${index}` });
+
+  expect(await listEvaluations(owner, { search: "pixel" })).toMatchObject({ totalCount: 41 });
 });
 
 test("keeps every match of a search that matches more than 1,000 records", async () => {

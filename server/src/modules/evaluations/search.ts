@@ -1,141 +1,65 @@
-import { and, eq, inArray, like, or, sql, type Column, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
-import { serialCorrections } from "../../db/schema/annotations.ts";
 import { sessions } from "../../db/schema/sessions.ts";
 import { normalizeDigits } from "../../domain/digits.ts";
-import { normalizeSerialInput } from "../../domain/serial.ts";
-import { getPermittedStoreIds, type Actor } from "../auth/actor.ts";
+import type { Actor } from "../auth/actor.ts";
+import {
+  buildRecordNumberConditions,
+  buildReferenceConditions,
+  buildSerialSuffixConditions,
+} from "./identifierConditions.ts";
+import { findSessionIds, MAX_SORTED_MATCH_COUNT, type IndexedCondition } from "./indexedCondition.ts";
+import { findDeviceLabels, findModelSessionIds, MODEL_INDEX_NAME } from "./models.ts";
 
-const SERIAL_SUFFIX_PATTERN = /^[A-Z0-9]{4,20}$/;
-const RECORD_NUMBER_PATTERN = /^(?:no\.?|#)? ?([1-9]\d{0,8})$/i;
-const MAX_CANDIDATE_COUNT = 1000;
+/** Each model adds a subquery to the list's statement. */
+const MAX_MERGED_MODEL_COUNT = 40;
 
-/** A condition on sessions, and the index that serves it. */
-export interface IndexedCondition {
-  condition: SQL | undefined;
-  indexName?: string;
+interface SearchCondition extends IndexedCondition {
+  /** With MODEL_INDEX_NAME: `condition` split by model. Each part is one index range, in list order. */
+  modelConditions?: (SQL | undefined)[];
 }
 
-function reverseText(text: string): string {
-  return [...text].reverse().join("");
+function buildModelCondition(organizationId: string, deviceLabels: string[]): SearchCondition {
+  const isInOrganization = eq(sessions.organizationId, organizationId);
+  return {
+    condition: and(isInOrganization, inArray(sessions.deviceLabel, deviceLabels)),
+    indexName: MODEL_INDEX_NAME,
+    modelConditions: deviceLabels.map((deviceLabel) => and(isInOrganization, eq(sessions.deviceLabel, deviceLabel))),
+  };
 }
 
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, "\\$&");
-}
-
-/** Returns the stored values that identify the same device as `serial`: an IMEI with and without its check digit. */
-export function getEquivalentSerials(serial: string): string[] {
-  if (/^\d{15}$/.test(serial)) return [serial, serial.slice(0, 14)];
-  if (/^\d{14}$/.test(serial)) return [serial, ...Array.from({ length: 10 }, (_, digit) => `${serial}${digit}`)];
-  return [serial];
-}
-
-/** Matches sessions with a recorded or corrected serial that is one of `serials` or ends with `suffix`. */
-export function buildSerialConditions(executor: Executor, serials: string[], suffix?: string): IndexedCondition[] {
-  function matchSerial(reversedColumn: Column): SQL | undefined {
-    return or(
-      inArray(reversedColumn, serials.map(reverseText)),
-      suffix === undefined ? undefined : like(reversedColumn, `${reverseText(suffix)}%`),
-    );
-  }
-
-  const correctedSessionIds = executor
-    .select({ sessionId: serialCorrections.sessionId })
-    .from(serialCorrections)
-    .where(matchSerial(serialCorrections.reversedSerial));
-  return [
-    { condition: matchSerial(sessions.reversedSerial), indexName: "sessions_reversed_serial" },
-    { condition: matchSerial(sessions.reversedSecondarySerial), indexName: "sessions_reversed_secondary_serial" },
-    { condition: inArray(sessions.id, correctedSessionIds), indexName: "PRIMARY" },
-  ];
-}
-
-/** Returns up to `limit` ids of the organization's sessions that meet any of `alternatives`. An id may repeat. */
-export async function findSessionIds(
-  executor: Executor,
-  organizationId: string,
-  alternatives: IndexedCondition[],
-  limit: number,
-): Promise<string[]> {
-  const selects = alternatives.map(({ condition, indexName }) =>
-    executor
-      .select({ id: sessions.id })
-      .from(sessions, { forceIndex: indexName })
-      .where(and(eq(sessions.organizationId, organizationId), condition))
-      .limit(limit),
-  );
-  const rows = await executor
-    .select({ id: sql<string>`id` })
-    .from(sql`(${sql.join(selects, sql` UNION ALL `)}) AS matches`)
-    .limit(limit);
-  return rows.map(({ id }) => id);
-}
-
-/** Returns the models that contain every word of `text`. GROUP BY reads one index entry for each distinct model. */
-async function findDeviceLabels(executor: Executor, organizationId: string, text: string): Promise<string[]> {
-  const rows = await executor
-    .select({ deviceLabel: sessions.deviceLabel })
-    .from(sessions, { forceIndex: "sessions_device_label" })
-    .where(eq(sessions.organizationId, organizationId))
-    .groupBy(sessions.organizationId, sessions.deviceLabel)
-    .having(
-      and(
-        ...text
-          .split(" ")
-          .map((word) => like(sql`REPLACE(${sessions.deviceLabel}, ' ', '')`, `%${escapeLikePattern(word)}%`)),
-      ),
-    );
-  return rows.map(({ deviceLabel }) => deviceLabel);
-}
-
-/** Matches the start or the end of a reference. No index can seek to its middle. */
-function buildReferenceConditions(text: string): IndexedCondition[] {
-  return [
-    { condition: like(sessions.customerRef, `${escapeLikePattern(text)}%`), indexName: "sessions_customer_ref" },
-    {
-      condition: like(sessions.reversedCustomerRef, `${escapeLikePattern(reverseText(text))}%`),
-      indexName: "sessions_reversed_customer_ref",
-    },
-  ];
-}
-
-/** Matches the sessions that `search` names by serial, record number, model or reference. */
+/**
+ * Matches the sessions that `search` names by serial, record number, model or reference. `hasOtherFilters` is true if
+ * the list is narrowed by more than stores and evaluation dates, which is all that the model index can test.
+ */
 export async function buildSearchCondition(
   executor: Executor,
   actor: Actor,
-  search: string,
-): Promise<IndexedCondition> {
+  { search, hasOtherFilters }: { search: string; hasOtherFilters: boolean },
+): Promise<SearchCondition> {
+  const { organizationId } = actor;
   const text = normalizeDigits(search).replace(/\s+/g, " ").trim();
   if (text === "") return { condition: undefined };
-  const serial = normalizeSerialInput(text);
-  const recordNumber = RECORD_NUMBER_PATTERN.exec(text)?.[1];
-
-  const alternatives: IndexedCondition[] = [];
   // Models and references are stored as typed, so the unnormalized text is searched too.
-  for (const spelling of new Set([text, search.trim()])) {
-    const deviceLabels = await findDeviceLabels(executor, actor.organizationId, spelling);
-    alternatives.push(...buildReferenceConditions(spelling), {
-      condition: inArray(sessions.deviceLabel, deviceLabels),
-      indexName: "sessions_device_label",
-    });
-  }
-  if (SERIAL_SUFFIX_PATTERN.test(serial)) {
-    alternatives.push(...buildSerialConditions(executor, getEquivalentSerials(serial), serial));
-  }
-  if (recordNumber !== undefined) {
-    alternatives.push({
-      condition: and(
-        inArray(sessions.storeId, getPermittedStoreIds(actor)),
-        eq(sessions.recordNumber, Number(recordNumber)),
-      ),
-      indexName: "sessions_store_record_number",
-    });
+  const spellings = [...new Set([text, search.trim()])];
+  const identifierConditions = [
+    ...spellings.flatMap(buildReferenceConditions),
+    ...buildSerialSuffixConditions(executor, text),
+    ...buildRecordNumberConditions(actor, text),
+  ];
+  const limit = MAX_SORTED_MATCH_COUNT + 1;
+  const sessionIds = await findSessionIds(executor, organizationId, identifierConditions, limit);
+  const deviceLabels = await findDeviceLabels(executor, { organizationId, spellings });
+
+  if (deviceLabels.length > 0) {
+    const isOnlyModelSearch = sessionIds.length === 0 && !hasOtherFilters;
+    if (isOnlyModelSearch && deviceLabels.length <= MAX_MERGED_MODEL_COUNT) {
+      return buildModelCondition(organizationId, deviceLabels);
+    }
+    sessionIds.push(...(await findModelSessionIds(executor, { organizationId, spellings }, limit)));
   }
 
-  // A few matches are read by id. Many matches are dense enough for a scan in list order to fill a page early.
-  const sessionIds = await findSessionIds(executor, actor.organizationId, alternatives, MAX_CANDIDATE_COUNT + 1);
-  return sessionIds.length <= MAX_CANDIDATE_COUNT
-    ? { condition: inArray(sessions.id, sessionIds), indexName: "PRIMARY" }
-    : { condition: or(...alternatives.map(({ condition }) => condition)) };
+  if (sessionIds.length < limit) return { condition: inArray(sessions.id, sessionIds), indexName: "PRIMARY" };
+  const alternatives = identifierConditions.map(({ condition }) => condition);
+  return { condition: or(...alternatives, inArray(sessions.deviceLabel, deviceLabels)) };
 }

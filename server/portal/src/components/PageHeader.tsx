@@ -19,7 +19,9 @@ export function PageHeader({ title, description, actions }: PageHeaderProps): Re
         miw={0}
         style={{ overflowWrap: "anywhere" }}
       >
-        <Title lts="-0.02em">{title}</Title>
+        <Title lts="-0.02em" textWrap="balance">
+          {title}
+        </Title>
         {description && (
           <Text c="dimmed" size="sm">
             {description}

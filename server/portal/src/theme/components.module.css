@@ -18,6 +18,12 @@
     background-color: var(--color-inset);
   }
 
+  /* The value of a disabled field is still information. */
+  &[data-disabled] {
+    color: var(--color-text-secondary);
+    opacity: 1;
+  }
+
   &:focus-within {
     box-shadow: inset 0 0 0 1px var(--input-bd);
   }

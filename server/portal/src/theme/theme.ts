@@ -137,7 +137,7 @@ export const theme = createTheme({
         checkIconPosition: "right",
         allowDeselect: false,
         maxDropdownHeight: 180,
-        comboboxProps: { withinPortal: false, shadow: "md" },
+        comboboxProps: { withinPortal: false },
       },
       classNames: { option: classes.option },
     },

@@ -1,5 +1,6 @@
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 import type { ReactElement } from "react";
+import { AccessibilityInfo } from "react-native";
 import { App } from "../../App";
 import { createHttpSyncApi } from "../../src/shared/api/httpSyncApi";
 import type { AppDependencies } from "../../src/shared/services/appDependencies";
@@ -27,6 +28,9 @@ const dependencies: AppDependencies = {
   openDatabase: openPreviewDatabase,
   syncApi: apiUrl === null ? null : createHttpSyncApi({ baseUrl: apiUrl, adapter: sendWhileOnline }),
 };
+
+// react-native-web lacks this method, and its `announceForAccessibility` is a no-op too.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 
 document.body.classList.add("phone-view");
 

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { clearAnnouncements, getAnnouncements } from "../../../test/announcements";
 import { pressButton, renderApp } from "../../../test/renderApp";
 import { createCompletedSession, createOpenSession } from "../../../test/sessionBuilders";
 import {
@@ -174,13 +174,13 @@ describe("once the server has every record", () => {
   test("announces the record number, and no stale or covered notice", async () => {
     const phone = await createPhoneWithPendingSession();
     await openSessionDetail(phone);
-    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    clearAnnouncements();
 
     await connectPhone(phone);
 
-    await waitFor(() => expect(announce).toHaveBeenLastCalledWith(expect.stringContaining(SAVED_TITLE)));
+    await waitFor(() => expect(getAnnouncements().at(-1)).toContain(SAVED_TITLE));
     await screen.findByText("The store has every record", { includeHiddenElements: true });
-    expect(announce).not.toHaveBeenCalledWith(expect.stringMatching(/another one|every record/));
+    expect(getAnnouncements()).not.toContainEqual(expect.stringMatching(/another one|every record/));
   });
 
   test("removes the store's data and ends on the reminder to sign out", async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { getAnnouncements } from "../../../test/announcements";
 import { chooseOption, enterText, pressButton, renderApp } from "../../../test/renderApp";
 import { createOpenSession } from "../../../test/sessionBuilders";
 import { createTestServices, type TestPhoneOptions, type TestServices } from "../../../test/testPhone";
@@ -62,7 +62,7 @@ test("does not announce a completed record as saved because its previous revisio
   await pressButton("Complete");
 
   await screen.findByText("Don’t erase or hand back this device yet");
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringContaining("Record saved"));
+  expect(getAnnouncements()).not.toContainEqual(expect.stringContaining("Record saved"));
 });
 
 test("ignores the second tap of a double tap on the previous screen's Save", async () => {

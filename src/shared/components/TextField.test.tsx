@@ -20,7 +20,7 @@ test("shows the error instead of the warning", async () => {
 test("announces the error", async () => {
   await renderComponent(<TextField label="Note" value="" error="Note required" />);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Note required");
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Note required", { queue: true });
 });
 
 test("counts past counterLimit", async () => {

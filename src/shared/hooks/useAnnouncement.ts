@@ -9,7 +9,8 @@ export function useAnnouncement(text: string | undefined): void {
 
   useEffect(() => {
     if (text && (navigation?.isFocused() ?? true)) {
-      AccessibilityInfo.announceForAccessibility(text);
+      // Without `queue`, iOS speaks only the last of the texts that appear together, such as a step's title and a banner.
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
   }, [navigation, text]);
 }

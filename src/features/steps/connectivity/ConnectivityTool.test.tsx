@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { getAnnouncements } from "../../../../test/announcements";
 import { chooseOption, pressButton } from "../../../../test/renderApp";
 import { renderStep, setInForeground } from "../../../../test/renderStep";
 
@@ -44,7 +44,7 @@ test("announces the Bluetooth state with its name", async () => {
   await pressButton("Check Bluetooth");
 
   await screen.findByText("On");
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Bluetooth: On");
+  expect(getAnnouncements().at(-1)).toBe("Bluetooth: On");
 });
 
 test("saves the readings before the Bluetooth check returns", async () => {

@@ -47,6 +47,17 @@ test("asks before leaving a note over the limit, and keeps its text", async () =
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("x".repeat(501));
 });
 
+test("focuses an unsaved note after Keep editing", async () => {
+  await renderStep("touch");
+  await enterText("Note", "x".repeat(501));
+  await pressButton("Back");
+  const focus = jest.spyOn(TextInput.prototype, "focus").mockClear();
+
+  await pressButton("Keep editing");
+
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
 test("appends suggestions to the note", async () => {
   const { expectSaved } = await renderStep("touch");
 

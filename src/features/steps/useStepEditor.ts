@@ -61,7 +61,11 @@ export function useStepEditor(session: Session, stepKey: StepKey, focusNote: () 
     if (errorMessage === undefined) {
       return true;
     }
-    return confirmDiscard({ tone: "danger", title: t("steps.noteNotSaved"), message: errorMessage });
+    const isDiscarded = await confirmDiscard({ tone: "danger", title: t("steps.noteNotSaved"), message: errorMessage });
+    if (!isDiscarded) {
+      focusNote();
+    }
+    return isDiscarded;
   }
 
   return {

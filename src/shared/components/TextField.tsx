@@ -74,7 +74,7 @@ export function TextField({
       {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
       <View style={[styles.box, isExpanded && styles.expandedBox]}>
         <View style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.invalid]} />
-        {icon && <Icon name={icon} size={sizes.iconMedium} color="textSecondary" />}
+        {icon && !isExpanded && <Icon name={icon} size={sizes.iconMedium} color="textSecondary" />}
         {prefix ? (
           <AppText variant="title" color="textSecondary">
             {prefix}

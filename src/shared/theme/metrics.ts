@@ -35,7 +35,7 @@ export const SIZES = {
   messageMaxWidth: 300,
   rowTextMinWidth: 88,
   conditionControlMinWidth: 136,
-  multilineMaxHeight: 168,
+  multilineMaxHeight: 176,
   headerOverlap: 36,
   progressBar: 5,
   codeCell: 56,

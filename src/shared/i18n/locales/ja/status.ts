@@ -22,7 +22,7 @@ export const status: Translations["status"] = {
     microphone: "マイク",
     volumeUp: "音量を上げる",
     volumeDown: "音量を下げる",
-    power: "サイド / 電源",
+    power: "電源ボタン",
     silentSwitch: "消音スイッチ",
     home: "ホーム",
   },

@@ -22,7 +22,7 @@ export const status: Translations["status"] = {
     microphone: "Micrô",
     volumeUp: "Tăng âm lượng",
     volumeDown: "Giảm âm lượng",
-    power: "Nút sườn / nguồn",
+    power: "Nút nguồn",
     silentSwitch: "Cần gạt im lặng",
     home: "Nút Home",
   },

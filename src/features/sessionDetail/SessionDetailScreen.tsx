@@ -15,6 +15,7 @@ import { RecordMedia } from "../../shared/components/record/RecordMedia";
 import { SessionLoader } from "../../shared/components/record/SessionLoader";
 import { StepResultList } from "../../shared/components/record/StepResultList";
 import type { Session } from "../../shared/domain/session";
+import { countAllUnsynced } from "../../shared/domain/sessionProgress";
 import { useCompactLayout } from "../../shared/hooks/useCompactLayout";
 import { useManualSync } from "../../shared/hooks/useManualSync";
 import { usePairing } from "../../shared/hooks/usePairing";
@@ -46,7 +47,7 @@ function SessionDetail({ session, isRemote, isNewlyFinished }: SessionDetailProp
   const syncNow = useManualSync();
   const unpairDevice = useUnpairing();
   const shareReport = useReportSharing(record);
-  const isFullySynced = counts?.unsyncedCount === 0 && counts.outOfScopeCount === 0;
+  const isFullySynced = counts !== undefined && countAllUnsynced(counts) === 0;
   const canSync = !isRemote && !isRevoked && counts !== undefined && counts.unsyncedCount > 0;
   const canRemoveStoreData = !isRemote && isFullySynced && pairingKind === "customer_device";
   const isSharingOnlyAction = isRemote || (counts !== undefined && !canSync && !canRemoveStoreData);

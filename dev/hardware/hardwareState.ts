@@ -18,6 +18,8 @@ export interface HardwareState {
   sideTiltDegrees: number;
   areButtonsReported: boolean;
   isAudioWorking: boolean;
+  isBrightnessWorking: boolean;
+  isShutterWorking: boolean;
   cameraPermission: Exclude<PermissionStatus, "blocked">;
   microphonePermission: Exclude<PermissionStatus, "blocked">;
   frontCamera: LensCondition;
@@ -41,6 +43,8 @@ export function createDefaultState(): HardwareState {
     sideTiltDegrees: 0,
     areButtonsReported: true,
     isAudioWorking: true,
+    isBrightnessWorking: true,
+    isShutterWorking: true,
     cameraPermission: "granted",
     microphonePermission: "granted",
     frontCamera: "working",

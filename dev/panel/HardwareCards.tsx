@@ -28,6 +28,7 @@ export function HardwareCards(): ReactElement {
       <Card title="Cameras and permissions" icon="photo-camera">
         <ChoiceControl label="Front camera" stateKey="frontCamera" optionLabels={LENS_LABELS} />
         <ChoiceControl label="Rear camera" stateKey="rearCamera" optionLabels={LENS_LABELS} />
+        <SwitchControl label="Shutter works" stateKey="isShutterWorking" />
         <PermissionControls />
       </Card>
       <Card title="Battery" icon="battery-charging-full">
@@ -62,6 +63,7 @@ export function HardwareCards(): ReactElement {
       </Card>
       <Card title="System" icon="smartphone">
         <SwitchControl label="App in the foreground" stateKey="isInForeground" />
+        <SwitchControl label="Brightness control works" stateKey="isBrightnessWorking" />
         <SwitchControl label="Storage full" stateKey="isStorageFull" />
         <p>Records, photos and these controls survive a relaunch.</p>
         <div className="actions">

@@ -9,7 +9,10 @@ import { drawTestCard } from "./testCard";
 
 export function createPreviewCamera(): Camera {
   const fakeCamera = createFakeCamera(drawTestCard);
-  observeState((state) => LENSES.forEach((lens) => fakeCamera.setLensCondition(lens, state[`${lens}Camera`])));
+  observeState((state) => {
+    LENSES.forEach((lens) => fakeCamera.setLensCondition(lens, state[`${lens}Camera`]));
+    fakeCamera.setFault("capturePhoto", state.isShutterWorking ? null : new Error("isShutterWorking is false"));
+  });
 
   function Viewfinder(props: ViewfinderProps) {
     const { lens } = props;

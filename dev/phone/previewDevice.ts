@@ -20,6 +20,7 @@ function applyState(fakes: FakeDevice, state: HardwareState) {
       ? { levelPercent: state.levelPercent, chargingState }
       : { levelPercent: null, chargingState: "unknown" },
   );
+  fakes.brightness.setFault("setLevel", state.isBrightnessWorking ? null : new Error("isBrightnessWorking is false"));
   fakes.radios.setStatus(getRadioStatus(state));
   fakes.radios.setBluetoothState(state.bluetoothState);
   fakes.motion.setAvailable(state.hasMotionSensor);
@@ -32,9 +33,9 @@ function createVisibleBrightness(brightness: Brightness): Brightness {
   const { style } = document.documentElement;
   return {
     getLevel: brightness.getLevel,
-    setLevel(level) {
+    async setLevel(level) {
+      await brightness.setLevel(level);
       style.filter = `brightness(${0.4 + 0.6 * level})`;
-      return brightness.setLevel(level);
     },
     restoreLevel() {
       style.filter = "";

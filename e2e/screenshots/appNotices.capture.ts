@@ -37,6 +37,50 @@ test("a pairing link while paired, and a record of an earlier pairing", async ({
   await app.submitPairingForm(await otherStore.issuePairingCode());
   await app.waitForText("sync.outOfScopeMessage");
   await captureState("home-earlier-pairing");
+
+  await app.pressButton("home.newEvaluation");
+  await app.submitDetails();
+  await app.pressButton("steps.menu.open");
+  await app.pressButton("summary.cancel.title");
+  await app.pressButton("summary.cancel.suggestions.locked");
+  await app.pressButton("summary.cancel.title");
+  await app.waitForText("sessionDetail.wait.outOfScopeRecords");
+  await captureState("detail-earlier-pairing");
+});
+
+test("failures of the brightness, a capture, a photo's save and the completion", async ({
+  app,
+  page,
+  store,
+  captureState,
+}) => {
+  await app.pairAndStartEvaluation(await store.issuePairingCode());
+  await app.phone.setHardwareState({ isAirplaneMode: true, isBrightnessWorking: false, isShutterWorking: false });
+  await page.getByRole("slider", { name: app.translateKey("tools.display.brightness") }).click();
+  await app.waitForText("tools.display.brightnessFailed");
+  await captureState("step-1-display-brightness-failed", { isScrolled: true });
+
+  await app.passSteps("display", "camera");
+  await app.openFrontViewfinder();
+  await app.pressButton("tools.camera.capture");
+  await app.waitForText("tools.camera.failure.captureError");
+  await captureState("step-4-camera-capture-failed");
+
+  await app.phone.setHardwareState({ isShutterWorking: true, isStorageFull: true });
+  await app.pressButton("common.retry");
+  await app.pressButton("tools.camera.capture");
+  await app.waitForText("tools.camera.saveFailed");
+  await captureState("step-4-camera-save-failed");
+  await app.phone.setHardwareState({ isStorageFull: false });
+  await app.pressButton("common.ok");
+  await app.pressButton("common.cancel");
+
+  await app.passSteps("camera");
+  await app.enterGradeAndOffer();
+  await app.phone.setHardwareState({ isStorageFull: true });
+  await app.pressButton("summary.complete");
+  await app.waitForText("summary.notCompleted");
+  await captureState("summary-not-completed-dialog");
 });
 
 test("a tool's render error and a camera timeout", async ({ app, page, store, consoleMonitor, captureState }) => {

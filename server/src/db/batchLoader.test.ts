@@ -13,7 +13,9 @@ function createManualLoader() {
 
 test("gives each concurrent call its own result or error", async () => {
   const error = new Error("input is 0");
-  const load = createBatchLoader(async (inputs) => inputs.map((input) => (input === 0 ? error : input * 10)));
+  const load = createBatchLoader(async (inputs) =>
+    inputs.map((input) => (input === 0 ? Promise.reject(error) : input * 10)),
+  );
 
   const results = await Promise.allSettled([load(1), load(0), load(2)]);
 

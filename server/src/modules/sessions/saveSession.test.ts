@@ -6,7 +6,7 @@ import { buildCompletedDocument, buildDocument, buildPhoto, buildStep } from "..
 import { expectProblem } from "../../../test/support/problems.ts";
 import { createTestApp } from "../../../test/support/testApp.ts";
 import { pairings } from "../../db/schema/pairings.ts";
-import { sessions } from "../../db/schema/sessions.ts";
+import { recordCounters, sessions } from "../../db/schema/sessions.ts";
 import { createSessionSaver } from "./saveSession.ts";
 
 test("stores a completed document and returns its receipt", async () => {
@@ -78,6 +78,23 @@ describe("revisions", () => {
     const response = await device.putSession({ ...document, steps, startedAt: "2027-01-09T14:00:00-06:00" });
 
     expect(await response.json()).toMatchObject({ revision: 5, recordNumber: 1 });
+  });
+
+  test("a repeat succeeds with its ids in upper case", async () => {
+    const device = await pairTestDevice(createTestApp());
+    const photo = buildPhoto("front");
+    const document = buildCompletedDocument(device, { photos: [photo] });
+    await device.putSession(document);
+
+    const response = await device.putSession({
+      ...document,
+      id: document.id.toUpperCase(),
+      storeId: document.storeId.toUpperCase(),
+      deviceId: document.deviceId.toUpperCase(),
+      photos: [{ ...photo, id: photo.id.toUpperCase() }],
+    });
+
+    expect(await response.json()).toMatchObject({ revision: 1, recordNumber: 1 });
   });
 
   test("other content at the stored one conflicts", async () => {
@@ -184,6 +201,21 @@ describe("concurrent requests", () => {
 
     expect(results.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
     expect((await device.listSessions()).items).toMatchObject([{ recordNumber: 2 }, { recordNumber: 1 }]);
+  });
+
+  test("a locked record counter blocks only its own store", async () => {
+    const testApp = createTestApp();
+    const devices = await Promise.all(Array.from({ length: 12 }, () => pairTestDevice(testApp)));
+
+    const { blockedResponse, otherResponses } = await testApp.database.transaction(async (transaction) => {
+      await transaction.insert(recordCounters).values({ storeId: devices[0].storeId, lastRecordNumber: 0 });
+      const [blockedResponse, ...responses] = devices.map((device) => device.putSession(buildDocument(device)));
+      return { blockedResponse, otherResponses: await Promise.all(responses) };
+    });
+
+    for (const response of [...otherResponses, await blockedResponse]) {
+      expect(await response.json()).toMatchObject({ recordNumber: 1 });
+    }
   });
 
   test("the highest revision is stored whole, in any order of arrival", async () => {

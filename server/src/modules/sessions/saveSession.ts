@@ -1,14 +1,17 @@
 import { crc32 } from "node:zlib";
 import { sql } from "drizzle-orm";
-import { createBatchLoader } from "../../db/batchLoader.ts";
+import { createBatchLoader, type BatchResults } from "../../db/batchLoader.ts";
 import type { Database } from "../../db/database.ts";
 import { sessions } from "../../db/schema/sessions.ts";
-import { runTransaction } from "../../db/transaction.ts";
+import { runTransaction, runTransactionWithLockTimeout } from "../../db/transaction.ts";
 import { isSameId } from "../../http/schemas.ts";
 import { insertSessions } from "./insertSessions.ts";
 import type { SessionUpload } from "./rows.ts";
 import type { SessionReceipt } from "./schemas.ts";
 import { updateSession, type SaveResult } from "./updateSession.ts";
+
+/** MySQL's minimum. A row lock that blocks one upload delays the others in its transaction by this long. */
+const BATCH_LOCK_TIMEOUT_SECONDS = 1;
 
 function createExistenceCheck(database: Database): (sessionId: string) => Promise<boolean> {
   const storedIdQuery = database
@@ -24,14 +27,22 @@ function createExistenceCheck(database: Database): (sessionId: string) => Promis
 
 /** Creates a function whose concurrent calls share a transaction. Each call resolves after the commit. */
 function createSessionInserter(database: Database): (upload: SessionUpload) => Promise<SessionReceipt> {
-  function insertBatch(uploads: readonly SessionUpload[]): Promise<(SessionReceipt | Error)[]> {
-    return runTransaction(database, (transaction) => insertSessions(transaction, uploads)).catch(
-      async (error: Error) => {
-        if (uploads.length === 1) return [error];
-        // Each upload is retried separately, so that only the faulty one fails.
-        return (await Promise.all(uploads.map((upload) => insertBatch([upload])))).flat();
-      },
-    );
+  async function insertAlone(upload: SessionUpload): Promise<SessionReceipt> {
+    const [receipt] = await runTransaction(database, (transaction) => insertSessions(transaction, [upload]));
+    if (!receipt) throw new Error(`insertSessions returned no receipt for session ${upload.document.id}`);
+    return receipt;
+  }
+
+  async function insertBatch(uploads: readonly SessionUpload[]): Promise<BatchResults<SessionReceipt>> {
+    if (uploads.length === 1) return Promise.all(uploads.map(insertAlone));
+    try {
+      return await runTransactionWithLockTimeout(database, BATCH_LOCK_TIMEOUT_SECONDS, (transaction) =>
+        insertSessions(transaction, uploads),
+      );
+    } catch {
+      // The retries are not awaited here, so a faulty or blocked upload neither fails nor delays the others.
+      return uploads.map(insertAlone);
+    }
   }
 
   // Node prepares one batch while MySQL commits the other. They have no store in common, and so no record counter.

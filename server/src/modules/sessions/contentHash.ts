@@ -9,10 +9,13 @@ function getSortedEntries(map: object): [string, unknown][] {
   return sortBy(Object.entries(map), ([key]) => key);
 }
 
-/** Returns a SHA-256 of `document` that is independent of the order of its keys, steps and photos. */
+/** Returns a SHA-256 of `document` that ignores the order of its keys, steps and photos, and the case of its ids. */
 export function hashDocument(document: SessionDocument): string {
   const canonicalDocument = getSortedEntries({
     ...document,
+    id: document.id.toLowerCase(),
+    storeId: document.storeId.toLowerCase(),
+    deviceId: document.deviceId.toLowerCase(),
     conditionChecks: getSortedEntries(document.conditionChecks),
     steps: sortBy(document.steps, (step) => step.stepKey).map((step) =>
       getSortedEntries({
@@ -21,7 +24,9 @@ export function hashDocument(document: SessionDocument): string {
         readings: getSortedEntries(step.readings),
       }),
     ),
-    photos: sortBy(document.photos, (photo) => photo.lens).map(getSortedEntries),
+    photos: sortBy(document.photos, (photo) => photo.lens).map((photo) =>
+      getSortedEntries({ ...photo, id: photo.id.toLowerCase() }),
+    ),
   });
   return hash("sha256", JSON.stringify(canonicalDocument));
 }

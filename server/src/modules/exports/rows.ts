@@ -67,7 +67,7 @@ async function* readExportBatches(
   const query = await buildEvaluationQuery(executor, actor, filter, now);
   let cursor: Cursor | undefined;
   for (let rowCount = 0; ; rowCount += BATCH_SIZE) {
-    // The indexes for purchase dates and searches sort every match for each batch, which is quadratic in the row count.
+    // The purchase date index sorts every match for each batch, which is quadratic. A scan in list order is linear.
     const indexNames = rowCount < LARGE_EXPORT_ROW_COUNT ? query.indexNames : ["sessions_store_time"];
     const sessionRows = await listEvaluationRows(executor, { ...query, indexNames }, { cursor, limit: BATCH_SIZE });
     const lastRow = sessionRows.at(-1);

@@ -3,9 +3,12 @@ import type { Executor } from "../../db/database.ts";
 import { getStepBit, sessions } from "../../db/schema/sessions.ts";
 import type { EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import type { PermittedStore } from "../auth/actor.ts";
-import { countMatches, MAX_SORTED_MATCH_COUNT, type IndexedCondition } from "./indexedCondition.ts";
+import { countMatches, type IndexedCondition } from "./indexedCondition.ts";
 
 export const FAILED_STEP_INDEX_NAME = "sessions_store_failed_steps";
+
+/** Sorting this many index entries costs about as much as scanning a store's history for one page of them. */
+const MAX_SORTED_MATCHES_PER_STORE = 500;
 
 /** Returns the stored masks that have `stepBit`. GROUP BY reads one index entry for each store and mask. */
 async function findMasks(executor: Executor, isInStores: SQL, stepBit: number): Promise<number[]> {
@@ -35,11 +38,12 @@ export async function buildFailedStepConditions(
   const storeIds = stores.map(({ id }) => id);
   const isInStores = inArray(sessions.storeId, storeIds);
   const condition = inArray(sessions.failedStepMask, await findMasks(executor, isInStores, stepBit));
+  const maxMatchCount = MAX_SORTED_MATCHES_PER_STORE * stores.length;
   const matchCount = await countMatches(
     executor,
     [and(isInStores, condition, grade && eq(sessions.grade, grade))],
     [FAILED_STEP_INDEX_NAME],
-    MAX_SORTED_MATCH_COUNT + 1,
+    maxMatchCount + 1,
   );
-  return [matchCount <= MAX_SORTED_MATCH_COUNT ? { condition, indexName: FAILED_STEP_INDEX_NAME } : bitTest];
+  return [matchCount <= maxMatchCount ? { condition, indexName: FAILED_STEP_INDEX_NAME } : bitTest];
 }

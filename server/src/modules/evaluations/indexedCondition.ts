@@ -2,9 +2,6 @@ import { and, count, eq, sql, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { sessions } from "../../db/schema/sessions.ts";
 
-/** Up to this many matches are read whole and sorted. More are dense enough for a scan in list order to end early. */
-export const MAX_SORTED_MATCH_COUNT = 1000;
-
 /** A condition on sessions, and the index that serves it. */
 export interface IndexedCondition {
   condition: SQL | undefined;

@@ -8,9 +8,11 @@ import {
   buildReferenceConditions,
   buildSerialSuffixConditions,
 } from "./identifierConditions.ts";
-import { findSessionIds, MAX_SORTED_MATCH_COUNT, type IndexedCondition } from "./indexedCondition.ts";
+import { findSessionIds, type IndexedCondition } from "./indexedCondition.ts";
 import { findDeviceLabels, findModelSessionIds, MODEL_INDEX_NAME } from "./models.ts";
 
+/** Up to this many matches are read whole and sorted. More are dense enough for a scan in list order to end early. */
+const MAX_SORTED_MATCH_COUNT = 1000;
 /** Each model adds a subquery to the list's statement. */
 const MAX_MERGED_MODEL_COUNT = 40;
 

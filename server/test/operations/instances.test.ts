@@ -88,10 +88,10 @@ test("a revocation applies to the next request on both instances", async () => {
 
 test("a sign-in is valid on both instances until the sign-out on one", async () => {
   const manager = await (await createTestPortal(createCluster())).signInAs("manager");
-  const getCurrentUser = () => manager.sendRequest("GET", "/me");
-  expect(await getStatusOfEachInstance(getCurrentUser)).toEqual([200, 200]);
+  const listTechnicianNames = () => manager.sendRequest("GET", "/technician-names");
+  expect(await getStatusOfEachInstance(listTechnicianNames)).toEqual([200, 200]);
 
   await manager.sendRequest("POST", "/auth/sign-out");
 
-  expect(await getStatusOfEachInstance(getCurrentUser)).toEqual([401, 401]);
+  expect(await getStatusOfEachInstance(listTechnicianNames)).toEqual([401, 401]);
 });

@@ -126,6 +126,34 @@ test.describe("after the sign-in ends", () => {
     expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(TYPED_TEXT);
   });
 
+  test("another user's sign-in after a page load discards the stored input", async ({ page, request, store }) => {
+    await signInAs(page, store, "technician");
+    await page.goto(await uploadEvaluation(request, store));
+    await page.getByLabel("Add a comment").fill(TYPED_TEXT);
+    await page.context().clearCookies();
+    await page.goto("/portal/sign-in");
+
+    await submitSignIn(page, await store.createStaffMember("technician"));
+
+    await expectHeading(page, "Counter");
+    expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(TYPED_TEXT);
+  });
+
+  test("a sign-out in a second tab discards the input of the first", async ({ page, request, store }) => {
+    const technician = await signInAs(page, store, "technician");
+    const recordPath = await uploadEvaluation(request, store);
+    await page.goto(recordPath);
+    await page.getByLabel("Add a comment").fill(TYPED_TEXT);
+    const secondTab = await page.context().newPage();
+    await secondTab.goto("/portal/counter");
+
+    await selectMenuItem(secondTab, /^Account/, "Sign out");
+    await submitSignIn(page, technician);
+
+    await page.getByRole("link", { name: "Pixel 8" }).click();
+    await expect(page.getByLabel("Add a comment")).toHaveValue("");
+  });
+
   test("another user's sign-in in a second tab replaces the page", async ({ page, request, store }) => {
     await signInAs(page, store, "technician");
     await page.goto(await uploadEvaluation(request, store));

@@ -8,6 +8,7 @@ import { RouterProvider } from "react-router/dom";
 import { config as configureZod } from "zod";
 import { queryClient } from "./api/queryClient.ts";
 import { router } from "./router.tsx";
+import { listenForSignOut } from "./session/signOut.ts";
 import { resolveCssVariables, theme } from "./theme/theme.ts";
 
 // The Content-Security-Policy forbids the code generation that Zod uses by default.
@@ -16,6 +17,7 @@ configureZod({ jitless: true });
 const rootElement = document.getElementById("root");
 if (!rootElement) throw new Error('index.html has no element with id "root"');
 
+listenForSignOut();
 createRoot(rootElement).render(
   <StrictMode>
     <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">

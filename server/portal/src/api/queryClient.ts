@@ -20,6 +20,7 @@ export const queryClient: QueryClient = new QueryClient({
       refetchOnReconnect: true,
       retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
     },
-    mutations: { networkMode: "always" },
+    // A cached mutation holds its variables, which can include a password.
+    mutations: { networkMode: "always", gcTime: 0 },
   },
 });

@@ -1,11 +1,12 @@
 import { useLocalStorage } from "@mantine/hooks";
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Navigate, Outlet, useLocation, type Location } from "react-router";
 import { ErrorState } from "../components/states.tsx";
 import { FullPageLoader } from "../shell/FullPageLoader.tsx";
 import { PublicLayout } from "../shell/PublicLayout.tsx";
 import { currentUserQuery } from "./currentUser.ts";
+import { discardDrafts } from "./drafts.ts";
 import { SessionContext } from "./useSession.ts";
 
 export interface SignInState {
@@ -25,6 +26,9 @@ export function RequireSignIn(): ReactNode {
     sync: false,
   });
   if (user && pageUserId === undefined) setPageUserId(user.id);
+  useEffect(() => {
+    if (pageUserId) discardDrafts(pageUserId);
+  }, [pageUserId]);
 
   // Tabs share the cookie, so a sign-in in another tab can replace the user.
   const isUserReplaced = pageUserId !== undefined && user?.id !== pageUserId;

@@ -4,20 +4,27 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { currentUserQuery } from "./currentUser.ts";
 import { useSession } from "./useSession.ts";
 
-/** The input of the dialogs that were open when a sign-in ended. It is in memory, so a sign-out discards it. */
+/** The input of the dialogs that were open when a sign-in ended. It is in memory, so a reload discards it. */
 const drafts = new Map<string, unknown>();
 
-/** Discards the previous user's unsaved input, including the values of `useStoredState`. */
-export function discardDrafts(): void {
-  drafts.clear();
-  sessionStorage.clear();
+export function getDraftKey(userId: string, name: string): string {
+  return `gradebench-${userId}-${name}`;
+}
+
+/** Discards this tab's unsaved input, including the values of `useStoredState`, except that of `keptUserId`. */
+export function discardDrafts(keptUserId?: string): void {
+  for (const key of [...drafts.keys(), ...Object.keys(sessionStorage)]) {
+    if (keptUserId && key.startsWith(getDraftKey(keptUserId, ""))) continue;
+    drafts.delete(key);
+    sessionStorage.removeItem(key);
+  }
 }
 
 /** Saves `draft` if the end of the sign-in unmounts the caller, and passes it to `onRestore` on the next mount. */
 function useDraft<Draft>(name: string, draft: Draft, onRestore: (draft: Draft) => void): void {
   const queryClient = useQueryClient();
   const { user } = useSession();
-  const key = `${user.id}-${name}`;
+  const key = getDraftKey(user.id, name);
 
   const restoreDraft = useEffectEvent(() => {
     // Only saveDraft writes this key, and it writes a Draft.

@@ -11,10 +11,9 @@ import {
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 import { ROLE_LABELS } from "../../../src/domain/roles.ts";
-import { api, getResponseData } from "../api/client.ts";
 import { Icon } from "../components/Icon.tsx";
 import { showError } from "../components/notifications.tsx";
-import { discardDrafts } from "../session/drafts.ts";
+import { signOut } from "../session/signOut.ts";
 import { useSession } from "../session/useSession.ts";
 import classes from "./Shell.module.css";
 
@@ -23,13 +22,6 @@ const COLOR_SCHEMES: { value: MantineColorScheme; label: string; icon: string }[
   { value: "light", label: "Light", icon: mdiWhiteBalanceSunny },
   { value: "dark", label: "Dark", icon: mdiWeatherNight },
 ];
-
-async function signOut(): Promise<void> {
-  await getResponseData(api.POST("/portal/api/auth/sign-out"));
-  discardDrafts();
-  // A document load discards every cached response of this user.
-  window.location.replace(`${import.meta.env.BASE_URL}sign-in`);
-}
 
 export function AccountMenu({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const { user } = useSession();

@@ -6,7 +6,6 @@ import { Navigate, useLocation, type Location } from "react-router";
 import { signInSchema } from "../../../../src/domain/staffSchemas.ts";
 import { api, getResponseData } from "../../api/client.ts";
 import { currentUserQuery } from "../../session/currentUser.ts";
-import { discardDrafts } from "../../session/drafts.ts";
 import type { SignInState } from "../../session/RequireSignIn.tsx";
 import { PublicLayout } from "../../shell/PublicLayout.tsx";
 import { AuthForm } from "./AuthForm.tsx";
@@ -14,10 +13,6 @@ import { AuthForm } from "./AuthForm.tsx";
 /** Returns to the requested page, unless it is the one on which another user's sign-in ended. */
 function SignInRedirect({ userId, state }: { userId: string; state: SignInState | null }): ReactNode {
   const isOtherUser = state?.previousUserId !== undefined && state.previousUserId !== userId;
-  useEffect(() => {
-    if (isOtherUser) discardDrafts();
-  }, [isOtherUser]);
-
   if (!state || isOtherUser) return <Navigate to="/" replace />;
   return <Navigate to={state.returnLocation} state={state.returnLocation.state} replace />;
 }

@@ -20,7 +20,7 @@ export const status = {
     microphone: "Microphone",
     volumeUp: "Volume up",
     volumeDown: "Volume down",
-    power: "Side / power",
+    power: "Side\u00A0/\u00A0power",
     silentSwitch: "Silent switch",
     home: "Home",
   },

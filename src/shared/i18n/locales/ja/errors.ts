@@ -19,7 +19,7 @@ export const errors: Translations["errors"] = {
     server_error: "店舗のサーバーで問題が発生しました。",
     photo_missing: "アップロード前に写真が失われました。",
     tokens_unreadable: "サインイン情報を読み取れません。端末のロックを解除するか、再起動してください。",
-    storage_full: "端末のストレージがいっぱいです。空き容量を増やして、もう一度お試しください。",
+    storage_full: "端末の容量が足りません。空きを増やして再試行してください。",
     database_too_new: "新しいバージョンの記録です。アプリを更新してください。",
     not_paired: "この端末は店舗とペアリングされていません。",
     already_paired: "別のコードを使うには、メニューでペアリングを解除してください。",

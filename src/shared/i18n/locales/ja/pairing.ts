@@ -10,7 +10,7 @@ export const pairing: Translations["pairing"] = {
   technicianName: "担当者名",
   technicianNamePlaceholder: "あなたの名前",
   submit: "ペアリングする",
-  noConnection: "ペアリングにはインターネット接続が必要です",
+  noConnection: "オフラインです。ペアリングには接続が必要です",
   checkDate: "端末の日付が{{deviceYear}}年になっています。設定で修正して、もう一度お試しください。",
   failed: "ペアリングできませんでした",
   alreadyPaired: "{{storeName}}と\nペアリング済みです",

@@ -22,7 +22,7 @@ export const status: Translations["status"] = {
     microphone: "マイク",
     volumeUp: "音量を上げる",
     volumeDown: "音量を下げる",
-    power: "電源ボタン",
+    power: "電源",
     silentSwitch: "消音スイッチ",
     home: "ホーム",
   },

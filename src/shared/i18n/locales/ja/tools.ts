@@ -19,7 +19,7 @@ export const tools: Translations["tools"] = {
       denied: "マイクが許可されていません。設定を開いてください",
       failed: "マイクの許可を確認できませんでした",
     },
-    message: "設定で許可するか、このまま判定します。",
+    message: "設定で許可して戻るか、このまま結果を選んでください。",
   },
   display: {
     showColors: "全画面で色を表示",

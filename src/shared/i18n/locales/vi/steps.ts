@@ -19,7 +19,7 @@ export const steps: Translations["steps"] = {
     host_device: {
       display: "Tìm điểm ảnh chết, sọc, ám màu và lưu ảnh trên từng màu.",
       touch: "Quét kín lưới, sau đó chụm và vuốt.",
-      battery: "Cắm sạc rồi rút ra. Trạng thái sẽ đổi theo.",
+      battery: "Cắm sạc rồi rút ra. Trạng thái bên dưới sẽ thay đổi theo.",
       camera: "Chụp một tấm thẻ bằng từng camera. Tránh chụp vào người.",
       audio: "Tăng âm lượng và ngắt tai nghe. Phát từng âm, rồi ghi âm và nghe lại.",
       motion: "Nghiêng thiết bị theo mọi hướng rồi lắc.",
@@ -35,7 +35,7 @@ export const steps: Translations["steps"] = {
         "Thử cả hai camera trên thiết bị kia, rồi dùng máy này chụp mặt trước và mặt sau của nó. Tránh chụp vào người.",
       audio: "Trên thiết bị kia, phát nhạc chuông, nghe cuộc gọi qua loa thoại, rồi ghi âm và phát lại.",
       motion: "Bật tự động xoay trên thiết bị kia rồi xoay máy. Màn hình sẽ xoay theo.",
-      buttons: "Nhấn từng nút trên thiết bị kia và đánh dấu.",
+      buttons: "Nhấn từng nút trên thiết bị kia, rồi đánh dấu tình trạng của nút đó.",
       connectivity: "Trong cài đặt của thiết bị kia, kiểm tra Wi-Fi, mạng di động và Bluetooth có kết nối được không.",
     },
   },

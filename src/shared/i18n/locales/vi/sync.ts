@@ -10,7 +10,7 @@ export const sync: Translations["sync"] = {
   uploadingRecord: "Đang tải hồ sơ lên…",
   uploadingPhoto: "Đang tải lên ảnh {{photoNumber}}/{{photoCount}}…",
   removeStoreData: "Xóa dữ liệu cửa hàng",
-  removeStoreDataHint: "Hãy xóa dữ liệu cửa hàng trước khi thiết bị này rời khỏi quầy.",
+  removeStoreDataHint: "Hãy xóa dữ liệu cửa hàng trước khi máy rời quầy.",
   outOfScopeTitle_one: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeTitle_other: "{{count}} lượt đánh giá của lần ghép nối trước chưa tải lên",
   outOfScopeMessage:

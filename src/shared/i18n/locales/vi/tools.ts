@@ -34,7 +34,7 @@ export const tools: Translations["tools"] = {
       gradient: "Chuyển sắc",
     },
     brightness: "Độ sáng",
-    brightnessFailed: "Ứng dụng không đổi được độ sáng. Hãy chỉnh bằng thanh độ sáng của máy.",
+    brightnessFailed: "Ứng dụng không đổi được độ sáng. Hãy chỉnh trong Cài đặt.",
   },
   touch: {
     openGrid: "Mở lưới",

@@ -32,7 +32,7 @@ export function LensColumn({ session, lens, isDisabled, onOpenViewfinder }: Lens
   return (
     <View style={styles.column}>
       {photo ? (
-        <PhotoThumbnail photo={photo} title={title} style={{ height }} />
+        <PhotoThumbnail photo={photo} title={title} style={{ minHeight: height }} />
       ) : (
         // Not a separate control for screen readers, which have the button below.
         <Touchable

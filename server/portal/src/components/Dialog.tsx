@@ -21,7 +21,8 @@ export function Dialog({ title, width = 480, onClose, children }: DialogProps): 
   return (
     <Modal.Root opened centered padding="xl" size={width} closeOnClickOutside={false} onClose={onClose}>
       <Modal.Overlay />
-      <Modal.Content radius="lg">
+      {/* A transition's transform would clip the fixed list of a Select to the dialog. */}
+      <Modal.Content radius="lg" transitionProps={{ duration: 0 }}>
         {/* Without this role, the header element is a second banner landmark. */}
         <Modal.Header role="presentation" pt="md" pb={6} style={{ alignItems: "start" }}>
           <Modal.Title fz="xl" lh="xl" fw={700} py="xs" style={{ overflowWrap: "anywhere" }}>

@@ -93,7 +93,7 @@ export const theme = createTheme({
         size: "md",
         hideOutsideDates: true,
         weekendDays: [],
-        styles: { input: { overflow: "hidden", whiteSpace: "nowrap" } },
+        styles: { input: { overflow: "hidden", whiteSpace: "nowrap", textOverflow: "ellipsis" } },
         // The default padding makes the calendar wider than a 320px screen.
         popoverProps: { styles: { dropdown: { padding: 4 } } },
         clearButtonProps: { "aria-label": "Clear dates" },
@@ -136,8 +136,9 @@ export const theme = createTheme({
         size: "md",
         checkIconPosition: "right",
         allowDeselect: false,
-        maxDropdownHeight: 180,
-        comboboxProps: { withinPortal: false },
+        maxDropdownHeight: 220,
+        // The list stays in its dialog's DOM for screen readers, and the fixed position lets it overflow the dialog.
+        comboboxProps: { withinPortal: false, floatingStrategy: "fixed", shadow: "md" },
       },
       classNames: { option: classes.option },
     },

@@ -56,6 +56,25 @@ test("a manager removes a photo that never arrived", async ({ page, request, sto
   await expect(page.getByText("1 of 2 photos received")).toBeHidden();
 });
 
+test("the Dates field names the year of an earlier range", async ({ page }) => {
+  await page.goto("/portal/evaluations?from=2020-01-01&to=2020-01-31");
+
+  await expect(page.getByRole("button", { name: "Dates", exact: true })).toHaveText("Jan 1 – Jan 31, 2020");
+});
+
+test("zooming in keeps the center of the photo in view", async ({ page, request, store }) => {
+  await page.goto(await uploadEvaluation(request, store, { photos: [buildPhoto("front")] }));
+  await getButton(page, /^Open photo: /).click();
+  const viewport = page.getByRole("group", { name: "Photo" });
+
+  await getButton(page, "Zoom in").click();
+
+  const scrollRatio = await viewport.evaluate(
+    (element) => element.scrollTop / (element.scrollHeight - element.clientHeight),
+  );
+  expect(scrollRatio).toBeCloseTo(0.5, 1);
+});
+
 test("a discarded comment is not restored", async ({ page, request, store }) => {
   await page.goto(await uploadEvaluation(request, store));
   await page.getByLabel("Add a comment").fill("Box included");

@@ -36,6 +36,12 @@ test("a figure opens the list that it counts", async ({ page }) => {
   await expect(page.getByRole("table", { name: "Evaluations" })).toContainText("小米 14");
 });
 
+test("the list of a figure shows its filters while the filter panel is closed", async ({ page }) => {
+  await page.getByRole("link", { name: "Paid out $310.50" }).click();
+
+  await expect(page.getByRole("button", { name: "Remove filter: By purchase date" })).toBeVisible();
+});
+
 test("a bar of the chart opens its day", async ({ page }) => {
   await page.goto("/portal/overview?range=today");
   const chart = page.getByRole("img", { name: "Bar chart" });

@@ -118,15 +118,18 @@
 
     td[data-kind="figure"] {
       order: 2;
+      flex: auto;
       text-align: start;
 
       &:last-child {
-        flex: auto;
+        /* Equal widths keep the figures of all rows aligned. */
+        min-width: 5.25rem;
         text-align: end;
       }
 
       &::before {
         display: block;
+        font-size: 0.75rem;
       }
     }
 

@@ -1,7 +1,7 @@
 import { Button, Stack } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { mdiDeleteOutline, mdiMagnifyMinusOutline, mdiMagnifyPlusOutline, mdiSwapHorizontal } from "@mdi/js";
-import type { ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { Dialog, DialogActions } from "../../components/Dialog.tsx";
 import { Icon } from "../../components/Icon.tsx";
 import { PhotoImage, type PhotoReference } from "./PhotoImage.tsx";
@@ -17,13 +17,29 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
+function scrollToCenter(element: HTMLElement): void {
+  element.scrollTo((element.scrollWidth - element.clientWidth) / 2, (element.scrollHeight - element.clientHeight) / 2);
+}
+
 export function PhotoViewer({ photo, photos, onSelect, onRemove, onClose }: PhotoViewerProps): ReactNode {
   const [isZoomed, { toggle: toggleZoom }] = useDisclosure();
   const otherPhoto = photos.find(({ photoId }) => photoId !== photo.photoId);
+  const viewportRef = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    if (isZoomed && viewportRef.current) scrollToCenter(viewportRef.current);
+  }, [isZoomed]);
+
   return (
     <Dialog title={photo.title} width={900} onClose={onClose}>
       <Stack gap="xs">
-        <div className={classes.viewport} data-zoomed={isZoomed} role="group" aria-label="Photo" tabIndex={0}>
+        <div
+          ref={viewportRef}
+          className={classes.viewport}
+          data-zoomed={isZoomed}
+          role="group"
+          aria-label="Photo"
+          tabIndex={0}
+        >
           <PhotoImage key={photo.photoId} photo={photo} variant="full" />
         </div>
         <DialogActions>

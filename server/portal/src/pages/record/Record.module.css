@@ -133,6 +133,10 @@
   }
 }
 
+.listItem {
+  display: inline-block;
+}
+
 .otherEvaluation {
   position: relative;
   align-items: center;

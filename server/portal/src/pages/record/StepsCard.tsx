@@ -9,7 +9,7 @@ import {
   mdiVolumeHigh,
   mdiWifi,
 } from "@mdi/js";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { joinPhrases, STEP_LABELS } from "../../../../src/domain/labels.ts";
 import { describeReadings } from "../../../../src/domain/labelsReadings.ts";
 import { describeSubResults } from "../../../../src/domain/labelsSteps.ts";
@@ -37,6 +37,15 @@ const RESULT_STATUSES = { pass: "pass", fail: "fail", na: "not_applicable" } as 
 function describePhotos([firstPhoto, secondPhoto]: Schemas["EvaluationPhoto"][]): string | undefined {
   if (secondPhoto) return "Front and rear photos";
   return firstPhoto && (firstPhoto.lens === "front" ? "Front photo" : "Rear photo");
+}
+
+/** Wraps `text` at its commas, so that a name such as "Side / power" stays on one line. */
+function CommaList({ text }: { text: string }): ReactNode {
+  return text.split(/(?<=,) /).map((item) => (
+    <Fragment key={item}>
+      <span className={classes.listItem}>{item}</span>{" "}
+    </Fragment>
+  ));
 }
 
 function StepRow({ stepKey, evaluation }: { stepKey: StepKey; evaluation: Schemas["Evaluation"] }): ReactNode {
@@ -70,7 +79,7 @@ function StepRow({ stepKey, evaluation }: { stepKey: StepKey; evaluation: Schema
         <div className={classes.subResults}>
           {describeSubResults(stepKey, subResults).map(({ text, isFailure }) => (
             <span key={text} data-failure={isFailure}>
-              {text}
+              <CommaList text={text} />
             </span>
           ))}
         </div>

@@ -5,7 +5,11 @@ import { openOverlay, openPath } from "./portalNavigation";
 
 const LIST_PATHS = ["overview", "counter", "evaluations", "devices"];
 
-test("pages and dialogs with the sample data", async ({ page, outputDirectory, captureState }) => {
+test("pages and dialogs with the sample data", async ({ page, outputDirectory, consoleMonitor, captureState }) => {
+  function signIn({ email, password }: { email: string; password: string }) {
+    return page.request.post("/portal/api/auth/sign-in", { data: { email, password }, failOnStatusCode: true });
+  }
+
   async function captureOverlay(name: string, buttonName: string | RegExp) {
     await openOverlay(page, buttonName);
     await captureState(name);
@@ -14,8 +18,7 @@ test("pages and dialogs with the sample data", async ({ page, outputDirectory, c
 
   // The data exists already, so this request only returns the logins. The owner's is first.
   const { logins } = await (await page.request.post("/test/sample-data")).json();
-  const { email, password } = logins[0];
-  await page.request.post("/portal/api/auth/sign-in", { data: { email, password }, failOnStatusCode: true });
+  await signIn(logins[0]);
 
   await openPath(page, "overview");
   await captureState("overview", { isScrolled: true });
@@ -23,6 +26,9 @@ test("pages and dialogs with the sample data", async ({ page, outputDirectory, c
   await captureOverlay("export-dialog", "Export");
   await captureOverlay("store-menu", /^Store: /);
   await captureOverlay("navigation-menu", /^(Open menu|Account: )/);
+  await page.getByRole("img", { name: /^Bar chart/ }).hover();
+  await page.getByText(/evaluated · /).waitFor();
+  await captureState("overview-chart-tooltip");
   await page.getByText("Table", { exact: true }).click();
   await captureState("overview-table");
   await selectMenuItem(page, /Last 30 days/, "Custom dates…");
@@ -54,6 +60,8 @@ test("pages and dialogs with the sample data", async ({ page, outputDirectory, c
   await captureOverlay("record-serial-dialog", /^Correct /);
   await openOverlay(page, /^Open photo: /);
   await captureState("record-photo-viewer");
+  await clickButton(page, "Zoom in");
+  await captureState("record-photo-zoomed");
   await captureOverlay("record-photo-removal-dialog", "Remove photo");
 
   await openPath(page, "devices");
@@ -81,6 +89,14 @@ test("pages and dialogs with the sample data", async ({ page, outputDirectory, c
   await captureState("settings-edit-dialog");
   await page.getByRole("combobox", { name: "Time zone" }).fill("America/C");
   await captureState("settings-time-zone-list");
+
+  await openPath(page, "evaluations?status=cancelled");
+  const earlierRecordPath = await page.getByRole("table").getByRole("link").last().getAttribute("href");
+  await signIn(logins.find(({ role }) => role === "technician"));
+  consoleMonitor.allowFailedRequests(/\/portal\/api\/evaluations\//);
+  await page.goto(earlierRecordPath!);
+  await page.getByText("Technicians can open today’s evaluations only.").waitFor();
+  await captureState("record-forbidden");
 });
 
 test("public pages, an empty store and failures", async ({ page, store, consoleMonitor, captureState }) => {

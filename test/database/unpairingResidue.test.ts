@@ -66,6 +66,14 @@ test("leaves no token, row or file, and no store data in the bytes of the databa
   expect(phone.device.temporaryFiles.getDeletionCount()).toBe(deletionCount + 1);
 });
 
+test("stores nothing when Android redelivers the launch link after the unpairing", async () => {
+  await phone.pairingService.unpairDevice();
+
+  await phone.pairingService.recordLaunchLink("K7M4QX");
+
+  await expectNoResidue();
+});
+
 test("reports a failed deletion and finishes it at the next launch", async () => {
   const { photoStorage, secureStorage } = phone.device;
   photoStorage.setFault("deletePhoto", new Error("I/O error"));

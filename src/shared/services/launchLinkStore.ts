@@ -4,7 +4,7 @@ const STORAGE_KEY = "gradebench.launchCode";
 
 export type LinkDelivery = "new" | "redelivered";
 
-/** Holds the code of the latest link that launched the app. Android redelivers that link on a relaunch from Recents. */
+/** Holds the latest code that paired or launched the app. Android redelivers a launch link from Recents. */
 export interface LaunchLinkStore {
   /** Resolves to "redelivered" when `code` is already stored, and to "new" otherwise or when the storage fails. */
   recordCode(code: string): Promise<LinkDelivery>;

@@ -10,7 +10,7 @@ export interface PairingService {
   getPairing(): Promise<Pairing | null>;
   /** Pairs an unpaired or revoked device. It never replaces an active pairing and never deletes a record. */
   pairDevice(input: PairingInput): Promise<void>;
-  /** Records the `code` of the link that launched the app. Without a pairing, every launch counts its link as new. */
+  /** Records the `code` of the link that launched the app. An unpaired device stores nothing and counts it as new. */
   recordLaunchLink(code: string): Promise<LinkDelivery>;
   /** Returns the number of records that `unpairDevice` would lose. Rejects when unpairing is not possible now. */
   checkUnpairing(): Promise<number>;
@@ -72,8 +72,11 @@ export function createPairingService(
 
   return {
     getPairing: pairingRepository.getPairing,
-    recordLaunchLink: launchLinkStore.recordCode,
     checkUnpairing,
+
+    async recordLaunchLink(code) {
+      return (await pairingRepository.getPairing()) === null ? "new" : launchLinkStore.recordCode(code);
+    },
 
     pairDevice: (input) =>
       runWithSyncSuspended(async () => {
@@ -102,6 +105,8 @@ export function createPairingService(
           isRevoked: false,
           clockOffsetMs: clock.getOffsetMs(),
         });
+        // `code` can come from the launch link, which was not recorded while the device was unpaired.
+        await launchLinkStore.recordCode(code);
       }),
 
     unpairDevice: (confirmedLossCount = 0) =>

@@ -1,7 +1,7 @@
 import { createRoute, z, type OpenAPIHono } from "@hono/zod-openapi";
 import type { AppDependencies } from "../../dependencies.ts";
 import { describeProblems } from "../../http/problem.ts";
-import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
+import { createRouter, describeJsonBody, describeJsonResponse, parseJsonBody } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { BEARER_ERROR_CODES, BEARER_SECURITY, type DeviceEnv } from "../pairing/authentication.ts";
 import { deletePhotoFiles } from "../photos/storage.ts";
@@ -10,6 +10,8 @@ import { listDeviceSessions } from "./readSessions.ts";
 import { assertDocumentRules } from "./rules.ts";
 import { createSessionSaver } from "./saveSession.ts";
 import { pageQuerySchema, sessionDocumentSchema, sessionPageSchema, sessionReceiptSchema } from "./schemas.ts";
+
+const compiledDocumentSchema = z.compile(sessionDocumentSchema, { strict: true });
 
 const putSessionRoute = createRoute({
   method: "put",
@@ -50,10 +52,12 @@ export function createSessionsRouter({ config, database, logger, clock }: AppDep
   const saveSession = createSessionSaver(database);
   registerReadingsSchemas(router.openAPIRegistry);
 
-  router.openapi(putSessionRoute, async (context) => {
+  // This is the busiest route, so it validates with a compiled schema instead of through `router.openapi`.
+  router.openAPIRegistry.registerPath(putSessionRoute);
+  router.put("/sessions/:id", async (context) => {
     const pairing = context.get("pairing");
-    const document = context.req.valid("json");
-    assertDocumentRules(document, context.req.valid("param").id, pairing);
+    const document = await parseJsonBody(context.req, compiledDocumentSchema);
+    assertDocumentRules(document, context.req.param("id"), pairing);
 
     const receivedAt = clock.getCurrentTime();
     const { receipt, undeclaredPhotoIds } = await saveSession({ document, pairing, receivedAt });

@@ -10,6 +10,12 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 export type Executor = Database | Transaction;
 
 const CONNECTION_LIMIT = 20;
+const SESSION_SETTINGS = [
+  // READ COMMITTED takes no gap locks, which would deadlock concurrent writes to unrelated sessions.
+  "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED",
+  // In seconds. A blocked statement delays the other sessions in its batch, and the app's request times out after 15.
+  "SET SESSION innodb_lock_wait_timeout = 5",
+];
 
 /** Creates a pool that connects on first use. */
 export function createDatabase(databaseUrl: string): Database {
@@ -22,11 +28,12 @@ export function createDatabase(databaseUrl: string): Database {
     // `trace` captures a stack for every query; the logs identify a failed query by its SQL instead.
     trace: false,
   });
-  // READ COMMITTED takes no gap locks, which would deadlock concurrent writes to unrelated sessions.
   pool.pool.on("connection", (connection) => {
-    connection.query("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED", (error) => {
-      if (error) connection.destroy();
-    });
+    for (const statement of SESSION_SETTINGS) {
+      connection.query(statement, (error) => {
+        if (error) connection.destroy();
+      });
+    }
   });
   return drizzle({ client: pool });
 }

@@ -1,5 +1,4 @@
 import { setTimeout } from "node:timers/promises";
-import { sql } from "drizzle-orm";
 import type { Database, Transaction } from "./database.ts";
 import { getDatabaseErrorCode } from "./errors.ts";
 
@@ -19,23 +18,6 @@ export async function runTransaction<Result>(
       await setTimeout(Math.random() * RETRY_JITTER_MS * attemptCount);
     }
   }
-}
-
-/** Like `runTransaction`, but throws ER_LOCK_WAIT_TIMEOUT after waiting `timeoutSeconds` for a row lock. */
-export function runTransactionWithLockTimeout<Result>(
-  database: Database,
-  timeoutSeconds: number,
-  operation: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(database, async (transaction) => {
-    await transaction.execute(sql`SET SESSION innodb_lock_wait_timeout = ${timeoutSeconds}`);
-    try {
-      return await operation(transaction);
-    } finally {
-      // The variable belongs to the pooled connection, and a rollback does not restore it.
-      await transaction.execute(sql`SET SESSION innodb_lock_wait_timeout = DEFAULT`);
-    }
-  });
 }
 
 /** Runs `operation` on one snapshot, so that a session's steps and photos belong to its revision. */

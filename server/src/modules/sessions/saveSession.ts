@@ -3,15 +3,12 @@ import { sql } from "drizzle-orm";
 import { createBatchLoader, type BatchResults } from "../../db/batchLoader.ts";
 import type { Database } from "../../db/database.ts";
 import { sessions } from "../../db/schema/sessions.ts";
-import { runTransaction, runTransactionWithLockTimeout } from "../../db/transaction.ts";
+import { runTransaction } from "../../db/transaction.ts";
 import { isSameId } from "../../http/schemas.ts";
 import { insertSessions } from "./insertSessions.ts";
 import type { SessionUpload } from "./rows.ts";
 import type { SessionReceipt } from "./schemas.ts";
 import { updateSession, type SaveResult } from "./updateSession.ts";
-
-/** MySQL's minimum. A row lock that blocks one upload delays the others in its transaction by this long. */
-const BATCH_LOCK_TIMEOUT_SECONDS = 1;
 
 function createExistenceCheck(database: Database): (sessionId: string) => Promise<boolean> {
   const storedIdQuery = database
@@ -34,13 +31,10 @@ function createSessionInserter(database: Database): (upload: SessionUpload) => P
   }
 
   async function insertBatch(uploads: readonly SessionUpload[]): Promise<BatchResults<SessionReceipt>> {
-    if (uploads.length === 1) return Promise.all(uploads.map(insertAlone));
     try {
-      return await runTransactionWithLockTimeout(database, BATCH_LOCK_TIMEOUT_SECONDS, (transaction) =>
-        insertSessions(transaction, uploads),
-      );
+      return await runTransaction(database, (transaction) => insertSessions(transaction, uploads));
     } catch {
-      // The retries are not awaited here, so a faulty or blocked upload neither fails nor delays the others.
+      // The retries are not awaited here, so that a faulty or blocked upload affects the others no further.
       return uploads.map(insertAlone);
     }
   }

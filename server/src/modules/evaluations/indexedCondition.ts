@@ -8,7 +8,7 @@ export interface IndexedCondition {
   indexName?: string;
 }
 
-/** Returns a derived table of the ids that meet each of `alternatives`, with at most `limit` for each. */
+/** Returns a derived table of up to `limit` ids that meet one of `alternatives`. MySQL stops reading at the limit. */
 function buildMatchTable(
   executor: Executor,
   alternatives: { condition: SQL | undefined; indexName?: string | string[] }[],
@@ -18,10 +18,11 @@ function buildMatchTable(
     const select = executor.select({ id: sessions.id }).from(sessions, { forceIndex: indexName }).where(condition);
     return limit === undefined ? select : select.limit(limit);
   });
-  return sql`(${sql.join(selects, sql` UNION ALL `)}) AS matches`;
+  const limitClause = limit === undefined ? undefined : sql`LIMIT ${limit}`;
+  return sql`(${sql.join(selects, sql` UNION ALL `)} ${limitClause}) AS matches`;
 }
 
-/** Counts the sessions that meet one of the disjoint `conditions`. Each stops reading at `limit` matches. */
+/** Counts the sessions that meet one of the disjoint `conditions`. It stops at `limit`. */
 export async function countMatches(
   executor: Executor,
   conditions: (SQL | undefined)[],
@@ -46,7 +47,6 @@ export async function findSessionIds(
   }));
   const rows = await executor
     .select({ id: sql<string>`id` })
-    .from(buildMatchTable(executor, scopedAlternatives, limit))
-    .limit(limit);
+    .from(buildMatchTable(executor, scopedAlternatives, limit));
   return rows.map(({ id }) => id);
 }

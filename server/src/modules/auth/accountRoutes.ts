@@ -1,16 +1,11 @@
-import { createRoute, z } from "@hono/zod-openapi";
+import { createRoute } from "@hono/zod-openapi";
 import type { AppDependencies } from "../../dependencies.ts";
 import { passwordChangeSchema } from "../../domain/staffSchemas.ts";
 import { describeProblems } from "../../http/problem.ts";
 import { limitFailedAttempts } from "../../http/rateLimit.ts";
 import { createRouter, describeJsonBody } from "../../http/router.ts";
-import { idSchema } from "../../http/schemas.ts";
 import { requireRole, type PortalEnv, type PortalRouter } from "./access.ts";
 import { changePassword } from "./passwords.ts";
-
-export const storeSchema = z
-  .object({ id: idSchema, name: z.string(), currency: z.string(), currencyExponent: z.int(), timeZone: z.string() })
-  .openapi("Store");
 
 const changePasswordRoute = createRoute({
   ...requireRole("technician"),

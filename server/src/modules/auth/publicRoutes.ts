@@ -9,9 +9,9 @@ import { limitFailedAttempts } from "../../http/rateLimit.ts";
 import { createRouter, describeJsonBody, describeJsonResponse } from "../../http/router.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { findSignIn } from "./access.ts";
-import { storeSchema } from "./accountRoutes.ts";
 import type { Auth } from "./auth.ts";
 import { getPasswordLink, redeemPasswordLink } from "./passwordLinks.ts";
+import { storeSchema } from "./schemas.ts";
 
 const tokenSchema = z.string().trim();
 

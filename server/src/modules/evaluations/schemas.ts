@@ -2,7 +2,7 @@ import { z } from "@hono/zod-openapi";
 import { OUTCOME_KINDS } from "../../domain/annotationSchemas.ts";
 import { GRADES, LENSES, SESSION_STATUSES, STEP_KEYS } from "../../domain/session.ts";
 import { idSchema } from "../../http/schemas.ts";
-import { storeSchema } from "../auth/accountRoutes.ts";
+import { storeSchema } from "../auth/schemas.ts";
 import { sessionDocumentSchema } from "../sessions/schemas.ts";
 
 const timeSchema = z.iso.datetime();

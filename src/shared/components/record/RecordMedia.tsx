@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { AppText, Card, TouchMap } from "..";
 import { TOUCH_COLUMN_COUNT, TOUCH_ROW_COUNT } from "../../domain/touchGrid";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { useIsTablet } from "../../hooks/useIsTablet";
 import type { RecordViewModel } from "../../record/recordViewModel";
 import { useTheme } from "../../theme";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -44,7 +45,7 @@ export function RecordMedia({ record: { photos, touchCellMap } }: { record: Reco
   const styles = useRecordStyles();
   const { sizes } = useTheme();
   const { isNarrow } = useCompactLayout();
-  const isTablet = useWindowDimensions().width >= sizes.contentMaxWidth;
+  const isTablet = useIsTablet();
   const height = isTablet ? sizes.lensPhoto : sizes.recordPhoto;
   if (photos.length === 0 && touchCellMap === null) {
     return null;

@@ -13,6 +13,19 @@ function throwDecodingError(): never {
   throw new ApiError("photo_invalid", "file is a truncated or corrupt JPEG image");
 }
 
+/** Encodes one size after the other: in parallel they occupy up to three cores, and other requests wait for one. */
+async function encodeImages(bytes: Uint8Array): Promise<PhotoImages> {
+  // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
+  const image = sharp(bytes, { failOn: "error", autoOrient: true });
+  // Optimized Huffman tables would save 5% of the file's size, and double the time to encode it.
+  const full = await image.clone().jpeg({ quality: 85, optimizeCoding: false }).toBuffer();
+  const thumbnail = await image
+    .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
+  return { full, thumbnail };
+}
+
 /** Decodes a JPEG and returns it upright and without metadata, with a thumbnail. Throws 400 photo_invalid. */
 export async function processPhoto(bytes: Uint8Array): Promise<PhotoImages> {
   // Checked first so that sharp's other decoders never receive an upload.
@@ -28,12 +41,5 @@ export async function processPhoto(bytes: Uint8Array): Promise<PhotoImages> {
       `A photo is limited to ${MAX_MEGAPIXELS} megapixels; file is ${width}x${height}`,
     );
   }
-
-  // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
-  const image = sharp(bytes, { failOn: "error", autoOrient: true });
-  const [full, thumbnail] = await Promise.all([
-    image.clone().jpeg({ quality: 85 }).toBuffer(),
-    image.clone().resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true }).jpeg().toBuffer(),
-  ]).catch(throwDecodingError);
-  return { full, thumbnail };
+  return encodeImages(bytes).catch(throwDecodingError);
 }

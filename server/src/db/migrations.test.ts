@@ -26,8 +26,10 @@ async function createAppBeforeMigration(migrationTag) {
   return testApp;
 }
 
-test("0008_rare_match_indexes keeps a session whole and rebuilds its failedStepMask", async () => {
-  const testApp = await createAppBeforeMigration("0008_rare_match_indexes");
+const INDEX_MIGRATION_TAGS = ["0008_rare_match_indexes", "0009_combined_filter_indexes"];
+
+test.for(INDEX_MIGRATION_TAGS)("%s keeps a session whole, with its failedStepMask", async (migrationTag) => {
+  const testApp = await createAppBeforeMigration(migrationTag);
   const device = await pairTestDevice(testApp);
   const steps = buildSteps({ touch: { result: "fail" } });
   const document = buildCompletedDocument(device, { steps, photos: [buildPhoto("front")] });

@@ -123,7 +123,14 @@ export const sessions = mysqlTable(
     index("sessions_store_device").on(table.storeId, table.deviceId, table.recordNumber),
     // Filters. Each index continues in list order; the columns after `id` are only tested.
     index("sessions_store_time").on(table.storeId, table.reportingTime, table.id, table.failedStepMask),
-    index("sessions_store_state").on(table.storeId, table.status, table.outcome, table.reportingTime),
+    index("sessions_store_state").on(
+      table.storeId,
+      table.status,
+      table.outcome,
+      table.reportingTime,
+      table.id,
+      table.failedStepMask,
+    ),
     index("sessions_store_grade").on(
       table.storeId,
       table.grade,
@@ -148,6 +155,7 @@ export const sessions = mysqlTable(
       table.failedStepMask,
       table.grade,
       table.status,
+      table.outcome,
       table.reportingTime,
     ),
     // Search.

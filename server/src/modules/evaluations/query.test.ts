@@ -14,7 +14,7 @@ import {
   postSerialCorrection,
 } from "../../../test/support/evaluations.ts";
 import { expectProblem } from "../../../test/support/problems.ts";
-import { MINUTE_MS } from "../../clock.ts";
+import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../clock.ts";
 import { stores } from "../../db/schema/organizations.ts";
 import type { EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import type { SessionDocument } from "../sessions/schemas.ts";
@@ -170,6 +170,47 @@ test("pages through equal times in several stores without a gap or a repeat", as
   const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
   expect([ids.length, new Set(ids).size]).toEqual([40, 40]);
   expect(secondPage).toMatchObject({ nextCursor: null, totalCount: 40 });
+});
+
+test("lists a combined filter in order, across the boundaries of its scan windows", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const now = portal.clock.getCurrentTime();
+  const expectedIds = [];
+  for (const dayCount of [0, 7, 8, 60, 61]) {
+    const time = addMilliseconds(now, -dayCount * DAY_MS).toISOString();
+    expectedIds.push((await createTestEvaluation(portal, { grade: "C" }, { time })).id);
+  }
+  portal.clock.setTime(now.toISOString());
+
+  expect(await listEvaluationIds(owner, { grade: "C", status: "completed" })).toEqual(expectedIds);
+});
+
+test("pages a combined filter across scan windows without a gap or a repeat", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  const older = await createTestEvaluation(portal, { grade: "C" }, { time: "2026-12-20T20:00:00Z" });
+  const newer = await createTestEvaluation(
+    portal,
+    { grade: "C" },
+    { time: "2027-01-09T20:00:00Z", storeId: portal.otherStoreId },
+  );
+  for (const { id } of [older, newer]) await copyEvaluation(portal, id, 19);
+  const filter = { grade: "C", status: "completed" };
+
+  const firstPage = await listEvaluations(owner, filter);
+  const secondPage = await listEvaluations(owner, { ...filter, cursor: firstPage.nextCursor });
+
+  const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+  expect([ids.length, new Set(ids).size]).toEqual([40, 40]);
+});
+
+test("lists a failed step that the largest store does not have", async () => {
+  const { portal, owner } = await createPortalWithOwner();
+  await createTestEvaluation(portal);
+  await createTestEvaluation(portal);
+  const steps = buildSteps({ motion: { result: "fail" } });
+  const { id } = await createTestEvaluation(portal, { steps }, { storeId: portal.otherStoreId });
+
+  expect(await listEvaluationIds(owner, { failedStep: "motion" })).toEqual([id]);
 });
 
 test("caps the count unless the filter has a first day", async () => {

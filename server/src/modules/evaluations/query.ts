@@ -8,6 +8,7 @@ import { buildFailedStepConditions, FAILED_STEP_INDEX_NAME } from "./failedStepC
 import { buildFieldConditions, buildStateConditions, buildStoreCondition } from "./filterConditions.ts";
 import { countMatches } from "./indexedCondition.ts";
 import { MODEL_INDEX_NAME } from "./models.ts";
+import { listScanWindows } from "./scanWindows.ts";
 import { buildSearchCondition } from "./search.ts";
 
 /** Without a first day, an exact count would read the whole history. */
@@ -31,7 +32,10 @@ export interface EvaluationQuery {
   };
   /** For `forceIndex`. Unaided, MySQL prefers the index in list order even when it must scan all of it. */
   indexNames: string[];
+  /** True if the index ranges hold more than the matches, so that reading them is a scan. */
+  isScan: boolean;
   hasFirstDay: boolean;
+  now: Date;
 }
 
 /** Throws not_found unless `filter.storeId` is permitted. Reads the database for a search or a failed step. */
@@ -63,7 +67,9 @@ export async function buildEvaluationQuery(
     condition: sql`${and(or(...storeConditions), or(...stateConditions), fieldCondition)}`,
     parts: { storeConditions, stateConditions, fieldCondition, modelConditions: searchTerm.modelConditions },
     indexNames: boundedIndexName ? [boundedIndexName] : indexNames,
+    isScan: indexNames.length > 1 || terms.some((term) => term.condition && !term.indexName),
     hasFirstDay: filter.from !== undefined,
+    now,
   };
 }
 
@@ -80,17 +86,18 @@ function listPartitions({ condition, parts, indexNames }: EvaluationQuery): (SQL
   );
 }
 
-/** Returns up to `limit` rows after `cursor`, by descending `reportingTime` and `id`. */
-export function listEvaluationRows(
+/** Returns the newest `limit` rows of the disjoint `partitions`. */
+function mergePartitions(
   executor: Executor,
-  query: EvaluationQuery,
-  { cursor, limit }: { cursor?: Cursor; limit: number },
+  partitions: (SQL | undefined)[],
+  indexNames: string[],
+  limit: number,
 ): Promise<SessionRow[]> {
-  const selects = listPartitions(query).map((partition) =>
+  const selects = partitions.map((partition) =>
     executor
       .select({ id: sessions.id, reportingTime: sessions.reportingTime })
-      .from(sessions, { forceIndex: query.indexNames })
-      .where(and(partition, buildCursorCondition(sessions.reportingTime, sessions.id, cursor)))
+      .from(sessions, { forceIndex: indexNames })
+      .where(partition)
       .orderBy(desc(sessions.reportingTime), desc(sessions.id))
       .limit(limit),
   );
@@ -101,6 +108,24 @@ export function listEvaluationRows(
     .from(sql`${pageKeys} AS page_keys`)
     .innerJoin(sessions, eq(sessions.id, sql`page_keys.id`))
     .orderBy(sql`page_keys.reporting_time DESC, page_keys.id DESC`);
+}
+
+/** Returns up to `limit` rows after `cursor`, by descending `reportingTime` and `id`. */
+export async function listEvaluationRows(
+  executor: Executor,
+  query: EvaluationQuery,
+  { cursor, limit }: { cursor?: Cursor; limit: number },
+): Promise<SessionRow[]> {
+  const partitions = listPartitions(query);
+  const isAfterCursor = buildCursorCondition(sessions.reportingTime, sessions.id, cursor);
+  const windows = query.isScan && partitions.length > 1 ? listScanWindows(cursor?.time ?? query.now) : [undefined];
+  const rows: SessionRow[] = [];
+  for (const isInWindow of windows) {
+    const windowPartitions = partitions.map((partition) => and(partition, isAfterCursor, isInWindow));
+    rows.push(...(await mergePartitions(executor, windowPartitions, query.indexNames, limit - rows.length)));
+    if (rows.length === limit) break;
+  }
+  return rows;
 }
 
 export async function listEvaluationPage(

@@ -5,6 +5,8 @@ import type { PhotoImages } from "./storage.ts";
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const MAX_MEGAPIXELS = 50;
 const THUMBNAIL_SIZE = 480;
+/** Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default. */
+const INPUT_OPTIONS = { failOn: "error", autoOrient: true } as const;
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
@@ -13,13 +15,14 @@ function throwDecodingError(): never {
   throw new ApiError("photo_invalid", "file is a truncated or corrupt JPEG image");
 }
 
-/** Encodes one size after the other: in parallel they occupy up to three cores, and other requests wait for one. */
+/**
+ * Encodes one size after the other: in parallel they occupy up to three cores, and other requests wait for one. Each
+ * size opens `bytes` itself, because `clone()` copies them, and those copies cause frequent garbage collections.
+ */
 async function encodeImages(bytes: Uint8Array): Promise<PhotoImages> {
-  // Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
-  const image = sharp(bytes, { failOn: "error", autoOrient: true });
   // Optimized Huffman tables would save 5% of the file's size, and double the time to encode it.
-  const full = await image.clone().jpeg({ quality: 85, optimizeCoding: false }).toBuffer();
-  const thumbnail = await image
+  const full = await sharp(bytes, INPUT_OPTIONS).jpeg({ quality: 85, optimizeCoding: false }).toBuffer();
+  const thumbnail = await sharp(bytes, INPUT_OPTIONS)
     .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside", withoutEnlargement: true })
     .jpeg()
     .toBuffer();

@@ -1,6 +1,6 @@
 import { createRoute, z } from "@hono/zod-openapi";
 import { and, eq, inArray } from "drizzle-orm";
-import type { Executor } from "../../db/database.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { pairings } from "../../db/schema/pairings.ts";
 import type { SessionRow } from "../../db/schema/sessions.ts";
 import { runSnapshotRead } from "../../db/transaction.ts";
@@ -62,19 +62,19 @@ async function listPairedDeviceIds(
 }
 
 async function listCounterEvaluations(
-  executor: Executor,
+  transaction: Transaction,
   actor: Actor,
   { storeId, cursor }: z.output<typeof counterQuerySchema>,
   now: Date,
 ): Promise<z.infer<typeof counterPageSchema>> {
   const today = getStoreDay(now, getPermittedStore(actor, storeId).timeZone);
-  const query = await buildEvaluationQuery(executor, actor, { storeId, from: today, to: today }, now);
-  const { items: rows, nextCursor } = await listEvaluationPage(executor, query, cursor);
+  const query = await buildEvaluationQuery(transaction, actor, { storeId, from: today, to: today }, now);
+  const { items: rows, nextCursor } = await listEvaluationPage(transaction, query, cursor);
   const sessionIds = rows.map(({ id }) => id);
-  const stepRows = await listSteps(executor, sessionIds);
-  const photoRows = await listPhotos(executor, sessionIds);
-  const pairedDeviceIds = await listPairedDeviceIds(executor, storeId, rows, now);
-  const previouslyEvaluatedIds = await findPreviouslyEvaluatedIds(executor, actor.organizationId, rows);
+  const stepRows = await listSteps(transaction, sessionIds);
+  const photoRows = await listPhotos(transaction, sessionIds);
+  const pairedDeviceIds = await listPairedDeviceIds(transaction, storeId, rows, now);
+  const previouslyEvaluatedIds = await findPreviouslyEvaluatedIds(transaction, actor.organizationId, rows);
 
   const items = rows.map((session) => {
     const photoStates = photoRows.filter(({ sessionId }) => sessionId === session.id).map(getPhotoState);

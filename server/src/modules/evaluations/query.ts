@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, or, sql, type SQL } from "drizzle-orm";
-import type { Executor } from "../../db/database.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { sessions, type SessionRow } from "../../db/schema/sessions.ts";
 import { ALL_STORES, type EvaluationFilter } from "../../domain/evaluationFilter.ts";
 import { getPermittedStore, type Actor, type PermittedStore } from "../auth/actor.ts";
@@ -8,7 +8,7 @@ import { buildFailedStepConditions, FAILED_STEP_INDEX_NAME } from "./failedStepC
 import { buildFieldConditions, buildStateConditions, buildStoreCondition } from "./filterConditions.ts";
 import { countMatches } from "./indexedCondition.ts";
 import { MODEL_INDEX_NAME } from "./models.ts";
-import { listScanWindows } from "./scanWindows.ts";
+import { buildScanWindowConditions } from "./scanWindows.ts";
 import { buildSearchCondition } from "./search.ts";
 
 /** Without a first day, an exact count would read the whole history. */
@@ -32,7 +32,7 @@ export interface EvaluationQuery {
   };
   /** For `forceIndex`. Unaided, MySQL prefers the index in list order even when it must scan all of it. */
   indexNames: string[];
-  /** True if the index ranges hold more than the matches, so that reading them is a scan. */
+  /** True if a filter has no index or two have different ones, so that a range can hold entries that do not match. */
   isScan: boolean;
   hasFirstDay: boolean;
   now: Date;
@@ -110,30 +110,34 @@ function mergePartitions(
     .orderBy(sql`page_keys.reporting_time DESC, page_keys.id DESC`);
 }
 
-/** Returns up to `limit` rows after `cursor`, by descending `reportingTime` and `id`. */
+/**
+ * Returns up to `limit` rows after `cursor`, by descending `reportingTime` and `id`. `transaction` must read one
+ * snapshot: completing a session changes its `reportingTime`, which would move it between scan windows.
+ */
 export async function listEvaluationRows(
-  executor: Executor,
+  transaction: Transaction,
   query: EvaluationQuery,
   { cursor, limit }: { cursor?: Cursor; limit: number },
 ): Promise<SessionRow[]> {
   const partitions = listPartitions(query);
   const isAfterCursor = buildCursorCondition(sessions.reportingTime, sessions.id, cursor);
-  const windows = query.isScan && partitions.length > 1 ? listScanWindows(cursor?.time ?? query.now) : [undefined];
+  const windows =
+    query.isScan && partitions.length > 1 ? buildScanWindowConditions(cursor?.time ?? query.now) : [undefined];
   const rows: SessionRow[] = [];
   for (const isInWindow of windows) {
     const windowPartitions = partitions.map((partition) => and(partition, isAfterCursor, isInWindow));
-    rows.push(...(await mergePartitions(executor, windowPartitions, query.indexNames, limit - rows.length)));
+    rows.push(...(await mergePartitions(transaction, windowPartitions, query.indexNames, limit - rows.length)));
     if (rows.length === limit) break;
   }
   return rows;
 }
 
 export async function listEvaluationPage(
-  executor: Executor,
+  transaction: Transaction,
   query: EvaluationQuery,
   cursor: Cursor | undefined,
 ): Promise<{ items: SessionRow[]; nextCursor: string | null }> {
-  const rows = await listEvaluationRows(executor, query, { cursor, limit: PAGE_SIZE + 1 });
+  const rows = await listEvaluationRows(transaction, query, { cursor, limit: PAGE_SIZE + 1 });
   return buildPage(rows, ({ reportingTime, id }) => ({ time: reportingTime, id }));
 }
 

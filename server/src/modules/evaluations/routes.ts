@@ -1,6 +1,7 @@
 import { createRoute, z } from "@hono/zod-openapi";
 import { inArray } from "drizzle-orm";
 import { sessions } from "../../db/schema/sessions.ts";
+import { runSnapshotRead } from "../../db/transaction.ts";
 import type { AppDependencies } from "../../dependencies.ts";
 import { evaluationFilterSchema } from "../../domain/evaluationFilter.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -79,7 +80,7 @@ export function createEvaluationRouter(dependencies: AppDependencies): PortalRou
     const { cursor, ...filter } = context.req.valid("query");
     const query = await buildEvaluationQuery(database, actor, filter, clock.getCurrentTime());
     const [page, count] = await Promise.all([
-      listEvaluationPage(database, query, cursor),
+      runSnapshotRead(database, (transaction) => listEvaluationPage(transaction, query, cursor)),
       countEvaluations(database, query),
     ]);
     const previouslyEvaluatedIds = await findPreviouslyEvaluatedIds(database, actor.organizationId, page.items);

@@ -4,9 +4,9 @@ import { sessions } from "../../db/schema/sessions.ts";
 
 /**
  * Splits all reporting times into three windows, newest first, at 7 and 60 days before `referenceTime`. Without a
- * window, every partition of a scan reads on until it has a page of its own, although their merged page ends far sooner.
+ * window, each partition is scanned until it has `limit` matches, of which the merged page uses only a few.
  */
-export function listScanWindows(referenceTime: Date): (SQL | undefined)[] {
+export function buildScanWindowConditions(referenceTime: Date): (SQL | undefined)[] {
   const firstBoundary = addMilliseconds(referenceTime, -7 * DAY_MS);
   const secondBoundary = addMilliseconds(referenceTime, -60 * DAY_MS);
   return [

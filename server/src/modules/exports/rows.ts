@@ -1,5 +1,5 @@
 import { DrizzleQueryError, inArray } from "drizzle-orm";
-import { closeDatabase, createDatabase, type Executor } from "../../db/database.ts";
+import { closeDatabase, createDatabase, type Executor, type Transaction } from "../../db/database.ts";
 import { getDatabaseErrorCode } from "../../db/errors.ts";
 import { outcomes } from "../../db/schema/annotations.ts";
 import { stepResults, type SessionRow } from "../../db/schema/sessions.ts";
@@ -57,22 +57,22 @@ async function loadExportRows(executor: Executor, actor: Actor, sessionRows: Ses
 }
 
 /**
- * Yields the filtered list in batches, newest first. `executor` must read one snapshot: completing a session changes
+ * Yields the filtered list in batches, newest first. `transaction` must read one snapshot: completing a session changes
  * its `reportingTime`, which would move it across the cursor.
  */
 async function* readExportBatches(
-  executor: Executor,
+  transaction: Transaction,
   { actor, filter, now }: ExportRequest,
 ): AsyncGenerator<ExportRow[]> {
-  const query = await buildEvaluationQuery(executor, actor, filter, now);
+  const query = await buildEvaluationQuery(transaction, actor, filter, now);
   let cursor: Cursor | undefined;
   for (let rowCount = 0; ; rowCount += BATCH_SIZE) {
     // The purchase date index sorts every match for each batch, which is quadratic. A scan in list order is linear.
     const indexNames = rowCount < LARGE_EXPORT_ROW_COUNT ? query.indexNames : ["sessions_store_time"];
-    const sessionRows = await listEvaluationRows(executor, { ...query, indexNames }, { cursor, limit: BATCH_SIZE });
+    const sessionRows = await listEvaluationRows(transaction, { ...query, indexNames }, { cursor, limit: BATCH_SIZE });
     const lastRow = sessionRows.at(-1);
     if (!lastRow) return;
-    yield await loadExportRows(executor, actor, sessionRows);
+    yield await loadExportRows(transaction, actor, sessionRows);
     if (sessionRows.length < BATCH_SIZE) return;
     cursor = { time: lastRow.reportingTime, id: lastRow.id };
   }

@@ -8,7 +8,7 @@ const THUMBNAIL_SIZE = 480;
 /** Some phone cameras write JPEGs that decode with warnings, which sharp refuses by default. */
 const INPUT_OPTIONS = { failOn: "error", autoOrient: true } as const;
 
-// Each upload is decoded once, so libvips' operation cache would only hold memory.
+// No operation is repeated on an upload, so libvips' operation cache would only hold memory.
 sharp.cache(false);
 
 function throwDecodingError(): never {

@@ -69,3 +69,7 @@
 .alertMessage {
   color: inherit;
 }
+
+.day[data-today] {
+  border-color: var(--color-outline);
+}

@@ -89,9 +89,11 @@ export const theme = createTheme({
       classNames: { input: classes.selectionControl },
     },
     DatePickerInput: {
+      classNames: { day: classes.day },
       defaultProps: {
         size: "md",
         hideOutsideDates: true,
+        highlightToday: true,
         weekendDays: [],
         styles: { input: { overflow: "hidden", whiteSpace: "nowrap", textOverflow: "ellipsis" } },
         // The default padding makes the calendar wider than a 320px screen.

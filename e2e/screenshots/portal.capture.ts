@@ -125,7 +125,7 @@ test("public pages, an empty store and failures", async ({ page, store, consoleM
   await captureState("not-found");
   await openPath(page, "evaluations?search=Nokia");
   await captureState("evaluations-no-match");
-  await openPath(page, "activity?to=2020-01-01&from=2020-01-01");
+  await openPath(page, "activity?to=2020-12-31&from=2020-12-20");
   await captureState("activity-no-match");
   await openPath(page, "overview?from=2020-01-01&to=2025-01-01");
   await captureState("overview-range-invalid");

@@ -1,4 +1,4 @@
-import { SimpleGrid } from "@mantine/core";
+import { Grid } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { z } from "zod";
@@ -19,6 +19,10 @@ export const activityFilterSchema = z.object({
 
 const ACTION_OPTIONS = AUDIT_ACTIONS.map((value) => ({ value, label: AUDIT_ACTION_LABELS[value] }));
 
+const NARROW_SPAN = { base: 6, lg: 3 };
+/** On a phone, an event's name and a range of dates each need the whole row. */
+const WIDE_SPAN = { base: 12, xs: 6, lg: 3 };
+
 function buildOptions(records: { id: string; name: string }[]) {
   return records.map(({ id, name }) => ({ value: id, label: name }));
 }
@@ -28,29 +32,37 @@ export function ActivityFilters(): ReactNode {
   const { data: members = [] } = useQuery(staffQuery);
   const { filters, updateFilters } = useUrlFilters(activityFilterSchema);
   return (
-    <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="sm" mb="md" role="search" aria-label="Filters">
-      <FilterSelect
-        label="Event"
-        allLabel="All events"
-        options={ACTION_OPTIONS}
-        value={filters.action}
-        onChange={(action) => updateFilters({ action })}
-      />
-      <FilterSelect
-        label="By"
-        allLabel="Anyone"
-        options={buildOptions(members)}
-        value={filters.actorUserId}
-        onChange={(actorUserId) => updateFilters({ actorUserId })}
-      />
-      <FilterSelect
-        label="Store"
-        allLabel="All stores"
-        options={buildOptions(user.stores)}
-        value={filters.storeId}
-        onChange={(storeId) => updateFilters({ storeId })}
-      />
-      <DayRangeFilter from={filters.from} to={filters.to} onChange={updateFilters} />
-    </SimpleGrid>
+    <Grid gap="sm" mb="md" role="search" aria-label="Filters">
+      <Grid.Col span={WIDE_SPAN}>
+        <FilterSelect
+          label="Event"
+          allLabel="All events"
+          options={ACTION_OPTIONS}
+          value={filters.action}
+          onChange={(action) => updateFilters({ action })}
+        />
+      </Grid.Col>
+      <Grid.Col span={NARROW_SPAN}>
+        <FilterSelect
+          label="By"
+          allLabel="Anyone"
+          options={buildOptions(members)}
+          value={filters.actorUserId}
+          onChange={(actorUserId) => updateFilters({ actorUserId })}
+        />
+      </Grid.Col>
+      <Grid.Col span={NARROW_SPAN}>
+        <FilterSelect
+          label="Store"
+          allLabel="All stores"
+          options={buildOptions(user.stores)}
+          value={filters.storeId}
+          onChange={(storeId) => updateFilters({ storeId })}
+        />
+      </Grid.Col>
+      <Grid.Col span={WIDE_SPAN}>
+        <DayRangeFilter from={filters.from} to={filters.to} onChange={updateFilters} />
+      </Grid.Col>
+    </Grid>
   );
 }
